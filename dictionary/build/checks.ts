@@ -1,0 +1,46 @@
+import { wordsOf } from '../fold';
+import { LANGUAGES } from '../types';
+import { aliasesOf, type Entry } from './entries';
+
+const where = (entry: Entry) => `${entry.id} (${entry.file})`;
+
+/** Each pair of entries that claim the same key. */
+function clashes(entries: Entry[], keysOf: (entry: Entry) => string[]): [string, Entry, Entry][] {
+  const owners = new Map<string, Entry>();
+  return entries.flatMap((entry) =>
+    keysOf(entry).flatMap((key): [string, Entry, Entry][] => {
+      const owner = owners.get(key) ?? entry;
+      owners.set(key, owner);
+      return owner === entry ? [] : [[key, owner, entry]];
+    }),
+  );
+}
+
+/** The rules that span entries, as messages. */
+export function findProblems(entries: Entry[]): string[] {
+  const repeated = (what: string, keysOf: (entry: Entry) => string[]) =>
+    clashes(entries, keysOf).map(([, first, second]) => `${where(first)} and ${where(second)} share ${what}`);
+  const ids = new Set(entries.map((entry) => entry.id));
+
+  return [
+    ...repeated('an id', (entry) => [entry.id]),
+    ...repeated('a number', (entry) => [...(entry.number ? [entry.number] : []), ...entry.otherNumbers]),
+    ...repeated('a description', (entry) => [entry.short, entry.more]),
+    ...LANGUAGES.flatMap((language) => [
+      ...entries
+        .filter((entry) => aliasesOf(entry, language).length === 0)
+        .map((entry) => `${where(entry)} has no alias in ${language}`),
+      ...clashes(entries, (entry) => aliasesOf(entry, language).map((alias) => wordsOf(alias).join('')))
+        .filter(([, first, second]) => first.origin !== second.origin)
+        .map(
+          ([alias, first, second]) =>
+            `${language} "${alias}" is ${first.origin} in ${where(first)} but ${second.origin} in ${where(second)}`,
+        ),
+    ]),
+    ...entries.flatMap((entry) =>
+      (Array.isArray(entry.sources) ? entry.sources : [])
+        .filter((id) => !ids.has(id))
+        .map((id) => `${where(entry)} names the unknown source ${id}`),
+    ),
+  ];
+}

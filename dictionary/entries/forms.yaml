@@ -1,0 +1,137 @@
+category: form
+entries:
+  - id: flour
+    name: Flour
+    origin: plant
+    en: flour | wholemeal | meal | atta
+    fr: farine
+    de: Mehl | Schrot
+    es: harina
+    it: farina | sfarinato
+    nl: bloem | meel
+    pt: farinha
+    pl: mąka | mąki | mąkę | mąką | mączka
+    short: Finely milled grain, pulses or nuts, and wheat unless the label names another.
+    more: Milling adds nothing from an animal. The iron, calcium and B vitamins in fortified flour are mineral or synthetic.
+  - id: starch
+    name: Starch
+    origin: plant
+    en: starch | food starch
+    fr: amidon | fécule
+    de: Stärke | Speisestärke
+    es: almidón | fécula
+    it: amido | fecola
+    nl: zetmeel
+    pt: amido | fécula
+    pl: skrobia | skrobi
+    short: The carbohydrate that plants store, washed out of maize, wheat, potato or cassava.
+    more: It thickens sauces and binds doughs. Animals do not make starch, so it is always of plant origin.
+  - id: oil
+    name: Oil
+    origin: either
+    sources: any
+    en: oil
+    fr: huile
+    de: Öl | Öle | Ölen
+    es: aceite
+    it: olio | oli | olii
+    nl: olie | oliën
+    pt: óleo | óleos
+    pl: olej | olejek | olejki
+    short: A fat that is liquid at room temperature, pressed from seeds and fruit or rendered from fish.
+    more: Nearly all food oil comes from plants, but the bare word does not rule out fish oil or butter oil. It turns green once the label names a plant or says vegetable.
+  - id: fat
+    name: Fat
+    origin: either
+    sources: any
+    en: fat
+    fr: graisse | matière grasse | gras
+    de: Fett
+    es: grasa | materia grasa
+    it: grasso | materia grassa
+    nl: vet | vetten | vetstof
+    pt: gordura | matéria gorda
+    pl: tłuszcz
+    short: A solid fat, which may come from palm, coconut or shea, or from milk, pigs or cattle.
+    more: The bare word leaves the source open, which is why it is orange. Look for the word vegetable or for the name of a plant beside it.
+  - id: protein
+    name: Protein
+    origin: either
+    sources: any
+    en: protein
+    fr: protéine | protéique
+    de: Protein | Eiweiß
+    es: proteína | proteico
+    it: proteina | proteico
+    nl: eiwit | eiwitten | proteïne
+    pt: proteína | proteico
+    pl: białko | białek | białkowy | proteina
+    short: Concentrated protein, taken from pulses and grains or from milk, egg and meat.
+    more: Its colour depends on the source, which labels nearly always name. In German, Dutch and Polish the same word on its own can also mean egg white.
+  - id: fibre
+    name: Fibre
+    origin: plant
+    en: fibre | fiber | dietary fibre | dietary fiber
+    fr: fibre | fibres alimentaires
+    de: Faser | Ballaststoff | Nahrungsfaser
+    es: fibra | fibra alimentaria | fibra dietética
+    it: fibra | fibra alimentare
+    nl: vezel | voedingsvezel
+    pt: fibra | fibra alimentar
+    pl: błonnik | włókno
+    short: The indigestible part of plants, such as oat hulls, citrus pulp or chicory root.
+    more: It is added for bulk, to hold water or to raise the fibre figure. Food fibre comes from plant cell walls and roots.
+  - id: juice
+    name: Juice
+    origin: either
+    sources: any
+    en: juice
+    fr: jus
+    de: Saft | Säfte | Direktsaft
+    es: zumo | jugo
+    it: succo | succhi
+    nl: sap | sappen
+    pt: sumo | suco
+    pl: sok | soku | soki | soków | sokiem
+    short: Liquid pressed from fruit or vegetables, or run off from cooked meat or shellfish.
+    more: It is green when the label names the plant. With no name beside it, look at the rest of the list to see what was juiced.
+  - id: extract
+    name: Extract
+    origin: either
+    sources: any
+    en: extract | extractive | oleoresin | infusion | distillate | essential oil
+    fr: extrait | oléorésine | infusion | distillat | huile essentielle
+    de: Extrakt | Auszug | Auszüge | Aufguss | Destillat | ätherisches Öl
+    es: extracto | oleorresina | infusión | destilado | aceite esencial
+    it: estratto | oleoresina | infuso | infusione | distillato | olio essenziale
+    nl: extract | oleohars | infusie | aftreksel | distillaat | etherische olie
+    pt: extrato | extracto | oleorresina | infusão | destilado | óleo essencial
+    pl: ekstrakt | wyciąg | napar | destylat | olejek eteryczny
+    short: The soluble part of a food, drawn out with water, alcohol or oil and concentrated.
+    more: Extracts are made from herbs, malt and yeast, but also from meat and shellfish. The word beside it decides the colour.
+  - id: syrup
+    name: Syrup
+    origin: plant
+    en: syrup
+    fr: sirop
+    de: Sirup | Dicksaft
+    es: jarabe | sirope | almíbar
+    it: sciroppo
+    nl: siroop | stroop | siropen | diksap
+    pt: xarope | calda
+    pl: syrop
+    short: A thick solution of sugars, made from cane, beet, starch or plant sap.
+    more: It sweetens and keeps food moist. Honey has to be declared by its own name, so it does not hide behind this word.
+  - id: seed
+    name: Seeds
+    origin: plant
+    en: seed | kernel | grain | wholegrain | germ | bran | sprout
+    fr: graine | grain | pépin | germe | son | pousse
+    de: Samen | Saat | Kern | Korn | Körner | Vollkorn | Keim | Keimling | Kleie | Sprossen
+    es: semilla | grano | pepita | pipa | germen | salvado | brote
+    it: seme | semi | chicco | chicchi | germe | crusca | germoglio
+    nl: zaad | zaden | pit | pitten | korrel | kiem | zemelen | scheuten
+    pt: semente | grão | grãos | gérmen | germe | farelo | rebento | broto
+    pl: nasiona | ziarno | ziaren | pestka | pestek | zarodki | otręby | kiełki
+    short: The seeds or grains of a plant, whole, sprouted or parted into bran and germ.
+    more: Sunflower, pumpkin, flax and sesame are the usual ones in a mix. They are harvested and cleaned with nothing animal added.

@@ -1,0 +1,45 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Imports run one way: each layer may use only those after it. */
+const LAYERS = [['app'], ['components'], ['hooks', 'context'], ['services'], ['label'], ['dictionary']];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      '**/dist/',
+      'public/ocr/',
+      'dictionary/bundled/',
+      '.expo/',
+      'ios/',
+      'android/',
+      'test-results/',
+    ],
+  },
+  expo,
+  {
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(1).map((target, index) => ({
+            target,
+            from: LAYERS.slice(0, index + 1).flat(),
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['{label,dictionary}/**'],
+    ignores: [...TESTS, 'dictionary/build/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
+  },
+  {
+    files: ['*.js', '**/*.mjs', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

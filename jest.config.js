@@ -1,0 +1,23 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const PURE_TESTS = ['<rootDir>/{label,dictionary,cli,bench}/**/*.test.ts', '<rootDir>/**/*.node.test.ts'];
+
+/** Code with no React Native in it runs once, in plain Node. */
+const node = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: PURE_TESTS,
+  transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  moduleNameMapper: alias,
+};
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [
+    '<rootDir>/{components,context,hooks,i18n,services,test}/**/*.test.{ts,tsx}',
+    '!**/*.node.test.ts',
+  ],
+  moduleNameMapper: alias,
+});
+
+module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };
