@@ -60,10 +60,79 @@ classes: >
   yeast nutrient | additive | binder | clouding agent | maturing agent | coagulant | agent
 originPhrases: product of | produce of | made in | produced in | grown in | packed in | origin | country of origin | imported from
 places: >
-  eu | non eu | uk | usa | us | united states | united kingdom | britain | british | england | english | scotland | scottish | ireland | irish | wales |
-  france | french | germany | german | italy | italian | spain | spanish | greece | greek | belgium | belgian | netherlands | holland | dutch |
-  poland | switzerland | china | chinese | india | indian | thailand | thai | vietnam | japan | japanese | mexico | mexican | canada | canadian |
-  australia | australian | new zealand | brazil | argentina | peru | turkey | turkish | madagascar | california | sri lanka | ceylon
+  eu | non eu | uk | usa | us | united states | united kingdom | britain | british | england | english | scotland | scottish | ireland |
+  irish | wales | france | french | germany | german | italy | italian | spain | spanish | greece | greek | belgium | belgian |
+  netherlands | holland | dutch | poland | switzerland | china | chinese | india | indian | thailand | thai | vietnam | japan | japanese |
+  mexico | mexican | canada | canadian | australia | australian | new zealand | brazil | argentina | peru | turkey | turkish |
+  madagascar | california | sri lanka | ceylon | european union | europe | european | great britain | northern ireland | welsh | cornish |
+  cornwall | devon | yorkshire | kent | america | american | north america | south america | central america | latin america | africa |
+  african | west africa | south africa | asia | asian | austria | austrian | portugal | portuguese | polish | denmark | sweden | swedish |
+  norway | norwegian | finland | iceland | icelandic | hungary | hungarian | czech republic | slovakia | slovenia | croatia | serbia |
+  romania | bulgaria | bulgarian | ukraine | russia | lithuania | latvia | estonia | cyprus | morocco | moroccan | tunisia | tunisian |
+  algeria | egypt | egyptian | israel | lebanon | iran | persian | pakistan | bangladesh | nepal | indonesia | indonesian | malaysia |
+  philippines | cambodia | korea | korean | taiwan | vietnamese | brazilian | argentinian | chile | chilean | peruvian | bolivia |
+  bolivian | ecuador | ecuadorian | colombia | colombian | venezuela | paraguay | uruguay | costa rica | guatemala | honduras |
+  nicaragua | panama | dominican republic | cuba | jamaica | jamaican | caribbean | ghana | ivory coast | côte d'ivoire | nigeria |
+  kenya | kenyan | ethiopia | ethiopian | uganda | tanzania | madagascan | mauritius | tahiti | tahitian | californian | florida |
+  hawaii | hawaiian | idaho | vermont | alaska | alaskan | sicily | sicilian | tuscany | tuscan | calabria | calabrian | piedmont |
+  modena | provence | normandy | brittany | seville | valencia | andalusia | mediterranean | atlantic | pacific | north sea | himalaya |
+  himalayan | kashmiri | assam | darjeeling | sichuan | szechuan | alpine | amazon
 modifiers: >
-  organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate | concentrated |
-  puree | paste | pieces | flakes | refined | unrefined | natural | artificial | pure | red | green | white | black | yellow | brown
+  organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate |
+  concentrated | puree | paste | pieces | flakes | refined | unrefined | natural | artificial | pure | red | green | white | black |
+  yellow | brown | organically | organically grown | organically produced | from organic farming | organic farming | organic agriculture |
+  biodynamic | certified | fair trade | fairly traded | rainforest alliance | utz | rspo | msc | asc | sustainable | sustainably sourced |
+  responsibly sourced | mass balance | segregated | non gmo | gmo | gm | non gm | genetically modified | identity preserved | kosher |
+  halal | free range | cage free | barn | grass fed | pasture raised | outdoor bred | farmed | farm | wild | wild caught | line caught |
+  cultivated | grown | harvested | picked | sourced | pdo | pgi | tsg | dop | igp | aop | aoc | doc | non | pasteurised | pasteurized |
+  unpasteurised | unpasteurized | ultra pasteurized | uht | sterilised | sterilized | homogenised | homogenized | thermised |
+  heat treated | treated | untreated | irradiated | hydrogenated | unhydrogenated | non hydrogenated | hardened | interesterified |
+  fractionated | deodorised | deodorized | bleached | unbleached | bromated | unbromated | enriched | fortified | iodised | iodized |
+  fluoridated | reconstituted | rehydrated | recombined | dehydrated | desiccated | evaporated | condensed | freeze dried | sun dried |
+  air dried | spray dried | oven dried | semi dried | lyophilised | skimmed | skim | semi skimmed | part skim | reduced fat |
+  fat reduced | low fat | fat free | nonfat | full fat | half fat | defatted | deoiled | reduced sodium | low sodium | low moisture |
+  reduced sugar | lean | reduced | low | high | medium | full | half | semi | part | partly | partially | fully | lightly | slightly |
+  finely | coarsely | freshly | thinly | naturally | slowly | gently | specially | mechanically | cold pressed | expeller pressed |
+  pressed | squeezed | extracted | virgin | extra | extra virgin | first | filtered | unfiltered | ultrafiltered | microfiltered |
+  purified | distilled | clarified | demineralised | demineralized | deionised | deionized | softened | reverse osmosis | carbonated |
+  sparkling | still | decaffeinated | alkalised | alkalized | dutched | dutch process | processed with alkali | processed | unprocessed |
+  hydrolysed | hydrolyzed | autolysed | autolyzed | modified | unmodified | native | pregelatinised | pregelatinized | gelatinised |
+  textured | texturised | texturized | extruded | puffed | popped | expanded | crisped | rolled | flaked | milled | stone ground |
+  cracked | kibbled | crushed | pearled | polished | sifted | steel cut | malted | sprouted | germinated | activated | fermented |
+  cultured | brewed | aged | matured | mature | ripened | ripe | unripe | cured | uncured | dry cured | smoked | unsmoked | pickled |
+  brined | salted | unsalted | sweetened | unsweetened | sugared | candied | crystallised | crystallized | glacé | caramelised |
+  caramelized | preserved | canned | tinned | bottled | chilled | quick frozen | iqf | thawed | defrosted | blanched | unblanched |
+  boiled | parboiled | precooked | uncooked | steamed | baked | fried | deep fried | prefried | sautéed | grilled | chargrilled |
+  charred | fire roasted | dry roasted | roast | unroasted | braised | stewed | poached | simmered | seared | soaked | infused | steeped |
+  washed | rinsed | drained | strained | sieved | cleaned | sorted | selected | prepared | blended | mixed | assorted | combined |
+  emulsified | stabilised | stabilized | acidified | standardised | tempered | melted | whipped | aerated | rendered | agglomerated |
+  encapsulated | micronised | instant | soluble | insoluble | active | inactive | deactivated | live | vital | formed | reformed |
+  separated | recovered | chopped | diced | sliced | cubed | minced | grated | shredded | slivered | nibbed | halved | quartered | split |
+  broken | cut | mashed | pureed | pulped | juiced | rubbed | milling | granulated | crumbled | peeled | unpeeled | pitted | unpitted |
+  destoned | stoned | deseeded | seedless | cored | shelled | unshelled | hulled | dehulled | unhulled | husked | dehusked | degermed |
+  degerminated | trimmed | skinless | boneless | piece | slice | dice | cube | chunk | strip | stick | segment | wedge | ring | halves |
+  quarter | bit | chip | shaving | sliver | shred | curl | drop | pearl | crystal | granule | pellet | grit | nib | fragment | julienne |
+  flake | dust | leaf | leaves | root | rhizome | stem | stalk | shoot | tip | top | bud | flower | blossom | petal | floret | bulb |
+  tuber | bark | wood | peel | zest | pod | husk | hull | sap | resin | needle | sprig | frond | clove of | pulp | pomace | isolate |
+  isolated | solid | dry matter | mix | mixture | blend | medley | preparation | derivative | product | component | fraction | compound |
+  complex | matter | substance | content | particle | liquid | fluid | solution | suspension | dispersion | hydrolysate |
+  from concentrate | not from concentrate | single | double | triple | strength | orange coloured | purple | blue | pink | golden | gold |
+  amber | blond | blonde | grey | gray | dark | light | pale | bright | ruby | crimson | scarlet | violet | coloured | colored |
+  multicoloured | clear | cloudy | sweet | sour | bitter | tart | hot | mild | spicy | strong | aromatic | fragrant | savoury | savory |
+  salty | smoky | tangy | creamy | smooth | crunchy | crispy | crisp | chewy | soft | hard | firm | tender | thick | thin | heavy | fine |
+  superfine | coarse | large | small | big | giant | jumbo | mini | baby | petite | young | new | long | short | round | flat |
+  long grain | short grain | medium grain | wholegrain | plain | regular | common | ordinary | standard | classic | traditional |
+  old fashioned | original | authentic | real | genuine | true | homemade | rustic | premium | quality | superior | finest | select |
+  choice | fancy | special | grade | grade a | food grade | culinary | edible | cooking | baking | table | garden | field | winter |
+  summer | spring | autumn | tropical | exotic | seasonal | heirloom | heritage | ancient | vine | vine ripened | quick | easy cook |
+  all purpose | high oleic | mid oleic | oleic | low erucic | rich | various | varied | variety | varieties | different | several |
+  additional | some | only | all | total | nature identical | identical | artificially | added | to preserve freshness |
+  to maintain freshness | to retain freshness | to protect freshness | for freshness | freshness | to preserve | to protect |
+  to maintain | to retain | to promote | to prevent | to protect flavor | to protect flavour | to preserve flavor | to protect taste |
+  to protect quality | to maintain quality | to preserve color | to protect color | to maintain color | to retain color |
+  to promote color retention | for color retention | to retain colour | to maintain colour | to prevent caking | to prevent sticking |
+  to prevent foaming | to prevent browning | to retard spoilage | to prevent spoilage | to inhibit mold | for colour | for color |
+  for flavour | for flavor | for tartness | for texture | for consistency | for dusting | for frying | for thickening | for leavening |
+  for acidity | used | anhydrous | monohydrate | dihydrate | trihydrate | heptahydrate | hydrate | hydrated | hydrous | chelate |
+  chelated | monobasic | dibasic | tribasic | crystalline | colloidal | elemental | buffered | usp | g | mg | mcg | kg | ml | cl | oz |
+  lb | iu | ppm | cfu | gram | vol | brix

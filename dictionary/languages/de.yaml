@@ -1,0 +1,121 @@
+# The words around the ingredients on a German label. docs/dictionary.md explains each list.
+headFirst: false
+endings: en | em | er | es | e | n | s
+joiners: s | es | n | en | e | er
+headings: Zutaten | Zutat | Zutatenliste | Zutatenverzeichnis | Inhaltsstoffe | Zusammensetzung
+mayContain: >
+  kann | können | könnte | kann Spuren | kann Spuren von | kann enthalten | kann Spuren enthalten | kann auch | kann außerdem |
+  das Produkt kann | Spuren | Spuren von | in Spuren | enthält Spuren | enthält Spuren von | enthält möglicherweise | mögliche Spuren |
+  Spurenhinweis | produktionsbedingt | herstellungsbedingt | hergestellt in einem Betrieb | in einem Betrieb | in unserem Betrieb |
+  im Betrieb werden | im gleichen Betrieb | im selben Betrieb | in einer Produktionsstätte | in einer Anlage | auf Anlagen |
+  auf einer Anlage | auf derselben Anlage | wir verarbeiten | verarbeitet auch | nicht geeignet für | nicht geeignet bei
+contains: >
+  enthält | Allergene | Allergen | Allergenhinweis | Allergiehinweis | Allergikerhinweis | Allergeninformation | Allergieinformation |
+  Hinweis für Allergiker
+amounts: >
+  weniger als | mindestens | mind | min | höchstens | maximal | max | ca | circa | etwa | Prozent | in veränderlichen Gewichtsanteilen |
+  in veränderlichen Anteilen | in variablen Anteilen | in wechselnden Anteilen | entspricht | entsprechend | je 100 g | pro 100 g |
+  im Endprodukt | im Gesamtprodukt | bezogen auf das Gesamtprodukt | Fett i Tr | Fett in der Trockenmasse | Fett im Milchanteil | i Tr
+stops: >
+  mindestens haltbar | ungeöffnet | zu verbrauchen bis | haltbar bis | kühl und trocken | trocken lagern | kühl lagern | gekühlt lagern |
+  dunkel lagern | lichtgeschützt | trocken und | vor Wärme | vor Hitze | vor Licht | vor Feuchtigkeit | im Kühlschrank | Aufbewahrung |
+  Aufbewahrungshinweis | Lagerung | Lagerhinweis | nach dem Öffnen | nach Anbruch | nach dem Auftauen | nicht wieder einfrieren |
+  vor Gebrauch | vor dem Öffnen | vor dem Verzehr | gut schütteln | gekühlt genießen | Serviervorschlag | Zubereitungshinweis |
+  Zubereitungsempfehlung | Kochanleitung | Kochzeit | Verzehrempfehlung | hergestellt für | hergestellt von | Hersteller | Vertrieb |
+  vertrieben durch | importiert von | importiert durch | abgefüllt von | abgefüllt für | GmbH | Nettogewicht | Nettofüllmenge |
+  Füllmenge | Abtropfgewicht | www | http | https | Verbraucherservice | Kundenservice | Losnummer | unter Schutzatmosphäre |
+  Schutzatmosphäre | Achtung | Warnhinweis | kann bei übermäßigem Verzehr | Phenylalaninquelle | enthält eine Phenylalaninquelle |
+  kann Aktivität und Aufmerksamkeit | kann die Aktivität | für Vegetarier geeignet | Öko-Kontrollstelle | DE-ÖKO | mehr erfahren |
+  Gesamtzuckergehalt | Pfand
+nutrition: >
+  Nährwerte | Nährwert | Nährwertangaben | Nährwertinformation | Nährwertinformationen | Nährwertdeklaration | Nährwerttabelle |
+  durchschnittliche Nährwerte | Brennwert | Energie | Kalorien | kcal | kj | Kohlenhydrate | davon Zucker | davon gesättigte Fettsäuren |
+  gesättigte Fettsäuren | pro Portion | Referenzmenge
+without: ohne | kein | keine | keinen | frei von | enthält kein | enthält keine | ohne Zusatz von | weder
+free: frei | freie | freier | freies | freien | freiem
+veganClaims: >
+  für Veganer geeignet | geeignet für Veganer | für Vegetarier und Veganer geeignet | für Veganer und Vegetarier geeignet |
+  für vegane Ernährung geeignet | für die vegane Ernährung geeignet | für eine vegane Ernährung geeignet | von Natur aus vegan |
+  veganes Produkt
+vegan: >
+  vegan | vegane | veganer | veganes | veganen | veganem | rein pflanzlich | pflanzenbasiert | auf pflanzlicher Basis |
+  auf Pflanzenbasis
+imitation: Alternative | Ersatz | Imitat | Analog | Art | nach Art | Typ | Style | fleischlos
+vegetarian: vegetarisch | veggie
+plantSource: >
+  pflanzlich | Pflanzen | pflanzlichen Ursprungs | pflanzlicher Ursprung | pflanzlicher Herkunft | aus pflanzlichen Quellen |
+  nicht tierisch | nicht tierischen Ursprungs | mikrobiell | mikrobiologisch | bakteriell | synthetisch
+from: aus | von | vom | gewonnen aus | hergestellt aus | auf Basis von | auf der Basis von | Quelle
+and: und | oder | und oder | sowie | bzw | plus
+with: >
+  mit | in | im | auf | davon | darunter | einschließlich | inkl | u a | unter anderem | angereichert mit | gefüllt mit | überzogen mit |
+  umhüllt von | versetzt mit | als
+links: >
+  der | die | das | den | dem | des | einer | eine | einem | einen | ein | zu | zum | zur | für | durch | nach | je | andere | anderen |
+  anderer | weitere | sonstige
+vitamin: Vitamin | Vitamine | Vit
+classes: >
+  Säuerungsmittel | Säureregulator | Säureregulatoren | Trennmittel | Rieselhilfe | Antiklumpmittel | Schaumverhüter |
+  Antioxidationsmittel | Antioxidans | Antioxidantien | Füllstoff | Trägerstoff | Farbstoff | Lebensmittelfarbstoff | Lebensmittelfarbe |
+  färbendes Lebensmittel | färbende Lebensmittel | Farbstabilisator | Emulgator | Emulgatoren | Schmelzsalz | Festigungsmittel |
+  Geschmacksverstärker | Mehlbehandlungsmittel | Schaummittel | Geliermittel | Überzugsmittel | Feuchthaltemittel | Backtriebmittel |
+  Triebmittel | Lockerungsmittel | Konservierungsstoff | Konservierungsmittel | Treibgas | Packgas | Komplexbildner | Stabilisator |
+  Stabilisatoren | Süßungsmittel | Süßstoff | Zuckeraustauschstoff | Verdickungsmittel | Bindemittel | Gerinnungsmittel | Zusatzstoff |
+  Verarbeitungshilfsstoff
+originPhrases: >
+  Herkunft | Herkunftsland | Ursprung | Ursprungsland | hergestellt in | produziert in | angebaut in | abgefüllt in | verpackt in |
+  abgepackt in | gefangen im | gefangen in | Fanggebiet | Erzeugnis aus | importiert aus
+places: >
+  EU | Nicht-EU | EU-Landwirtschaft | Nicht-EU-Landwirtschaft | Europa | europäisch | Deutschland | deutsch | Österreich |
+  österreichisch | Schweiz | Frankreich | französisch | Italien | italienisch | Spanien | spanisch | Portugal | Griechenland |
+  griechisch | Belgien | belgisch | Niederlande | Holland | niederländisch | holländisch | Polen | polnisch | Dänemark | dänisch |
+  Schweden | Norwegen | norwegisch | Island | Irland | irisch | Schottland | schottisch | England | englisch | Großbritannien | Ungarn |
+  ungarisch | Tschechien | Rumänien | Bulgarien | Serbien | Ukraine | Türkei | türkisch | Marokko | Tunesien | Ägypten | Israel | Iran |
+  Indien | indisch | Pakistan | China | chinesisch | Japan | japanisch | Thailand | thailändisch | Vietnam | Indonesien | Philippinen |
+  Sri Lanka | Ceylon | Asien | asiatisch | Afrika | Südafrika | Ghana | Elfenbeinküste | Madagaskar | USA | amerikanisch | Kanada |
+  kanadisch | Kalifornien | kalifornisch | Alaska | Mexiko | Südamerika | Brasilien | Argentinien | Chile | Peru | Bolivien | Ecuador |
+  Kolumbien | Paraguay | Costa Rica | Dominikanische Republik | Australien | Neuseeland | Bayern | bayerisch | Allgäu | Schwarzwald |
+  Spreewald | Spreewälder | Bodensee | Tirol | Südtirol | Steiermark | steirisch | Alpen | Sizilien | sizilianisch | Piemont | Toskana |
+  Modena | Provence | Mittelmeer | mediterran | Atlantik | Nordostatlantik | Pazifik | Nordsee | Ostsee | Himalaya
+modifiers: >
+  bio | öko | biologisch | ökologisch | biodynamisch | kbA | aus kontrolliert biologischem Anbau | aus kontrolliert ökologischem Anbau |
+  aus biologischem Anbau | aus ökologischem Anbau | aus ökologischer Landwirtschaft | aus biologischer Landwirtschaft |
+  aus kontrolliert biologischer Landwirtschaft | aus kontrolliert ökologischer Landwirtschaft | aus ökologischem Landbau |
+  aus ökologischer Erzeugung | aus biologisch-dynamischem Anbau | Anbau | Landbau | Landwirtschaft | landwirtschaftlich | Erzeugung |
+  kontrolliert | zertifiziert | Demeter | Bioland | Naturland | Fairtrade | fair | gehandelt | aus fairem Handel | Rainforest Alliance |
+  UTZ | RSPO | MSC | ASC | nachhaltig | gentechnikfrei | ohne Gentechnik | gentechnisch | verändert | gU | ggA | DOP | IGP | AOP | halal |
+  koscher | Freiland | Freilandhaltung | Bodenhaltung | Weide | Weidehaltung | Aquakultur | Zucht | Wildfang | Wildsammlung | wilde |
+  wilder | wildes | wilden | regional | heimisch | nicht | pasteurisiert | sterilisiert | ultrahocherhitzt | hocherhitzt | erhitzt |
+  wärmebehandelt | homogenisiert | thermisiert | behandelt | unbehandelt | gehärtet | ungehärtet | umgeestert | fraktioniert |
+  raffiniert | unraffiniert | desodoriert | gebleicht | ungebleicht | angereichert | jodiert | unjodiert | fluoridiert | rekonstituiert |
+  rückverdünnt | rehydriert | rehydratisiert | dehydriert | getrocknet | gefriergetrocknet | sonnengetrocknet | luftgetrocknet |
+  sprühgetrocknet | halbgetrocknet | trocken | dörr | eingedickt | eingedampft | konzentriert | kondensiert | entrahmt | teilentrahmt |
+  fettarm | fettreduziert | fettfrei | vollfett | halbfett | entfettet | entölt | teilentölt | entmineralisiert | entkoffeiniert |
+  entbittert | entsalzt | reduziert | teilweise | teil | ganz | vollständig | stark | schwach | leicht | schonend | doppelt | einfach |
+  zweifach | dreifach | halb | hoch | mechanisch | gepresst | kaltgepresst | kalt | nativ | extra | vergine | gefiltert | filtriert |
+  ungefiltert | gereinigt | destilliert | geklärt | naturtrüb | trüb | klar | alkalisiert | hydrolysiert | Hydrolysat | aufgeschlossen |
+  modifiziert | verarbeitet | verkleistert | quell | texturiert | extrudiert | Extrudat | gepufft | puff | gepoppt | gewalzt | gemahlen |
+  vermahlen | feingemahlen | geschrotet | gequetscht | zerstoßen | zerkleinert | poliert | gesiebt | gemälzt | gekeimt | fermentiert |
+  vergoren | milchsauer | gesäuert | gebraut | gereift | reif | sonnengereift | geräuchert | ungeräuchert | räucher | gepökelt |
+  eingelegt | mariniert | gesalzen | ungesalzen | gezuckert | ungezuckert | gesüßt | ungesüßt | kandiert | karamellisiert | geschwefelt |
+  ungeschwefelt | gewachst | konserviert | tiefgefroren | tiefgekühlt | gefroren | gekühlt | aufgetaut | frisch | roh | rohe | roher |
+  rohes | rohen | rohem | gekocht | vorgekocht | gegart | vorgegart | gedämpft | gedünstet | blanchiert | parboiled | gebacken |
+  vorgebacken | gebraten | angebraten | frittiert | vorfrittiert | gegrillt | geröstet | ungeröstet | röst | getoastet | geschmort |
+  eingeweicht | gequollen | gewaschen | abgetropft | verlesen | ausgewählt | zubereitet | gemischt | emulgiert | stabilisiert |
+  geschmolzen | aufgeschlagen | instant | löslich | aktiv | inaktiv | lebend | vital | zusammengefügt | gewonnen | hergestellt | gehackt |
+  geschnitten | gewürfelt | gerieben | geraspelt | gehobelt | gestiftelt | gerebelt | geschält | ungeschält | entsteint | entkernt |
+  kernlos | entspelzt | halbiert | geviertelt | gebrochen | püriert | passiert | stückig | granuliert | pulverisiert | Stück | Stücke |
+  Stückchen | Scheibe | Würfel | Streifen | Stifte | Stange | Spalten | Ringe | Hälften | Viertel | Splitter | Bruch | Raspel | Späne |
+  Blättchen | Flocken | Chips | Nibs | Granulat | Kristalle | Perlen | Tropfen | Pulver | Puder | Püree | Mus | Mark | Paste | Pulpe |
+  Fruchtfleisch | Fruchtmark | Konzentrat | aus Konzentrat | Isolat | Trockenmasse | Trockensubstanz | Masse | Mischung | Mix |
+  Zubereitung | Erzeugnis | Produkt | Bestandteil | Anteil | Gehalt | Derivat | Fraktion | Komplex | Stoff | flüssig | Lösung | Trester |
+  Blatt | Blätter | Wurzel | Knolle | Stängel | Stiel | Zweig | Spitze | Knospe | Blüte | Blütenblätter | Röschen | Schale | Zeste |
+  Abrieb | Schote | Hülse | Spelzen | Zehe | Harz | Holz | rot | rote | roter | rotes | roten | rotem | grün | weiß | schwarz | gelb |
+  braun | blau | rosa | violett | lila | gold | golden | grau | bunt | hell | dunkel | färbend | süß | süße | süßer | süßes | süßen |
+  sauer | saure | saurer | saures | sauren | bitter | herb | scharf | mild | pikant | würzig | aromatisch | cremig | knusprig | knusper |
+  zart | weich | hart | fest | dick | dünn | fein | grob | groß | klein | mittel | mini | Baby | Riesen | jung | lang | rund | Langkorn |
+  Rundkorn | voll | mager | rein | pur | echt | natur | natürlich | naturbelassen | naturidentisch | künstlich | edel | speise | tafel |
+  koch | back | brat | haushalts | garten | feld | wald | berg | land | winter | sommer | tropisch | exotisch | klassisch | traditionell |
+  original | Qualität | Güteklasse | Premium | Spezial | Auslese | Sorte | Type | essbar | high oleic | ölsäurereich | reich | haltig |
+  verschieden | divers | gesamt | zugesetzt | zugefügt | Zusatz | enthalten | verwendet | zum Färben | zur Färbung | zum Bestreuen |
+  zum Frittieren | wasserfrei | Monohydrat | Dihydrat | Hydrat | Chelat | kristallin | g | mg | kg | ml | cl | Gramm | vol | Brix
