@@ -1,0 +1,38 @@
+import type { BoxedText } from './directions';
+import { last, ratio } from './maths';
+import { dropBetween, type Line } from './upright';
+import { endsOpen, endsSentence, hasSeparator } from './wording';
+
+/** The line spacing round a gap: the least of the drops near it, or one that suits the letters. */
+export function spacingNear(drops: number[], index: number, size: number): number {
+  const near = [drops[index - 2], drops[index - 1], drops[index + 1], drops[index + 2]].filter(
+    (drop) => drop > size * 0.7 && drop < size * 2.6,
+  );
+  return near.length ? near.sort((a, b) => a - b)[near.length > 2 ? 1 : 0] : size * 1.35;
+}
+
+export const dropsIn = (lines: Line[]) =>
+  lines.slice(1).map((line, index) => dropBetween(lines[index], line));
+
+function startsBlock(upper: Line, lower: Line, spacings: number): boolean {
+  const resized = ratio(upper.size, lower.size) > 1.4 && ratio(upper.letter, lower.letter) > 1.4;
+  if (endsSentence(upper.text)) return resized || spacings > 1.45;
+  // A list carries on over lines that the recogniser lost.
+  if (hasSeparator(upper.text) && hasSeparator(lower.text) && !resized) {
+    return spacings > (endsOpen(upper.text) ? 4.5 : 3.3);
+  }
+  return resized || spacings > 1.6;
+}
+
+/** Cuts a column at wider spacing and at changes of type. */
+export function splitIntoBlocks<T extends BoxedText>(column: Line<T>[]): Line<T>[][] {
+  const drops = dropsIn(column);
+  const blocks = [[column[0]]];
+  drops.forEach((drop, index) => {
+    const [upper, lower] = [column[index], column[index + 1]];
+    const spacing = spacingNear(drops, index, Math.min(upper.size, lower.size));
+    if (startsBlock(upper, lower, drop / spacing)) blocks.push([lower]);
+    else last(blocks).push(lower);
+  });
+  return blocks;
+}
