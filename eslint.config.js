@@ -34,6 +34,18 @@ module.exports = defineConfig([
     },
   },
   {
+    // Purchases are verified on the phone. These would send them to a hosted service, or need a secret.
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(verifyPurchase(WithProvider)?|kitApi|iapkitApiKey)$/]',
+          message: "expo-iap's hosted verification must stay unused.",
+        },
+      ],
+    },
+  },
+  {
     files: ['{label,dictionary}/**'],
     ignores: [...TESTS, 'dictionary/build/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },

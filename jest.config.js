@@ -17,6 +17,7 @@ const phone = (platform) => ({
     '<rootDir>/{components,context,hooks,i18n,services,test}/**/*.test.{ts,tsx}',
     '!**/*.node.test.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/store/install.ts'],
   moduleNameMapper: alias,
 });
 
