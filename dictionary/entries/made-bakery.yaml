@@ -58,7 +58,7 @@ entries:
     es: biscote | pan tostado
     it: fette biscottate
     nl: beschuit
-    pt: tosta | torrada
+    pt: tosta
     pl: suchary | sucharki
     short: Bread or biscuit baked twice until dry.
     more: The rusk in sausages is plain wheat and salt, but table and baby rusks often contain milk or egg. Look at its parts.
@@ -379,7 +379,7 @@ entries:
   - id: cake
     name: Cake
     origin: either
-    en: cake | muffin | cupcake | pie | pies | tart
+    en: cake | muffin | cupcake | pie | pies
     fr: gâteau | cake | muffin | tarte | tartelette
     de: Kuchen | Torte | Muffin | Rührteig
     es: pastel | tarta | torta | queque | muffin
@@ -564,7 +564,7 @@ entries:
   - id: rice-noodles
     name: Rice and starch noodles
     origin: plant
-    all: udon | soba | shirataki
+    all: udon | soba
     en: rice noodles | rice vermicelli | glass noodles | udon noodles | soba noodles
     fr: nouilles de riz | vermicelles de riz
     de: Reisnudeln | Glasnudeln

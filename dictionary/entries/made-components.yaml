@@ -302,7 +302,7 @@ entries:
   - id: crispies
     name: Crispies
     origin: either
-    en: crispies | crisps | crunch | clusters
+    en: crispies | crisps | clusters
     fr: croustillants | billettes | pépites croustillantes
     de: Crispies | Crisps | Knusperstückchen | Knusperkugeln
     es: crispies | crujientes de cereales
@@ -320,13 +320,13 @@ entries:
     de: Snack | Knabbergebäck | Knabberartikel
     es: snack | aperitivo | botana
     it: snack | salatini
-    nl: snack | zoutjes
+    nl: snack
     pt: snack | salgadinho | aperitivo
     pl: przekąska
     short: A general word for a savoury or sweet nibble.
     more: The base is normally potato, maize or wheat, and the doubt lies in the flavouring dusted over it. Look for cheese, whey or lactose.
-  - id: casing
-    name: Casing
+  - id: edible-casing
+    name: Edible casing
     origin: either
     en: casing | edible casing
     fr: enveloppe comestible
@@ -393,7 +393,7 @@ entries:
   - id: vegetable-shortening
     name: Vegetable shortening
     origin: plant
-    en: vegetable shortening | vegetable oil shortening | palm shortening | palm oil shortening | vanaspati
+    en: vegetable shortening | vegetable oil shortening | palm oil shortening | vanaspati
     fr: shortening végétal
     de: pflanzliches Backfett
     es: manteca vegetal

@@ -86,20 +86,6 @@ entries:
     pl: cydr | cydru
     short: The fermented juice of apples, or of pears for perry.
     more: Juice and yeast are all that it needs, though some large brands clear it with gelatine, so strict vegans may want to ask.
-  - id: mead
-    name: Mead
-    origin: animal
-    kind: bee
-    en: mead | honey wine
-    fr: hydromel | chouchen
-    de: Met | Honigwein
-    es: hidromiel
-    it: idromele
-    nl: mede | honingwijn
-    pt: hidromel
-    pl: miód pitny
-    short: An alcoholic drink made by fermenting honey with water.
-    more: Honey supplies the sugar, so there is no vegan form of it. Cider or a sweet vegan wine can stand in.
   - id: rum
     name: Rum
     origin: plant
@@ -128,9 +114,9 @@ entries:
   - id: brandy
     name: Brandy
     origin: plant
-    all: brandy | cognac | armagnac | calvados | kirsch | grappa
-    en: fruit brandy
-    fr: eau-de-vie | marc de champagne
+    all: brandy | cognac | armagnac | calvados | grappa
+    en: fruit brandy | kirsch
+    fr: eau-de-vie | kirsch | marc de champagne
     de: Weinbrand | Branntwein | Kirschwasser | Obstbrand | Obstler
     es: coñac | aguardiente | orujo de uva | pisco
     it: acquavite
@@ -168,7 +154,7 @@ entries:
   - id: anise-spirit
     name: Aniseed spirit
     origin: plant
-    all: pastis | ouzo | raki
+    all: pastis | ouzo
     en: anisette
     fr: anisette
     de: Anisschnaps
@@ -279,12 +265,12 @@ entries:
     name: Milkshake
     origin: animal
     kind: dairy
-    en: milkshake | lassi
-    fr: milk-shake | lassi
-    de: Milchshake | Milchmischgetränk | Lassi
-    es: batido de leche | malteada
+    en: milkshake
+    fr: milk-shake
+    de: Milchshake | Milchmischgetränk
+    es: batido de leche
     it: frappè | milkshake
-    nl: milkshake | lassi
+    nl: milkshake
     pt: batido de leite | milk-shake
     pl: koktajl mleczny
     short: A cold drink of milk or yogurt whisked with flavouring.

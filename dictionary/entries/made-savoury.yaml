@@ -78,13 +78,6 @@ entries:
     en: ponzu sauce
     short: A Japanese dipping sauce of soy sauce with citrus or rice wine.
     more: It is usually steeped with bonito flakes, and only some kinds use kelp alone. Look for fish among the allergens.
-  - id: dashi
-    name: Dashi
-    origin: either
-    all: dashi
-    en: dashi stock
-    short: The basic stock of Japanese cooking.
-    more: It is normally made with dried bonito or sardines, although kelp and mushroom versions exist. Look for the words kombu dashi and no fish.
   - id: worcestershire-sauce
     name: Worcestershire sauce
     origin: either
@@ -668,7 +661,7 @@ entries:
     fr: risotto | paëlla | ragoût | gratin
     de: Risotto | Paella | Ragout | Auflauf | Gratin
     es: risotto | paella | guiso | potaje
-    it: risotto | paella | spezzatino
+    it: risotto | paella
     nl: risotto | paella | stoofpot | ragout | nasi | bami
     pt: risoto | paelha | guisado
     pl: risotto | paella | potrawka | zapiekanka
@@ -729,3 +722,25 @@ entries:
     en: poppadom | papad
     short: Thin Indian crisps of black gram flour.
     more: The dough is only pulse flour, salt and spice, dried in the sun and then fried or roasted.
+  - id: tortilla-chips
+    name: Tortilla chips
+    origin: either
+    all: nachos
+    en: tortilla chips | corn chips
+    fr: chips de maïs
+    de: Tortillachips | Maischips
+    es: totopos
+    nl: tortillachips | maïschips
+    pl: nachosy | chipsy kukurydziane
+    short: Triangles of maize dough fried until crisp.
+    more: Salted ones are only maize, oil and salt, while most flavoured ones carry cheese or whey powder. Look at the seasoning.
+  - id: mirepoix
+    name: Soup vegetables
+    origin: plant
+    all: mirepoix
+    de: Suppengrün | Suppengemüse
+    it: soffritto
+    nl: soepgroente
+    pl: włoszczyzna
+    short: Finely chopped carrot and celery with onion or leek.
+    more: The mix is softened at the start of cooking to give soups and sauces their savoury base.

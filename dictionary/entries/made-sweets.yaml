@@ -26,19 +26,6 @@ entries:
     pl: czekolada gorzka | gorzka czekolada | czekolada deserowa | ciemna czekolada
     short: Chocolate with a high share of cocoa and little or no milk.
     more: Many makers still add butterfat to soften it and delay white bloom. Check its parts for butter oil or milk fat.
-  - id: unsweetened-chocolate
-    name: Unsweetened chocolate
-    origin: plant
-    en: unsweetened chocolate
-    fr: chocolat non sucré
-    de: ungesüßte Schokolade
-    es: chocolate sin endulzar
-    it: cioccolato non zuccherato
-    nl: ongezoete chocolade
-    pt: chocolate não adoçado
-    pl: czekolada niesłodzona
-    short: Roasted cocoa beans ground to a paste and set, with no sugar.
-    more: It is the American name for what European labels call cocoa mass.
   - id: milk-chocolate
     name: Milk chocolate
     origin: animal
@@ -467,12 +454,12 @@ entries:
   - id: compote
     name: Compote
     origin: plant
-    en: compote | coulis | apple sauce | fruit sauce | cranberry sauce
+    en: compote | coulis | fruit sauce | cranberry sauce
     fr: compote | coulis | compotée
-    de: Kompott | Apfelmus | Fruchtsoße
+    de: Kompott | Fruchtsoße
     es: compota | coulis
     it: composta | coulis
-    nl: compote | coulis | appelmoes
+    nl: compote | coulis
     pt: compota | coulis
     pl: kompot
     short: Fruit stewed or sieved with a little sugar.
@@ -480,7 +467,7 @@ entries:
   - id: candied-peel
     name: Candied peel
     origin: plant
-    en: candied peel | mixed peel | candied fruit
+    en: candied peel | candied fruit
     fr: fruits confits | écorces confites
     de: Orangeat | Zitronat | Sukkade
     es: fruta confitada | fruta escarchada

@@ -115,7 +115,8 @@ modifiers: >
   sauer | saure | saurer | saures | sauren | bitter | herb | scharf | mild | pikant | würzig | aromatisch | cremig | knusprig | knusper |
   zart | weich | hart | fest | dick | dünn | fein | grob | groß | klein | mittel | mini | Baby | Riesen | jung | lang | rund | Langkorn |
   Rundkorn | voll | mager | rein | pur | echt | natur | natürlich | naturbelassen | naturidentisch | künstlich | edel | speise | tafel |
-  koch | back | brat | haushalts | garten | feld | wald | berg | land | winter | sommer | tropisch | exotisch | klassisch | traditionell |
+  koch | back | haushalts | garten | feld | wald | berg | land | winter | sommer | tropisch | exotisch | klassisch | traditionell |
   original | Qualität | Güteklasse | Premium | Spezial | Auslese | Sorte | Type | essbar | high oleic | ölsäurereich | reich | haltig |
   verschieden | divers | gesamt | zugesetzt | zugefügt | Zusatz | enthalten | verwendet | zum Färben | zur Färbung | zum Bestreuen |
-  zum Frittieren | wasserfrei | Monohydrat | Dihydrat | Hydrat | Chelat | kristallin | g | mg | kg | ml | cl | Gramm | vol | Brix
+  zum Frittieren | wasserfrei | Monohydrat | Dihydrat | Hydrat | Chelat | kristallin | g | mg | kg | ml | cl | Gramm | vol | Brix |
+  Blüten | gehackte | gehackten | gehackter | gebackene | gebackenen | gebackener | gebackenes | Rinde

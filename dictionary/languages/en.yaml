@@ -135,4 +135,4 @@ modifiers: >
   for flavour | for flavor | for tartness | for texture | for consistency | for dusting | for frying | for thickening | for leavening |
   for acidity | used | anhydrous | monohydrate | dihydrate | trihydrate | heptahydrate | hydrate | hydrated | hydrous | chelate |
   chelated | monobasic | dibasic | tribasic | crystalline | colloidal | elemental | buffered | usp | g | mg | mcg | kg | ml | cl | oz |
-  lb | iu | ppm | cfu | gram | vol | brix
+  lb | iu | ppm | cfu | vol | brix | devitalised | devitalized | fine grained | inverted | rectified | inorganic | prebiotic

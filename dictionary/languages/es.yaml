@@ -67,7 +67,7 @@ classes: >
   mejorador de harina | acondicionador de masa | espumante | gelificante | agente de recubrimiento | agentes de recubrimiento |
   agente de glaseado | humectante | gasificante | leudante | leudante químico | leudantes químicos | impulsor | conservador |
   conservante | preservante | gas propelente | gas de envasado | secuestrante | estabilizante | estabilizador | edulcorante | endulzante |
-  espesante | coagulante | aglutinante | aditivo | coadyuvante | agente | ACI | CONS | EMU | EST | ESP | EDU
+  espesante | coagulante | aglutinante | aditivo | coadyuvante | agente | ACI | CONS | EST | ESP | EDU
 originPhrases: >
   origen | país de origen | procedencia | producto de | hecho en | fabricado en | elaborado en | producido en | cultivado en |
   envasado en | importado de | capturado en | criado en | agricultura
@@ -127,4 +127,4 @@ modifiers: >
   exótico | oleico | alto oleico | varios | varias | variado | variedad | diverso | diferente | total | añadido | agregado | adicionado |
   utilizado | presente | para dar color | para conservar | para mantener la frescura | para freír | anhidro | monohidratado |
   monohidrato | dihidratado | hidratado | quelado | quelato | cristalino | monobásico | dibásico | tribásico | g | gr | mg | mcg | kg |
-  ml | cl | ui | ppm | gramo | vol | brix
+  ml | cl | ui | ppm | gramo | vol | brix | pulpas | malteada | malteadas | malteados | marinados | marinadas

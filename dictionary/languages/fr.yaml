@@ -124,23 +124,23 @@ modifiers: >
   acidifié | standardisé | fondu | fouetté | foisonné | aggloméré | encapsulé | micronisé | instantané | soluble | insoluble | actif |
   active | inactif | inactive | désactivé | dévitalisé | vivant | vital | séparé | obtenu | haché | coupé | découpé | tranché | émincé |
   râpé | effilé | ciselé | mixé | pelé | épluché | dénoyauté | épépiné | équeuté | évidé | décortiqué | dépelliculé | émondé | mondé |
-  écossé | cassé | brisé | désossé | découenné | paré | morceau | rondelle | lamelle | lanière | cube | dés | quartier | segment |
-  moitié | bâtonnet | bâton | éclat | brisure | copeau | pépite | paillette | flocon | granule | cristal | cristaux | bille | fragment |
-  julienne | brunoise | poudre | en poudre | pulvérisé | purée | pulpe | pâte de | pâte d' | pâtes de | en pâte | isolat | solide |
-  extrait sec | matière sèche | matière | assortiment | mix | préparation | dérivé | produit | composant | fraction | composé | complexe |
-  substance | liquide | solution | suspension | à base de concentré | à base de concentrés | à base de jus concentré | double | triple |
-  simple | feuille | racine | rhizome | tige | branche | brin | pointe | bourgeon | bouton | fleur | fleurette | sommité | pétale |
-  bulbe | tubercule | écorce | zeste | pelure | gousse | cosse | tégument | enveloppe | sève | résine | bois | cerneau | partie | plante |
-  rouge | vert | blanc | blanche | noir | jaune | brun | roux | rousse | blond | rose | violet | violette | bleu foncé | gris | ambré |
-  pourpre | clair | foncé | coloré | doux | douce | amer | amère | aigre | aigre-doux | acidulé | piquant | fort | épicé | aromatique |
-  parfumé | intense | léger | légère | crémeux | onctueux | moelleux | croustillant | croquant | tendre | dur | dure | durs | dures |
-  mou | molle | ferme | épais | épaisse | lisse | fin | fine | fins | fines | extra-fin | surfin | gros | grosse | grand | petit | moyen |
-  moyenne | géant | jeune | nouveau | nouvelle | long | longue | rond | plat | complet | complète | semi-complet | intégral | intégraux |
-  brut | pur | pure | purs | pures | nature | naturel | naturelle | artificiel | artificielle | identique | véritable | vrai |
-  authentique | traditionnel | traditionnelle | à l'ancienne | artisanal | maison | classique | ordinaire | commun | standard |
-  supérieur | qualité | choix | premier | catégorie | calibre | noble | spécial | alimentaire | comestible | de table | culinaire |
-  pâtissier | boulanger | boulangère | de boulanger | jardin | champ | hiver | été | printemps | saison | exotique | tropical |
-  tropicaux | oléique | divers | varié | variété | différent | plusieurs | total | t45 | t55 | t65 | t80 | t110 | t150 | ajouté |
-  additionné | utilisé | présent | naturellement présent | pour la couleur | pour le goût | pour la texture |
-  pour préserver la fraîcheur | fleurage | anhydre | monohydraté | dihydraté | hydraté | chélaté | cristallin | monobasique | dibasique |
-  tribasique | g | gr | mg | kg | ml | cl | ui | ppm | gramme | vol | brix
+  écossé | cassé | brisé | désossé | découenné | paré | morceau | rondelle | lamelle | lanière | cube | quartier | segment | moitié |
+  bâtonnet | bâton | éclat | brisure | copeau | pépite | paillette | flocon | granule | cristal | cristaux | bille | fragment | julienne |
+  brunoise | poudre | en poudre | pulvérisé | purée | pulpe | pâte de | pâte d' | pâtes de | en pâte | isolat | solide | extrait sec |
+  matière sèche | matière | assortiment | mix | préparation | dérivé | produit | composant | fraction | composé | complexe | substance |
+  liquide | solution | suspension | à base de concentré | à base de concentrés | à base de jus concentré | double | triple | simple |
+  feuille | racine | rhizome | tige | branche | brin | pointe | bourgeon | bouton | fleur | fleurette | sommité | pétale | bulbe |
+  tubercule | écorce | zeste | pelure | gousse | cosse | tégument | enveloppe | sève | résine | bois | cerneau | partie | plante | rouge |
+  vert | blanc | blanche | noir | jaune | brun | roux | rousse | blond | rose | violet | violette | bleu foncé | gris | ambré | pourpre |
+  clair | foncé | coloré | doux | douce | amer | amère | aigre | aigre-doux | acidulé | piquant | fort | épicé | aromatique | parfumé |
+  intense | léger | légère | crémeux | onctueux | moelleux | croustillant | croquant | tendre | dur | dure | durs | dures | mou | molle |
+  ferme | épais | épaisse | lisse | fin | fine | fins | fines | extra-fin | surfin | gros | grosse | grand | petit | moyen | moyenne |
+  géant | jeune | nouveau | nouvelle | long | longue | rond | plat | complet | complète | semi-complet | intégral | intégraux | brut |
+  pur | pure | purs | pures | nature | naturel | naturelle | artificiel | artificielle | identique | véritable | vrai | authentique |
+  traditionnel | traditionnelle | à l'ancienne | artisanal | maison | classique | ordinaire | commun | standard | supérieur | qualité |
+  choix | premier | catégorie | calibre | noble | spécial | alimentaire | comestible | de table | culinaire | pâtissier | boulanger |
+  boulangère | de boulanger | jardin | champ | hiver | été | printemps | saison | exotique | tropical | tropicaux | oléique | divers |
+  varié | variété | différent | plusieurs | total | t45 | t55 | t65 | t80 | t110 | t150 | ajouté | additionné | utilisé | présent |
+  naturellement présent | pour la couleur | pour le goût | pour la texture | pour préserver la fraîcheur | fleurage | anhydre |
+  monohydraté | dihydraté | hydraté | chélaté | cristallin | monobasique | dibasique | tribasique | g | gr | mg | kg | ml | cl | ui |
+  ppm | gramme | vol | brix | longs | fermentée | fermentées | fermentés | toastée | toastées | toastés | croustillante | croustillantes

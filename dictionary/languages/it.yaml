@@ -90,13 +90,13 @@ modifiers: >
   spremuto a freddo | spremitura | a freddo | vergine | extra | extravergine | filtrato | purificato | depurato | chiarificato | gassato |
   frizzante | alcalinizzato | idrolizzato | autolisato | modificato | trasformato | lavorato | nativo | pregelatinizzato | gelatinizzato |
   testurizzato | ristrutturato | estruso | soffiato | espanso | laminato | fioccato | macinato | macinato a pietra | macinata a pietra |
-  rimacinato | frantumato | spezzato | schiacciato | pestato fine | perlato | brillato | setacciato | maltato | germogliato | germinato |
-  fermentato | stagionato | maturato | maturo | invecchiato | affinato | affumicato | marinato | macerato | salato | zuccherato |
-  dolcificato | candito | cristallizzato | caramellato | caramellizzato | sciroppato | conservato | surgelato | congelato | decongelato |
-  refrigerato | fresco | crudo | cotto | precotto | bollito | lessato | scottato | sbollentato | parboiled | al vapore | a vapore |
-  al forno | al naturale | fritto | prefritto | saltato | rosolato | grigliato | arrostito | stufato | tostato | torrefatto | ammollato |
-  lavato | sgocciolato | selezionato | scelto | preparato | miscelato | misto | assortito | emulsionato | stabilizzato | acidificato |
-  fuso | fusa | fusi | montato | agglomerato | incapsulato | micronizzato | istantaneo | solubile | insolubile | attivo | inattivo |
+  rimacinato | frantumato | spezzato | schiacciato | perlato | brillato | setacciato | maltato | germogliato | germinato | fermentato |
+  stagionato | maturato | maturo | invecchiato | affinato | affumicato | marinato | macerato | salato | zuccherato | dolcificato |
+  candito | cristallizzato | caramellato | caramellizzato | sciroppato | conservato | surgelato | congelato | decongelato | refrigerato |
+  fresco | crudo | cotto | precotto | bollito | lessato | scottato | sbollentato | parboiled | al vapore | a vapore | al forno |
+  al naturale | fritto | prefritto | saltato | rosolato | grigliato | arrostito | stufato | tostato | torrefatto | ammollato | lavato |
+  sgocciolato | selezionato | scelto | preparato | miscelato | misto | assortito | emulsionato | stabilizzato | acidificato | fuso |
+  fusa | fusi | montato | agglomerato | incapsulato | micronizzato | istantaneo | solubile | insolubile | attivo | inattivo |
   disattivato | vivo | viva | vivi | vive | vitale | separato | ottenuto | tritato | triturato | tagliato | affettato | grattugiato |
   cubettato | sminuzzato | pelato | sbucciato | denocciolato | snocciolato | sgusciato | decorticato | mondato | disossato | passato |
   pezzo | in pezzi | pezzetto | pezzettino | fetta | fettina | rondella | lamella | listarella | striscia | cubetto | spicchio | metà |
@@ -116,4 +116,5 @@ modifiers: >
   alimentare | commestibile | edibile | da tavola | da cucina | tipo 0 | tipo 00 | tipo 1 | tipo 2 | orto | campo | invernale | estivo |
   stagione | tropicale | esotico | oleico | alto oleico | vari | varie | vario | varietà | diverso | totale | aggiunto | addizionato |
   utilizzato | presente | in superficie | per friggere | per spolvero | anidro | monoidrato | diidrato | idrato | chelato | cristallino |
-  monobasico | bibasico | tribasico | g | gr | mg | mcg | kg | ml | cl | ui | ppm | grammo | vol | brix
+  monobasico | bibasico | tribasico | g | gr | mg | mcg | kg | ml | cl | ui | ppm | grammo | vol | brix | polpe | affettata | affettate |
+  marinati | marinate

@@ -44,7 +44,7 @@ plantSource: >
   bakteryjny | syntetyczny
 from: z | ze | pochodzący z | pochodzące z | otrzymany z | otrzymywany z | uzyskany z | na bazie | źródło
 and: i | oraz | lub | albo | i lub | a także | plus
-with: w | we | w tym | z dodatkiem | wraz z | m in | między innymi | wzbogacony w | wzbogacona w | jako
+with: w | we | w tym | z dodatkiem | wraz z | między innymi | wzbogacony w | wzbogacona w | jako
 links: o | do | na | od | po | dla | przez | inny | inna | inne | innych | innymi | pozostałe
 vitamin: witamina | witaminy | wit
 classes: >
@@ -113,4 +113,4 @@ modifiers: >
   szlachetny | spożywczy | jadalny | stołowy | kuchenny | piekarski | piekarniczy | cukierniczy | typ | ogrodowy | polny | siewny |
   ozimy | letni | tropikalny | egzotyczny | wysokooleinowy | bogaty | różny | ogółem | łącznie | dodany | dodatek | użyty | występujący |
   naturalnie występujące | do smażenia | do posypania | bezwodny | jednowodny | dwuwodny | monohydrat | chelat | krystaliczny | g | mg |
-  kg | ml | gram | obj | brix
+  kg | ml | gram | obj | brix | dzikie | dzikiej | dzikiego | dzikich

@@ -119,4 +119,4 @@ modifiers: >
   horta | campo | inverno | verão | época | tropical | exótico | oleico | alto oleico | vários | várias | variado | variedade | diverso |
   diferente | total | totais | adicionado | acrescentado | utilizado | presente | para dar cor | para polvilhar | para fritar | anidro |
   mono-hidratado | monoidratado | di-hidratado | hidratado | quelato | quelado | cristalino | monobásico | dibásico | tribásico | g | gr |
-  mg | mcg | kg | ml | cl | ui | ppm | vol | brix
+  mg | mcg | kg | ml | cl | ui | ppm | vol | brix | marinados | marinadas
