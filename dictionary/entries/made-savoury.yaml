@@ -735,12 +735,9 @@ entries:
     short: Triangles of maize dough fried until crisp.
     more: Salted ones are only maize, oil and salt, while most flavoured ones carry cheese or whey powder. Look at the seasoning.
   - id: mirepoix
-    name: Soup vegetables
+    name: Mirepoix
     origin: plant
     all: mirepoix
-    de: Suppengrün | Suppengemüse
     it: soffritto
-    nl: soepgroente
-    pl: włoszczyzna
     short: Finely chopped carrot and celery with onion or leek.
     more: The mix is softened at the start of cooking to give soups and sauces their savoury base.
