@@ -31,3 +31,59 @@ export interface IngredientDetails {
   /** The whole description. It begins with `shortDesc`. */
   longDesc: string;
 }
+
+/** What a word that is no ingredient does on a label. Where a phrase is given two roles, the earlier wins. */
+export const ROLES = [
+  'headings',
+  'mayContain',
+  'veganClaims',
+  'contains',
+  'and',
+  'with',
+  'from',
+  'vegan',
+  'vegetarian',
+  'imitation',
+  'likeness',
+  'plantSource',
+  'vitamin',
+  'classes',
+  'without',
+  'free',
+  'originPhrases',
+  'amounts',
+  'links',
+  'places',
+  'modifiers',
+  'nutrition',
+  'stops',
+] as const;
+export type Role = (typeof ROLES)[number];
+
+/** A map as two parallel lists, which parse far faster than an object of as many keys. */
+export interface PackedMap {
+  keys: string;
+  values: number[];
+}
+
+export interface BundledLanguage {
+  headFirst: boolean;
+  endings: string[];
+  joiners: string[];
+  /** Phrases without their spaces, to packed meanings. */
+  exact: PackedMap;
+  stems: PackedMap;
+}
+
+export interface BundledLexicon {
+  version: string;
+  ingredients: Ingredient[];
+  /** `e160a` to an index into `ingredients`. */
+  numbers: PackedMap;
+  /** Each word of any phrase, to one bit for each language that uses it. */
+  words: PackedMap;
+  headings: string[];
+  imitations: Record<string, string[]>;
+  allergens: string[];
+  languages: Record<Language, BundledLanguage>;
+}

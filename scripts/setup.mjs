@@ -8,6 +8,16 @@ await whenStale('node_modules/.installed', ['package-lock.json'], () =>
 
 await whenStale(
   'dictionary/bundled/.built',
-  ['build', 'entries', 'languages', 'fold.ts', 'types.ts'].map((path) => `dictionary/${path}`),
+  [
+    'build',
+    'entries',
+    'languages',
+    'allergens.yaml',
+    'imitations.yaml',
+    'fold.ts',
+    'meaning.ts',
+    'stem.ts',
+    'types.ts',
+  ].map((path) => `dictionary/${path}`),
   () => run('npm', ['run', '-s', 'dictionary']),
 );

@@ -3,17 +3,7 @@ import { join } from 'node:path';
 import { load } from 'js-yaml';
 import { z } from 'zod';
 import { ANIMAL_KINDS, CATEGORIES, LANGUAGES, ORIGINS, type Category, type Language } from '../types';
-
-export const phraseList = z.string().transform((list) =>
-  list
-    .split('|')
-    .map((phrase) => phrase.trim())
-    .filter(Boolean),
-);
-
-const aliasFields = Object.fromEntries(
-  LANGUAGES.map((language) => [language, phraseList.default([])]),
-) as Record<Language, z.ZodDefault<typeof phraseList>>;
+import { fieldsFor, phraseList } from './source';
 
 const entrySchema = z
   .strictObject({
@@ -29,7 +19,7 @@ const entrySchema = z
     otherNumbers: phraseList.default([]),
     sources: z.union([z.literal('any'), phraseList]).optional(),
     all: phraseList.default([]),
-    ...aliasFields,
+    ...fieldsFor(LANGUAGES, phraseList.default([])),
     short: z.string().min(15).max(220).endsWith('.'),
     more: z.string().min(20).endsWith('.'),
   })
@@ -73,4 +63,8 @@ export function readEntries(folder: string, problems: string[]): Entry[] {
 /** The aliases that an entry answers to in one language. */
 export function aliasesOf(entry: Entry, language: Language): string[] {
   return [...entry[language], ...entry.all];
+}
+
+export function numbersOf(entry: Entry): string[] {
+  return entry.number ? [entry.number, ...entry.otherNumbers] : entry.otherNumbers;
 }

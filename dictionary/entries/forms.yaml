@@ -40,34 +40,6 @@ entries:
     pl: olej | olejek | olejki
     short: A fat that is liquid at room temperature, pressed from seeds and fruit or rendered from fish.
     more: Nearly all food oil comes from plants, but the bare word does not rule out fish oil or butter oil. It turns green once the label names a plant or says vegetable.
-  - id: fat
-    name: Fat
-    origin: either
-    sources: any
-    en: fat
-    fr: graisse | matière grasse | gras
-    de: Fett
-    es: grasa | materia grasa
-    it: grasso | materia grassa
-    nl: vet | vetten | vetstof
-    pt: gordura | matéria gorda
-    pl: tłuszcz
-    short: A solid fat, which may come from palm, coconut or shea, or from milk, pigs or cattle.
-    more: The bare word leaves the source open, which is why it is orange. Look for the word vegetable or for the name of a plant beside it.
-  - id: protein
-    name: Protein
-    origin: either
-    sources: any
-    en: protein
-    fr: protéine | protéique
-    de: Protein | Eiweiß
-    es: proteína | proteico
-    it: proteina | proteico
-    nl: eiwit | eiwitten | proteïne
-    pt: proteína | proteico
-    pl: białko | białek | białkowy | proteina
-    short: Concentrated protein, taken from pulses and grains or from milk, egg and meat.
-    more: Its colour depends on the source, which labels nearly always name. In German, Dutch and Polish the same word on its own can also mean egg white.
   - id: fibre
     name: Fibre
     origin: plant
@@ -83,8 +55,7 @@ entries:
     more: It is added for bulk, to hold water or to raise the fibre figure. Food fibre comes from plant cell walls and roots.
   - id: juice
     name: Juice
-    origin: either
-    sources: any
+    origin: plant
     en: juice
     fr: jus
     de: Saft | Säfte | Direktsaft
@@ -93,8 +64,8 @@ entries:
     nl: sap | sappen
     pt: sumo | suco
     pl: sok | soku | soki | soków | sokiem
-    short: Liquid pressed from fruit or vegetables, or run off from cooked meat or shellfish.
-    more: It is green when the label names the plant. With no name beside it, look at the rest of the list to see what was juiced.
+    short: Liquid pressed from fruit or vegetables.
+    more: The juices of meat or shellfish have to be declared with the animal's name, which turns the item red.
   - id: extract
     name: Extract
     origin: either

@@ -40,7 +40,8 @@ veganClaims: >
 vegan: >
   vegan | vegane | veganer | veganes | veganen | veganem | rein pflanzlich | pflanzenbasiert | auf pflanzlicher Basis |
   auf Pflanzenbasis
-imitation: Alternative | Ersatz | Imitat | Analog | Art | nach Art | Typ | Style | fleischlos
+imitation: Alternative | Ersatz | Imitat | Analog | fleischlos
+likeness: Art | Typ | Style
 vegetarian: vegetarisch | veggie
 plantSource: >
   pflanzlich | Pflanzen | pflanzlichen Ursprungs | pflanzlicher Ursprung | pflanzlicher Herkunft | aus pflanzlichen Quellen |

@@ -40,7 +40,8 @@ veganClaims: >
   suitable for vegans | suitable for vegetarians and vegans | suitable for vegans and vegetarians | suitable for a vegan diet |
   vegan friendly | certified vegan | vegan certified | vegan society
 vegan: vegan | plant based
-imitation: alternative | substitute | imitation | analogue | analog | style | type | replacer | mock | meat free | meatless | dairy free | non dairy | egg free
+imitation: alternative | substitute | imitation | analogue | analog | replacer | mock | meat free | meatless | dairy free | non dairy | egg free
+likeness: style | type
 vegetarian: vegetarian | veggie
 plantSource: >
   plant | vegetal | plant origin | vegetable origin | plant source | vegetable source | plant derived | vegetable derived |

@@ -42,7 +42,8 @@ veganClaims: >
   apto para veganos | apta para veganos | apto para vegetarianos y veganos | apto para veganos y vegetarianos | apto para dietas veganas |
   apto para una dieta vegana | adecuado para veganos | apto vegano | certificado vegano | producto vegano
 vegan: vegano | vegana | veganos | veganas | vegan | a base de plantas
-imitation: alternativa | alternativa vegetal | sustituto | sucedáneo | imitación | análogo | símil | estilo | tipo
+imitation: alternativa | alternativa vegetal | sustituto | sucedáneo | imitación | análogo | símil
+likeness: estilo | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetal | vegetales | origen vegetal | de origen vegetal | fuente vegetal | no animal | de origen no animal | microbiano |

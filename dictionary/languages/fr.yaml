@@ -48,9 +48,8 @@ veganClaims: >
   convient aux végétariens et végétaliens | convient aux végétariens et aux végans | convient à un régime végétalien |
   convient à un régime végan | adapté aux végétaliens | certifié végan | produit végan
 vegan: végan | végane | végans | véganes | végétalien | végétalienne | végétaliens | à base de plantes
-imitation: >
-  alternative | alternative végétale | substitut | succédané | imitation | analogue | simili | façon | style | type |
-  spécialité végétale
+imitation: alternative | alternative végétale | substitut | succédané | imitation | analogue | simili | spécialité végétale
+likeness: façon | style | type
 vegetarian: végétarien | végétarienne | végétariens | veggie | végé
 plantSource: >
   végétal | végétale | végétaux | végétales | origine végétale | d'origine végétale | source végétale | non animal | non animale |

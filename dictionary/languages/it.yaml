@@ -37,7 +37,8 @@ veganClaims: >
   adatto ai vegani | adatto a vegani | adatto per vegani | adatto a vegetariani e vegani | adatto ai vegetariani e ai vegani |
   adatto a una dieta vegana | adatto ad una dieta vegana | ideale per vegani | certificato vegano | prodotto vegano | vegan ok
 vegan: vegano | vegana | vegani | vegane | vegan | a base vegetale
-imitation: alternativa | alternativa vegetale | sostituto | surrogato | imitazione | analogo | stile | tipo
+imitation: alternativa | alternativa vegetale | sostituto | surrogato | imitazione | analogo
+likeness: stile | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetale | vegetali | origine vegetale | di origine vegetale | fonte vegetale | non animale | di origine non animale | microbico |

@@ -34,7 +34,8 @@ veganClaims: >
   geschikt voor veganisten | geschikt voor vegetariërs en veganisten | geschikt voor veganisten en vegetariërs |
   geschikt voor een veganistisch dieet | geschikt voor vegans | veganistisch product | vegan gecertificeerd
 vegan: vegan | veganistisch | op plantaardige basis | op plantenbasis
-imitation: alternatief | vervanger | imitatie | analoog | variatie op | stijl | type | namaak | vleesloos
+imitation: alternatief | vervanger | imitatie | analoog | variatie op | namaak | vleesloos
+likeness: stijl | type
 vegetarian: vegetarisch | vega | veggie
 plantSource: >
   plantaardig | planten | plantaardige oorsprong | van plantaardige oorsprong | plantaardige bron | niet dierlijk |

@@ -37,7 +37,8 @@ veganClaims: >
   odpowiedni dla wegan | odpowiednie dla wegan | odpowiednia dla wegan | produkt odpowiedni dla wegan |
   odpowiedni dla wegetarian i wegan | odpowiedni dla wegan i wegetarian | dla wegan | produkt wegański | przyjazny weganom
 vegan: wegański | vegan | na bazie roślin
-imitation: alternatywa | roślinna alternatywa | zamiennik | substytut | imitacja | analog | typu | w stylu | à la | bezmięsny
+imitation: alternatywa | roślinna alternatywa | zamiennik | substytut | imitacja | analog | bezmięsny
+likeness: typu | w stylu | à la
 vegetarian: wegetariański | wege | vege
 plantSource: >
   roślinny | pochodzenia roślinnego | ze źródeł roślinnych | niezwierzęcy | mikrobiologiczny | pochodzenia mikrobiologicznego |

@@ -42,7 +42,8 @@ veganClaims: >
   adequado para vegetarianos e veganos | adequado a vegetarianos e vegans | próprio para veganos | indicado para veganos |
   certificado vegano | produto vegano
 vegan: vegano | vegana | veganos | veganas | vegan | à base de plantas | de base vegetal
-imitation: alternativa | alternativa vegetal | substituto | sucedâneo | imitação | análogo | estilo | tipo
+imitation: alternativa | alternativa vegetal | substituto | sucedâneo | imitação | análogo
+likeness: estilo | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetal | vegetais | origem vegetal | de origem vegetal | fonte vegetal | não animal | de origem não animal | microbiano |

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { fold } from '../fold';
+import { LANGUAGES, ROLES, type Language } from '../types';
+import { fieldsFor, phraseList, readSource } from './source';
+
+const affixList = phraseList.transform((affixes) =>
+  [...new Set(affixes.map(fold))].sort((a, b) => b.length - a.length),
+);
+
+const vocabularySchema = z.strictObject({
+  headFirst: z.boolean(),
+  endings: affixList,
+  joiners: affixList,
+  ...fieldsFor(ROLES, phraseList.default([])),
+});
+
+export type Vocabulary = z.infer<typeof vocabularySchema>;
+
+export function readVocabularies(folder: string): Record<Language, Vocabulary> {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [language, readSource(folder, `${language}.yaml`, vocabularySchema)]),
+  ) as Record<Language, Vocabulary>;
+}

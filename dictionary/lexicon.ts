@@ -1,0 +1,92 @@
+import { bundledLexicon } from './index';
+import { unpackMeaning, type Meaning } from './meaning';
+import { once } from './once';
+import { stem } from './stem';
+import { LANGUAGES, type Ingredient, type Language, type PackedMap } from './types';
+
+function unpackMap({ keys, values }: PackedMap): Map<string, number> {
+  const map = new Map<string, number>();
+  const names = keys.split(' ');
+  for (let index = 0; index < names.length; index++) map.set(names[index], values[index]);
+  return map;
+}
+
+/** One language's phrases. A key is a phrase's folded words with no spaces between them. */
+export class Lexicon {
+  readonly headFirst: boolean;
+  readonly joiners: string[];
+  /** This language's bit in `languagesOfWord`. */
+  readonly bit: number;
+  private readonly endings: string[];
+  private readonly exactKeys: Map<string, number>;
+  private readonly stemKeys: Map<string, number>;
+  private readonly ingredients: Ingredient[];
+
+  constructor(readonly language: Language) {
+    const { languages, ingredients } = bundledLexicon();
+    const source = languages[language];
+    this.headFirst = source.headFirst;
+    this.joiners = source.joiners;
+    this.bit = 1 << LANGUAGES.indexOf(language);
+    this.endings = source.endings;
+    this.exactKeys = unpackMap(source.exact);
+    this.stemKeys = unpackMap(source.stems);
+    this.ingredients = ingredients;
+  }
+
+  stem(word: string): string {
+    return stem(word, this.endings);
+  }
+
+  exact(key: string): Meaning | undefined {
+    const packed = this.exactKeys.get(key);
+    return packed === undefined ? undefined : unpackMeaning(packed, this.ingredients);
+  }
+
+  byStem(stemKey: string): Meaning | undefined {
+    const packed = this.stemKeys.get(stemKey);
+    return packed === undefined ? undefined : unpackMeaning(packed, this.ingredients);
+  }
+
+  /** A single word, in any of its forms. */
+  word(word: string): Meaning | undefined {
+    return this.exact(word) ?? this.byStem(this.stem(word));
+  }
+}
+
+const lexicons: Partial<Record<Language, Lexicon>> = {};
+
+export function lexiconOf(language: Language): Lexicon {
+  return (lexicons[language] ??= new Lexicon(language));
+}
+
+/** Every word of every phrase, with a bit set for each language that uses it. */
+export const languagesOfWord = once(() => unpackMap(bundledLexicon().words));
+
+const numbers = once(() => unpackMap(bundledLexicon().numbers));
+const allergens = once(() => new Set(bundledLexicon().allergens));
+
+/** `number` is lower case, such as `e160a`. */
+export function additiveNumbered(number: string): Ingredient | undefined {
+  const index = numbers().get(number);
+  return index === undefined ? undefined : bundledLexicon().ingredients[index];
+}
+
+/** Whether labels name this food as an allergen, and so not always as a part or a source. */
+export function isAllergen({ id, kind }: Ingredient): boolean {
+  return allergens().has(id) || kind === 'fish' || kind === 'shellfish';
+}
+
+/** Whether plants are sold under this animal food's name. */
+export function isImitated(food: Ingredient): boolean {
+  return food.id in bundledLexicon().imitations;
+}
+
+/** Whether the pair names a plant food, as `oat milk` does and `garlic butter` does not. */
+export function isImitationPair(food: Ingredient, crop: Ingredient): boolean {
+  return isImitated(food) && bundledLexicon().imitations[food.id].includes(crop.id);
+}
+
+export function headingWords(): string[] {
+  return bundledLexicon().headings;
+}

@@ -1,0 +1,100 @@
+import { lexiconOf } from '@/dictionary/lexicon';
+import { LANGUAGES } from '@/dictionary/types';
+import { footnoteSources } from './judge/footnotes';
+import { allergenItems, judgeNodes, type Context, type Judged } from './judge/items';
+import { boxesOf } from './layout/boxes';
+import { findIncompleteness } from './layout/completeness';
+import { locate, type Located } from './locate/lists';
+import { nearnessIndexOf } from './match/nearness';
+import { isHead, type Term } from './match/term';
+import { matchTerms } from './match/terms';
+import { parseList } from './parse/tree';
+import { countStatuses, rate } from './rate';
+import { applyCorrections, overlaps } from './text/corrections';
+import { assignLanguages } from './text/languages';
+import { tokenise } from './text/tokens';
+import { mergeTranslations, newWarnings, type JudgedList } from './translations';
+import type { Correction, LabelItem, LabelNote, LabelText, Reading } from './types';
+
+export const MAX_TEXT_LENGTH = 50_000;
+
+export class TextTooLongError extends Error {
+  constructor() {
+    super(`The text is longer than ${MAX_TEXT_LENGTH} characters. Give one product's label at a time.`);
+    this.name = 'TextTooLongError';
+  }
+}
+
+/** Builds the indexes that the first reading would wait for. */
+export function warmUpReader(): void {
+  LANGUAGES.forEach(lexiconOf);
+  nearnessIndexOf(lexiconOf('en'));
+}
+
+const idsOf = (terms: Term[]) => [...new Set(terms.filter(isHead).map(({ ingredient }) => ingredient.id))];
+
+function toItem(judged: Judged, label: LabelText, corrections: Correction[]): LabelItem {
+  const { start, end, status, ingredient, heads, terms } = judged;
+  const correction = corrections.filter((candidate) => overlaps(candidate, judged)).pop();
+  return {
+    start,
+    end,
+    rawText: label.text.slice(start, end),
+    status,
+    ingredientId: ingredient?.id ?? null,
+    mentionedIds: idsOf(heads),
+    reasons: correction ? [{ kind: 'corrected', text: correction.text }, ...judged.reasons] : judged.reasons,
+    language: terms[0].language,
+    boxes: label.photo ? boxesOf(judged, label) : [],
+  };
+}
+
+function toNotes({ notes }: Located, text: string): LabelNote[] {
+  return notes.map(({ kind, terms }) => ({
+    kind,
+    text: text.slice(terms[0].start, terms[terms.length - 1].end).replace(/\s+/g, ' '),
+    ingredientIds: idsOf(terms),
+  }));
+}
+
+function spanOf({ items, headed, endedByStatement }: JudgedList) {
+  return { start: items[0].start, end: Math.max(...items.map(({ end }) => end)), headed, endedByStatement };
+}
+
+/** Reads a label's text into coloured items and a rating, or gives `null` where it holds no ingredient list. */
+export function readLabel(label: LabelText, corrections: Correction[] = []): Reading | null {
+  const { text, photo } = label;
+  if (text.length > MAX_TEXT_LENGTH) throw new TextTooLongError();
+  const tokens = applyCorrections(tokenise(text), corrections);
+  assignLanguages(tokens);
+  const terms = matchTerms(tokens);
+  const located = locate(terms, photo !== undefined);
+
+  const context: Context = {
+    quote: ({ start, end }) => text.slice(start, end).replace(/\s+/g, ' '),
+    footnoteSources: footnoteSources(located.footnotes),
+  };
+  const judge = (listed: Term[]) => judgeNodes(parseList(listed), context);
+  const { shown, others } = mergeTranslations(
+    located.lists.map((list) => ({ ...list, items: judge(list.terms) })),
+  );
+  const listed = shown.flatMap(({ items }) => items);
+  const statements = located.allergenStatements;
+  // Typed on its own, `Contains: milk` is all that the user has. On a photo it means that the list was missed.
+  const isLoneStatement = !photo && statements.flat().length === terms.length;
+  if (listed.length === 0 && !isLoneStatement) return null;
+
+  const stated = statements.flatMap((statement) => allergenItems(judge(statement)));
+  const judged = [...listed, ...newWarnings(listed, [...others, ...stated])].sort(
+    (a, b) => a.start - b.start,
+  );
+  if (judged.length === 0) return null;
+  const incomplete = photo ? findIncompleteness(label, shown.map(spanOf)) : null;
+  return {
+    rating: rate(judged, incomplete === null),
+    items: judged.map((item) => toItem(item, label, corrections)),
+    counts: countStatuses(judged),
+    notes: toNotes(located, text),
+    incomplete,
+  };
+}

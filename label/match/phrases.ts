@@ -1,0 +1,129 @@
+import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
+import type { Meaning } from '@/dictionary/meaning';
+import { LANGUAGES } from '@/dictionary/types';
+import { startsLine, type Token } from '../text/tokens';
+import { termOf, type Term } from './term';
+
+const LONGEST_PHRASE = 12;
+const SHORTEST_FOREIGN_KEY = 4;
+const COST = { exact: 100, stem: 105, foreign: 150, unknown: 300 };
+
+export interface Match {
+  /** The index after the phrase's last token. */
+  end: number;
+  key: string;
+  meaning: Meaning;
+  lexicon: Lexicon;
+  cost: number;
+}
+
+const isWordLike = (token: Token) => token.kind === 'word' || token.kind === 'number';
+
+/** Punctuation that can stand within a name: `beurre* de cacao`, `FD&C`, `No. 40`, `mono-, di- and …`. */
+function isInnerPunctuation(token: Token, before: Token): boolean {
+  if (token.kind === 'mark' || token.key === '&' || token.key === '/') return before.kind === 'word';
+  if (token.kind === 'stop') return before.kind === 'word' && before.key.length <= 2;
+  return token.kind === 'comma' && before.hyphenated;
+}
+
+/** Whether a word may be a piece of a longer one. `de`, `e` and their like would join up by accident. */
+function canBeFragment(token: Token, lexicon: Lexicon): boolean {
+  return token.key.length > 2 || token.hyphenated || token.gap === 'none' || !lexicon.exact(token.key);
+}
+
+function addMatches(
+  tokens: Token[],
+  start: number,
+  lexicon: Lexicon,
+  extraCost: number,
+  matches: Match[],
+): void {
+  let key = '';
+  let stemKey = '';
+  let words = 0;
+  let joinable = true;
+  let crossesRow = false;
+  for (let at = start; at < tokens.length && words < LONGEST_PHRASE; at++) {
+    const token = tokens[at];
+    if (at > start) {
+      if (token.gap === 'block' && !tokens[at - 1].hyphenated) return;
+      crossesRow ||= token.gap === 'row';
+    }
+    if (!isWordLike(token)) {
+      if (!isInnerPunctuation(token, tokens[at - 1])) return;
+      joinable = false;
+      continue;
+    }
+    words++;
+    key += token.key;
+    stemKey += lexicon.stem(token.key);
+    joinable &&= canBeFragment(token, lexicon);
+    const exact = lexicon.exact(key);
+    const meaning =
+      exact ?? lexicon.byStem(stemKey) ?? (words > 1 ? lexicon.byStem(lexicon.stem(key)) : undefined);
+    if (!meaning || (words > meaning.words && !joinable) || (crossesRow && meaning.ingredient)) continue;
+    matches.push({ end: at + 1, key, meaning, lexicon, cost: (exact ? COST.exact : COST.stem) + extraCost });
+  }
+}
+
+function isWorthBorrowing({ key, meaning: { ingredient, role } }: Match): boolean {
+  return key.length >= SHORTEST_FOREIGN_KEY && (ingredient !== undefined || role !== 'stops');
+}
+
+/** Every phrase that begins at `start`. A word that its list's language lacks is tried in those that have it. */
+export function matchesAt(tokens: Token[], start: number): Match[] {
+  const matches: Match[] = [];
+  const token = tokens[start];
+  if (!isWordLike(token)) return matches;
+  const own = lexiconOf(token.language);
+  addMatches(tokens, start, own, 0, matches);
+  if (matches.length > 0 || token.kind !== 'word') return matches;
+
+  const speakers = (languagesOfWord().get(token.key) ?? 0) & ~own.bit;
+  if (!speakers) return matches;
+  LANGUAGES.forEach((language, bit) => {
+    if (speakers & (1 << bit)) addMatches(tokens, start, lexiconOf(language), COST.foreign, matches);
+  });
+  return matches.filter(isWorthBorrowing);
+}
+
+function toTerm(tokens: Token[], start: number, { end, key, meaning, lexicon }: Match): Term {
+  const term = termOf(tokens[start], tokens[end - 1], key, meaning);
+  let brokenByLine = false;
+  for (let at = start + 1; at < end; at++) {
+    if (!term.repair || term.repair.certainty === 'confusion') term.repair = tokens[at].repair ?? term.repair;
+    brokenByLine ||= startsLine(tokens[at]) && !tokens[at - 1].hyphenated;
+  }
+  if (brokenByLine && meaning.ingredient?.origin === 'plant') {
+    const animalWord = (token: Token) => lexicon.word(token.key)?.ingredient?.origin === 'animal';
+    term.hiddenWord = tokens.slice(start, end).find(animalWord)?.key;
+  }
+  return term;
+}
+
+/** Covers the tokens with as few phrases as can explain them. Between equals, the longer comes first. */
+export function matchPhrases(tokens: Token[], onUnknownWord?: (index: number) => void): Term[] {
+  const costFrom = new Array<number>(tokens.length + 1).fill(0);
+  const chosen = new Array<Match | undefined>(tokens.length);
+  for (let start = tokens.length - 1; start >= 0; start--) {
+    costFrom[start] = costFrom[start + 1] + (isWordLike(tokens[start]) ? COST.unknown : 0);
+    for (const match of matchesAt(tokens, start)) {
+      const cost = match.cost + costFrom[match.end];
+      if (cost > costFrom[start]) continue;
+      const rival = chosen[start];
+      if (cost === costFrom[start] && rival?.end === match.end && rival.meaning.ingredient) continue;
+      costFrom[start] = cost;
+      chosen[start] = match;
+    }
+  }
+
+  const terms: Term[] = [];
+  for (let start = 0; start < tokens.length;) {
+    const match = chosen[start];
+    const token = tokens[start];
+    if (!match && token.kind === 'word') onUnknownWord?.(start);
+    terms.push(match ? toTerm(tokens, start, match) : termOf(token, token, token.key));
+    start = match ? match.end : start + 1;
+  }
+  return terms;
+}

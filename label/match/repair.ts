@@ -1,0 +1,147 @@
+import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
+import { LANGUAGES, type Ingredient } from '@/dictionary/types';
+import type { Repair, Token } from '../text/tokens';
+import { looksNumbered } from './additives';
+import { splitCompound, splitEnds } from './compounds';
+import { undoConfusions } from './confusions';
+import { nearestHeading, nearestWords } from './nearness';
+import { matchesAt } from './phrases';
+
+const CONTEXT_WORDS = 3;
+/** Below this, changing any one letter of an ordinary word spells some animal. */
+const DISTINCTIVE_LENGTH = 6;
+const LATIN_WORD = /^[a-z0-9]+$/;
+const DIGITS_AT_ENDS = /^\d+|\d+$/g;
+
+function respelled(token: Token, key: string, repair?: Repair): Token {
+  return { ...token, key, repair };
+}
+
+function inPieces(token: Token, pieces: string[], repair?: Repair): Token[] {
+  return pieces.map((key, index) => ({
+    ...token,
+    key,
+    repair,
+    gap: index === 0 ? token.gap : 'inside',
+    hyphenated: token.hyphenated && index === pieces.length - 1,
+  }));
+}
+
+function isKnown(word: string, lexicon: Lexicon): boolean {
+  return ((languagesOfWord().get(word) ?? 0) & lexicon.bit) !== 0 || lexicon.word(word) !== undefined;
+}
+
+/** The longest phrase around the word, were it spelled `key`: `cocoa buter` is about cocoa butter, not butter. */
+function readingWith(tokens: Token[], at: number, key: string) {
+  const first = Math.max(0, at - CONTEXT_WORDS);
+  const window = tokens.slice(first, at + CONTEXT_WORDS + 1);
+  const position = at - first;
+  window[position] = respelled(tokens[at], key);
+  let reading: { key: string; words: number; ingredient?: Ingredient } | undefined;
+  for (let start = 0; start <= position; start++) {
+    for (const { end, meaning } of matchesAt(window, start)) {
+      if (end > position && end - start > (reading?.words ?? 0)) {
+        reading = { key, words: end - start, ingredient: meaning.ingredient };
+      }
+    }
+  }
+  return reading;
+}
+
+/** Picks the least vegan of the candidates that fit best, and says whether the others agree with it. */
+function worstFit(tokens: Token[], at: number, candidates: string[]) {
+  const readings = candidates.flatMap((key) => readingWith(tokens, at, key) ?? []);
+  const longest = Math.max(...readings.map(({ words }) => words));
+  const fits = readings.filter(({ words }) => words === longest);
+  const withOrigin = (origin: string) => fits.filter(({ ingredient }) => ingredient?.origin === origin);
+  const animals = withOrigin('animal');
+  const worst = animals[0] ?? withOrigin('either')[0] ?? withOrigin('plant')[0] ?? fits[0];
+  return worst && { ...worst, isAnimal: animals.length > 0, isContested: animals.length < fits.length };
+}
+
+function byConfusion(tokens: Token[], at: number, readings: string[], lexicon: Lexicon): Token[] | undefined {
+  const known = readings.filter((reading) => isKnown(reading, lexicon));
+  const fit = worstFit(tokens, at, known);
+  if (!fit) return undefined;
+  const certainty = fit.isAnimal && fit.isContested ? 'doubtful' : 'confusion';
+  return [respelled(tokens[at], fit.key, { word: fit.key, certainty })];
+}
+
+function byConfusedCompound(token: Token, readings: string[], lexicon: Lexicon): Token[] | undefined {
+  for (const word of readings) {
+    const pieces = splitCompound(word, lexicon);
+    if (pieces?.every((piece) => piece.length > 3 || token.key.includes(piece))) {
+      return inPieces(token, pieces, { word, certainty: 'confusion' });
+    }
+  }
+  return undefined;
+}
+
+function byNearness(tokens: Token[], at: number, lexicon: Lexicon): Token | undefined {
+  const token = tokens[at];
+  const fit = worstFit(tokens, at, nearestWords(token.key, lexicon));
+  if (!fit) return undefined;
+  const lostLetter = fit.key.length > token.key.length;
+  const isWeak = fit.words === 1 && !lostLetter && token.key.length < DISTINCTIVE_LENGTH;
+  const certainty = fit.isAnimal && (fit.isContested || isWeak) ? 'doubtful' : 'near';
+  return respelled(token, fit.key, { word: fit.key, certainty });
+}
+
+/** A word that is only partly known keeps what it says about animals: `Wasserbüffelkäse`, `Mlchpulver`. */
+function byKnownEnds(token: Token, lexicon: Lexicon): Token[] | undefined {
+  const { before, rest, after } = splitEnds(token.key, lexicon);
+  if (rest === token.key) return undefined;
+  const pieces = inPieces(token, [...before, rest, ...after]);
+  const mended = rest.length > 3 && byNearness(pieces, before.length, lexicon);
+  if (mended) pieces[before.length] = mended;
+  else if (lexicon.joiners.length === 0 && rest.length * 3 > token.key.length) {
+    for (const piece of pieces)
+      if (piece.key !== rest) piece.repair = { word: piece.key, certainty: 'doubtful' };
+  }
+  // The unread piece keeps the whole word from being green, however short it is.
+  if (!mended) pieces[before.length].key = token.key;
+  return pieces;
+}
+
+function asForeignCompound(token: Token): Token[] | undefined {
+  for (const language of LANGUAGES) {
+    const lexicon = lexiconOf(language);
+    const pieces = lexicon.joiners.length > 0 && splitCompound(token.key, lexicon);
+    if (
+      pieces &&
+      pieces.every((piece) => piece.length > 3 || lexicon.exact(piece)?.ingredient?.origin === 'either')
+    ) {
+      return inPieces({ ...token, language }, pieces);
+    }
+  }
+  return undefined;
+}
+
+/** What to read in place of the unknown word at `at`, trying the surest explanations first. */
+export function repairWord(tokens: Token[], at: number): Token[] | undefined {
+  const token = tokens[at];
+  const { key } = token;
+  const lexicon = lexiconOf(token.language);
+  if (key.length < 2 || !LATIN_WORD.test(key) || looksNumbered(key) || isKnown(key, lexicon))
+    return undefined;
+
+  // A percentage or a footnote number that touches the word.
+  const letters = key.replace(DIGITS_AT_ENDS, '');
+  if (letters.length > 2 && letters !== key && isKnown(letters, lexicon)) return [respelled(token, letters)];
+
+  const readings = key.length > 2 ? undoConfusions(key) : [];
+  const confused = byConfusion(tokens, at, readings, lexicon);
+  if (confused) return confused;
+
+  const near = byNearness(tokens, at, lexicon);
+  const nearAnimal = near && lexicon.word(near.key)?.ingredient?.origin === 'animal';
+  const pieces = splitCompound(letters, lexicon);
+  if (pieces && !(nearAnimal && near.key.length > key.length)) return inPieces(token, pieces);
+
+  const heading = nearestHeading(key);
+  if (heading && !near?.repair) return [respelled(token, heading)];
+  if (near) return [near];
+  return (
+    byConfusedCompound(token, readings, lexicon) ?? asForeignCompound(token) ?? byKnownEnds(token, lexicon)
+  );
+}

@@ -1,0 +1,61 @@
+import type { Meaning } from '@/dictionary/meaning';
+import type { Ingredient, Role } from '@/dictionary/types';
+import type { Token } from '../text/tokens';
+
+/** A dictionary phrase, an unknown word or a punctuation mark. */
+export interface Term extends Token {
+  ingredient: Ingredient | undefined;
+  role: Role | undefined;
+  /** Written as an additive number. */
+  numbered: boolean;
+  /** An animal word that this plant phrase would hide if a comma was lost at the line break inside it. */
+  hiddenWord: string | undefined;
+}
+
+export interface IngredientTerm extends Term {
+  ingredient: Ingredient;
+}
+
+/** Spelled out, because object spread is slow on an engine with no JIT and this runs for every word. */
+export function termOf(first: Token, last: Token, key: string, meaning?: Partial<Meaning>): Term {
+  return {
+    kind: meaning ? 'word' : first.kind,
+    start: first.start,
+    end: last.end,
+    key,
+    gap: first.gap,
+    hyphenated: last.hyphenated,
+    language: first.language,
+    repair: first.repair,
+    ingredient: meaning?.ingredient,
+    role: meaning?.role,
+    numbered: false,
+    hiddenWord: undefined,
+  };
+}
+
+export function namesIngredient(term: Term): term is IngredientTerm {
+  return term.ingredient !== undefined;
+}
+
+export function isAnimal(term: Term): term is IngredientTerm {
+  return term.ingredient?.origin === 'animal';
+}
+
+/** Names a food in its own right. A plant word that also has a role, such as `vegetable`, does so only alone. */
+export function isHead(term: Term): term is IngredientTerm {
+  return term.ingredient !== undefined && (term.role === undefined || term.ingredient.origin === 'animal');
+}
+
+/** Stray letters are specks and logos more often than words. */
+export function isUnknown(term: Term): boolean {
+  return term.kind === 'word' && !term.ingredient && !term.role && term.key.length > 2;
+}
+
+export function isConjunction(term: Term): boolean {
+  return term.kind === 'and' || term.role === 'and';
+}
+
+export function isAmount(term: Term): boolean {
+  return term.kind === 'quantity' || term.kind === 'number' || term.role === 'amounts';
+}

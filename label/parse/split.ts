@@ -1,0 +1,101 @@
+import { lexiconOf } from '@/dictionary/lexicon';
+import { formsImitation, takesSource } from '../judge/pairs';
+import { isConjunction, isHead, isUnknown, type IngredientTerm, type Term } from '../match/term';
+import { startsLine } from '../text/tokens';
+
+const isForm = (term: Term) => term.ingredient?.category === 'form' || term.ingredient?.sources === 'any';
+const isMainWord = (term: Term) => (isHead(term) && term.ingredient.category !== 'form') || isUnknown(term);
+const isContent = (term: Term) => term.ingredient !== undefined || isUnknown(term) || term.role === 'classes';
+const MOST_FOODS_IN_A_NAME = 2;
+
+/** `natural and artificial flavours` and `vegetable oils and fats` are one item each. */
+function sharesWords(left: Term[], right: Term[]): boolean {
+  if (!left.some(isContent) || !right.some(isContent)) return true;
+  if (left.some(({ role }) => role === 'without')) return !right.some(({ role }) => role === 'modifiers');
+  const isBareForm = (part: Term[]) =>
+    part.every((term) => isForm(term) || !isContent(term)) && !part.some(hasSource);
+  const hasForm = (part: Term[]) => part.some((term) => isForm(term) && term.ingredient?.id !== 'flavouring');
+  return hasForm(left) && hasForm(right) && (isBareForm(left) || isBareForm(right));
+}
+
+const hasSource = (term: Term) => term.role === 'plantSource';
+
+function splitAtConjunctions(terms: Term[]): Term[][] {
+  const parts: Term[][] = [[]];
+  for (const term of terms) {
+    const splits =
+      term.gap !== 'inside' && (isConjunction(term) || term.role === 'with' || term.role === 'contains');
+    if (splits && parts[parts.length - 1].length > 0) parts.push([]);
+    parts[parts.length - 1].push(term);
+  }
+  const items = [parts[0]];
+  for (const part of parts.slice(1)) {
+    const left = items[items.length - 1];
+    const isJoined = isConjunction(part[0])
+      ? sharesWords(left, part)
+      : !part.some(isContent) || !left.some(isContent);
+    if (isJoined && left.length < 40) left.push(...part);
+    else items.push(part);
+  }
+  return items;
+}
+
+function isPair(first: IngredientTerm, second: IngredientTerm): boolean {
+  const [noun, source] = lexiconOf(first.language).headFirst ? [first, second] : [second, first];
+  return (
+    first.ingredient === second.ingredient ||
+    (second.numbered && !first.numbered && first.ingredient.category === 'substance') ||
+    formsImitation(noun.ingredient, source.ingredient) ||
+    takesSource(noun.ingredient, source.ingredient)
+  );
+}
+
+/** Whether two foods with no separator between them are two items, the comma being lost. */
+function standApart(terms: Term[], from: number, to: number, foods: number): boolean {
+  const [first, second] = [terms[from], terms[to]];
+  const between = terms.slice(from + 1, to + 1);
+  if (between.every(({ gap }) => gap === 'inside') || between.some(({ role }) => role === 'without'))
+    return false;
+  if (isHead(first) && isHead(second) && isPair(first, second)) return false;
+  const isLinked = between.some(
+    ({ role }) => role === 'links' || role === 'from' || role === 'free' || role === 'likeness',
+  );
+  if (isLinked || terms[to + 1]?.role === 'free') return false;
+  if (between.some((term, at) => startsLine(term) && !terms[from + at].hyphenated)) return true;
+  if (isUnknown(first) || isUnknown(second)) return foods > MOST_FOODS_IN_A_NAME + 1;
+  return foods > MOST_FOODS_IN_A_NAME || (first.numbered && second.numbered);
+}
+
+/** The first word of the second of two items: modifiers and forms go with the food on their own side. */
+function boundaryBetween(terms: Term[], from: number, to: number): number {
+  const indexes = Array.from({ length: to - from }, (_, offset) => from + 1 + offset);
+  const { headFirst } = lexiconOf(terms[to].language);
+  const opensWord = (at: number) => terms[at].gap !== 'inside';
+  const isTrailing = (at: number) => terms[at].kind !== 'word' || isForm(terms[at]) !== headFirst;
+  return (
+    indexes.find((at) => terms[at].role === 'classes' && opensWord(at)) ??
+    indexes.find((at) => startsLine(terms[at])) ??
+    indexes.find((at) => opensWord(at) && (at === to || !isTrailing(at))) ??
+    to
+  );
+}
+
+function splitRun(terms: Term[]): Term[][] {
+  const mains = terms.flatMap((term, at) => (isMainWord(term) ? [at] : []));
+  const isMarked = terms.some(({ role }) => role === 'vegan' || role === 'imitation');
+  const wholeWords = mains.filter(
+    (at, index) => index === 0 || terms[at].start !== terms[mains[index - 1]].start,
+  );
+  const foods = wholeWords.length - (isMarked ? 1 : 0);
+  const cuts = [0];
+  for (let index = 1; index < mains.length; index++) {
+    const [from, to] = [mains[index - 1], mains[index]];
+    if (standApart(terms, from, to, foods)) cuts.push(boundaryBetween(terms, from, to));
+  }
+  return cuts.map((cut, index) => terms.slice(cut, cuts[index + 1]));
+}
+
+/** Splits the words between two separators into items: at `and`, at `with`, and where a separator was lost. */
+export function splitItems(terms: Term[]): Term[][] {
+  return terms.length === 1 ? [terms] : splitAtConjunctions(terms).flatMap(splitRun);
+}

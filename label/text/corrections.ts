@@ -1,0 +1,22 @@
+import type { Correction, Range } from '../types';
+import { tokenise, type Token } from './tokens';
+
+export function overlaps(a: Range, b: Range): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
+/** Swaps in the user's words. They take the range of what they replace, so the item keeps its rectangles. */
+export function applyCorrections(tokens: Token[], corrections: Correction[]): Token[] {
+  return corrections.reduce((current, correction) => {
+    const first = current.findIndex((token) => overlaps(token, correction));
+    if (first < 0) return current;
+    const typed = tokenise(correction.text).map((token, index) => ({
+      ...token,
+      start: correction.start,
+      end: correction.end,
+      gap: index === 0 ? current[first].gap : token.gap,
+    }));
+    const rest = current.slice(first).filter((token) => !overlaps(token, correction));
+    return [...current.slice(0, first), ...typed, ...rest];
+  }, tokens);
+}
