@@ -62,6 +62,7 @@ entries:
     kind: bee
     all: gelée royale
     en: royal jelly
+    fr: gelées royales
     de: Weiselfuttersaft | Gelee Royal | Königinnenfuttersaft
     es: jalea real
     it: pappa reale | gelatina reale
@@ -236,7 +237,7 @@ entries:
     origin: animal
     kind: insect
     all: gusano de maguey | sal de gusano
-    en: agave worm | maguey worm | mezcal worm | worm | worms | mopane worm | caterpillar | witchetty grub | waxworm
+    en: agave worm | maguey worm | mezcal worm | mopane worm | caterpillar | witchetty grub | waxworm
     fr: chenille | ver d'agave
     de: Agavenraupe | Raupe
     es: gusano | chinicuil | oruga de maguey
@@ -261,3 +262,61 @@ entries:
     pl: czarna mucha
     short: A fly whose larvae are reared on food waste for protein and fat.
     more: The meal goes chiefly into pet food and fish feed. Products based on yeast or pulses offer novel protein without the larvae.
+  - id: stingless-bee-honey
+    name: Stingless bee honey
+    origin: animal
+    kind: bee
+    en: stingless bee honey | sugarbag | melipona honey
+    fr: miel de mélipone
+    de: Meliponenhonig
+    es: miel de melipona | miel melipona
+    it: miele di melipona
+    nl: meliponahoning
+    pt: mel de jataí | mel de uruçu
+    pl: miód melipona
+    short: A thin, sour honey from small tropical bees that store it in wax pots.
+    more: A colony makes only about a kilogram a year, and needs it. Coconut blossom syrup is a tropical sweetener taken from a plant.
+  - id: oxymel
+    name: Oxymel and honey vinegar
+    origin: animal
+    kind: bee
+    all: oxymel
+    en: honey vinegar | honegar
+    fr: vinaigre de miel
+    de: Honigessig | Sauerhonig
+    es: vinagre de miel | ojimiel
+    it: aceto di miele | ossimele
+    nl: honingazijn
+    pt: vinagre de mel | oximel
+    pl: ocet miodowy | oksymel
+    short: Honey mixed with vinegar, or fermented until it turns into vinegar.
+    more: It is sold as a herbal tonic and used in dressings. Cider vinegar with maple syrup is as sweet and sharp.
+  - id: scale-insect
+    name: Kermes and lac dye
+    origin: animal
+    kind: insect
+    all: Kermes vermilio | Kerria lacca
+    en: kermes | lac dye | laccaic acid
+    fr: kermès | acide laccaïque
+    de: Kermes | Laccainsäure
+    es: quermes | ácido lacaico
+    it: chermes | acido laccaico
+    nl: kermes
+    pt: quermes
+    pl: kermes | czerwiec polski
+    short: Red dyes crushed from sap-sucking scale insects related to the cochineal.
+    more: Lac dye still colours some drinks and sweets in Japan and China. Beetroot and radish extracts give reds from plants.
+  - id: scorpion
+    name: Scorpions and other novelty bugs
+    origin: animal
+    kind: insect
+    en: scorpion | tarantula | cicada | giant water bug | beetle | cockroach
+    fr: scorpion | mygale | punaise d'eau
+    de: Skorpion | Vogelspinne | Zikade
+    es: alacrán | escorpión | jumil | jumiles | ahuautle
+    it: scorpione | tarantola
+    nl: schorpioen | vogelspin
+    pt: escorpião | tarântula
+    pl: skorpion | ptasznik
+    short: Small creatures set whole in lollipops and spirits or fried as street snacks.
+    more: They are there mainly as a dare. Scorpion chilli is a pepper and gives a thrill with no animal.

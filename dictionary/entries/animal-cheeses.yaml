@@ -76,7 +76,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: fromage frais | fromage blanc | petit-suisse
+    all: fromage frais | fromage blanc | petit-suisse | petits-suisses
     fr: faisselle | fromages frais | fontainebleau
     es: queso batido
     pl: serek homogenizowany
@@ -130,6 +130,16 @@ entries:
     pl: cheddara
     short: A firm cow's milk cheese from Somerset, now made all over the world.
     more: Its powder flavours most cheese crisps and boxed macaroni. Nutritional yeast with a little mustard comes close in a sauce.
+  - id: british-cheese
+    name: British territorial cheese
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: double gloucester | caerphilly
+    en: single gloucester | cheshire cheese | lancashire cheese | sage derby | derby cheese | dunlop cheese | cornish yarg | yarg | lincolnshire poacher | stinking bishop | crowdie | caboc | dubliner | red windsor | berkswell | tunworth | gubbeen | coolea
+    it: doppio gloucester
+    short: A traditional cow's milk cheese named after a British or Irish county or town.
+    more: They range from crumbly Caerphilly to Double Gloucester, which is dyed with annatto. Most now use microbial rennet, but all are dairy, unlike the coconut-based blocks sold beside them.
   - id: stilton
     name: Stilton
     origin: animal
@@ -166,7 +176,7 @@ entries:
     kind: dairy
     vegetarian: no
     all: grana padano | trentingrana
-    it: grana | granone lodigiano
+    it: granone lodigiano | formaggio grana
     short: A hard grating cheese of partly skimmed cow's milk from the Po valley.
     more: It is set with calf rennet and often preserved with lysozyme from eggs. Toasted breadcrumbs with garlic are the old Italian topping that needs neither.
   - id: pecorino
@@ -176,6 +186,7 @@ entries:
     vegetarian: no
     all: pecorino | pecorino romano | pecorino sardo | pecorino toscano | fiore sardo
     en: romano cheese
+    fr: fromage romano
     es: queso romano | queso sardo
     it: pecorini | canestrato
     short: A salty Italian cheese of sheep's milk, usually set with lamb rennet.
@@ -232,6 +243,7 @@ entries:
     kind: dairy
     vegetarian: no
     all: fontina | fontal | fromadzo
+    fr: fontine
     short: An Alpine cow's milk cheese from the Aosta valley, made with calf rennet.
     more: It is the base of Italian fonduta and a common filling for gnocchi. A sauce of potato, oil and nutritional yeast is as silky.
   - id: asiago
@@ -247,10 +259,10 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: stracchino | crescenza | robiola | squacquerone | caciotta | bel paese
-    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | italico | raviggiolo | prescinseua | casciotta | burrino | tuma | stracciatella vaccina | marzolino
+    all: squacquerone | caciotta | bel paese
+    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | raviggiolo | prescinseua | casciotta | burrino | tuma | stracciatella vaccina | marzolino
     short: A young, mild Italian cheese of cow, goat or sheep's milk.
-    more: Kinds such as stracchino and squacquerone are spread inside piadina and focaccia. Italian shops sell soya and rice versions for the same use.
+    more: Kinds such as squacquerone and casatella are spread inside piadina and focaccia. Italian shops sell soya and rice versions for the same use.
   - id: italian-hard-cheese
     name: Italian aged cheese
     origin: animal
@@ -290,6 +302,7 @@ entries:
     kind: dairy
     vegetarian: no
     all: comté | beaufort
+    en: abondance cheese
     fr: abondance
     short: Large pressed cheeses of raw cow's milk from the French Jura and Alps.
     more: A wheel of Comté takes about 400 litres of milk and is set with calf rennet. Aged nut cheeses have some of the same sweetness.
@@ -307,9 +320,9 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: appenzeller | sbrinz | tête de moine | vacherin | vacherin fribourgeois | schabziger
+    all: sbrinz | tête de moine | vacherin | vacherin fribourgeois | schabziger
     en: alpine cheese
-    fr: appenzell | étivaz
+    fr: étivaz
     de: Bergkäse | Alpkäse | Almkäse | Heumilchkäse | Hobelkäse | Mutschli | Räßkäse
     it: formaggio di malga
     nl: bergkaas
@@ -345,7 +358,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: danablu | cambozola | fourme d'ambert | bleu d'auvergne | saint agur | cabrales
+    all: danablu | cambozola | fourme d'ambert | bleu d'auvergne | saint agur | bleu de bresse | bleu de gex | fourme de montbrison
     en: blue cheese | bleu cheese | danish blue | cashel blue | blue vinny | maytag blue
     fr: fromage bleu | fromage à pâte persillée | fourme | bleu des causses | bleu de gex | bleu de bresse | bresse bleu | bleu du vercors
     de: Blauschimmelkäse | Edelpilzkäse | Schimmelkäse | Bavaria blu
@@ -369,8 +382,8 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: chaource | brillat-savarin | saint-marcellin | saint-félicien | boursin | neufchâtel
-    fr: saint-albray | caprice des dieux | chaumes | boursault | saint-andré | explorateur | carré de l'est | olivet cendré | gaperon | pérail | kiri | saint-môret | tartare ail et fines herbes | vache qui rit | pavé d'affinois | délice de bourgogne
+    all: chaource | brillat-savarin | saint-marcellin | saint-félicien | neufchâtel
+    fr: saint-albray | caprice des dieux | chaumes | boursault | saint-andré | explorateur | carré de l'est | olivet cendré | gaperon | pérail | kiri | saint-môret | vache qui rit | pavé d'affinois | délice de bourgogne
     short: A creamy French cheese, fresh or briefly ripened, mostly of cow's milk.
     more: Several, such as Brillat-Savarin, have extra cream stirred into the curd. Herb and garlic spreads based on almonds are the easiest swap.
   - id: washed-rind-cheese
@@ -378,27 +391,28 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: époisses | maroilles | livarot | pont-l'évêque | limburger | romadur
-    fr: munster | munster géromé | langres | mont d'or | soumaintrain | vieux lille | boulette d'avesnes | herve
-    de: Münsterkäse | Weißlacker | Backsteinkäse | Rotschmierkäse
+    all: livarot | pont-l'évêque | limburger | romadur
+    en: langres
+    fr: langres | soumaintrain | vieux lille | boulette d'avesnes | herve
+    de: Weißlacker | Backsteinkäse | Rotschmierkäse
     nl: hervekaas | rommedoe
     short: A soft cow's milk cheese rubbed with brine or spirits until it turns orange and pungent.
-    more: Maroilles and Munster flavour tarts and sauces in northern and eastern France. Chinese fermented bean curd is the plant food with the nearest aroma.
+    more: Livarot and Limburger owe their smell to bacteria on the rind. Chinese fermented bean curd is the plant food with the nearest aroma.
   - id: french-pressed-cheese
     name: French pressed cheese
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: mimolette | morbier | saint-nectaire | ossau-iraty | tomme | port salut | saint-paulin | babybel
-    fr: cantal | laguiole | tome | tome fraîche | tomme de savoie | tome des bauges | tommette | bethmale | etorki | salers AOP | vieux pané | chamois d'or
+    all: tomme | port salut | saint-paulin | babybel
+    fr: tome | tomme de savoie | tome des bauges | tommette | bethmale | vieux pané | chamois d'or
     short: A semi-firm French cheese whose curd is pressed but not cooked.
-    more: The family includes Cantal, Morbier and the many mountain tommes, of cow or sheep's milk. For aligot, mashed potato can be made stretchy with tapioca starch.
+    more: The family includes Saint-Paulin and the many mountain tommes, of cow or sheep's milk. Nut-based tommes are aged in the same shape.
   - id: goat-cheese
     name: Goat's cheese
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: chèvre | crottin | chabichou | picodon | rocamadour
+    all: chèvre | crottin | chabichou | picodon | rocamadour | sainte-maure de touraine
     en: goat's cheese | goat cheese
     fr: fromage de chèvre | bûche de chèvre | crottin de chavignol | sainte-maure | valençay | selles-sur-cher | pélardon | banon | cabécou | pouligny-saint-pierre | rigotte | mothais
     de: Ziegenkäse | Ziegenfrischkäse
@@ -452,7 +466,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: kefalotyri | kefalograviera | graviera | kasseri | kashkaval | kaşar | tulum peyniri | akkawi | nabulsi | sulguni | anthotyro | peynir | cașcaval | trappista | hermelín | korbáčik
+    all: kefalotyri | kefalograviera | graviera | tulum peyniri | akkawi | nabulsi | sulguni | anthotyro | peynir | trappista | hermelín | korbáčik
     short: A regional cheese from the lands between Hungary and the Levant, often of sheep's milk.
     more: These are fried as saganaki or baked into börek and knafeh. Pastries filled with potato, spinach or nuts are the ones to check instead.
   - id: gouda
@@ -483,7 +497,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: maasdam | maasdammer | maasdamer | leerdammer | beemster | old amsterdam | passendale
+    all: beemster | old amsterdam | passendale
     en: leyden cheese
     nl: boerenkaas | leidse kaas | komijnekaas | nagelkaas | graskaas | belegen kaas | oude kaas | jonge kaas | abdijkaas | rookkaas | kernhem | milner | parrano | maredsous
     short: A semi-hard cow's milk cheese from the Low Countries, sometimes spiced with cumin or cloves.
@@ -493,18 +507,19 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: tilsiter | tilsit | butterkäse | obatzda | obazda | liptauer
-    de: Harzer Käse | Harzer Roller | Handkäse | Sauermilchkäse | Graukäse | Steppenkäse | Wilstermarschkäse | Quargel | Rauchkäse | Räucherkäse | Bierkäse | Moosbacher | Spundekäs | Obatzter | Milbenkäse
-    short: A cow's milk cheese or cheese spread from the German-speaking countries.
-    more: The range runs from mild Butterkäse to sour, nearly fat-free Harzer. Sunflower-seed spreads are the common plant choice for the same bread.
+    all: butterkäse
+    de: Steppenkäse | Wilstermarschkäse | Rauchkäse | Räucherkäse | Bierkäse | Moosbacher | Milbenkäse
+    short: A cow's milk cheese from the German-speaking countries.
+    more: The range runs from mild Butterkäse to smoked and beer-washed kinds. Sunflower-seed spreads are the common plant choice for the same bread.
   - id: nordic-cheese
     name: Nordic cheese
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: havarti | jarlsberg | danbo | esrom | samsø | maribo | västerbotten | västerbottensost | prästost | herrgård | grevé | norvegia | brunost | gjetost | geitost | leipäjuusto | fynbo
+    all: danbo | esrom | samsø | maribo | västerbotten | västerbottensost | prästost | herrgård | grevé | leipäjuusto | fynbo
+    en: norvegia cheese
     short: A cheese from Denmark, Sweden, Norway or Finland, mostly mild and made for slicing.
-    more: Even brown, fudge-like brunost is dairy, being whey boiled down with cream. Oat-based slices and spreads are easy to find in the region.
+    more: Aged kinds such as Västerbotten flavour pies, crispbreads and crisps. Oat-based slices and spreads are easy to find in the region.
   - id: manchego
     name: Manchego
     origin: animal
@@ -518,17 +533,17 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: idiazábal | torta del casar | majorero | arzúa-ulloa | zamorano
+    all: torta del casar | majorero | arzúa-ulloa | zamorano
     es: queso de tetilla | tetilla | mahón | roncal | queso de burgos | san simón da costa | queso ibérico | ibores | garrotxa | afuega'l pitu | cebreiro | payoyo | queso de la serena | tronchón | queso curado | queso semicurado | queso tierno
-    short: A Spanish cheese of sheep, goat or cow's milk, from smoky Idiazábal to soft tetilla.
+    short: A Spanish cheese of sheep, goat or cow's milk, from salty Mahón to soft tetilla.
     more: A few are curdled with thistle flowers in place of rennet, which makes them vegetarian but not vegan. Olives and marinated artichokes are tapas without milk.
   - id: portuguese-cheese
     name: Portuguese regional cheese
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: queijo serra da estrela | queijo são jorge
-    pt: queijo da serra | queijo da ilha | queijo de azeitão | queijo de serpa | queijo de nisa | queijo de évora | rabaçal | terrincho | queijo de castelo branco | queijo curado | queijo amanteigado | queijo fresco
+    all: queijo são jorge
+    pt: queijo da ilha | queijo de azeitão | queijo de serpa | queijo de nisa | queijo de évora | rabaçal | terrincho | queijo de castelo branco | queijo curado | queijo amanteigado | queijo fresco
     short: A Portuguese cheese, typically of sheep's milk on the mainland and cow's milk in the Azores.
     more: The runny mountain kinds are set with cardoon, a thistle, but the milk is still an animal's. Lupin beans are the local plant snack to have with wine.
   - id: requeijao
@@ -562,11 +577,11 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: cotija | queso oaxaca | asadero | queso chihuahua
-    en: queso | queso quesadilla | oaxaca cheese | chihuahua cheese | enchilado cheese | anejo cheese
-    es: queso añejo | queso menonita | queso de hebra | queso adobera | queso doble crema
+    all: asadero | queso chihuahua
+    en: queso | queso quesadilla | chihuahua cheese | enchilado cheese | anejo cheese
+    es: queso añejo | queso menonita | queso adobera | queso doble crema
     short: A Mexican cow's milk cheese, either stringy for melting or dry for grating.
-    more: Cotija coats street corn, and Oaxaca fills quesadillas. Refried beans cooked in oil, or squash flowers, are traditional fillings without it.
+    more: Asadero and Chihuahua are melted into dips and burritos. Refried beans cooked in oil, or squash flowers, are traditional fillings without it.
   - id: south-american-cheese
     name: South American cheese
     origin: animal
@@ -607,3 +622,254 @@ entries:
     pl: ser tylżycki | tylżycki | ser podlaski | ser morski | ser królewski | ser salami | ser zamojski | ser koryciński | ser radamer | radamer | ser bursztyn | ser liliput | ser wędzony | rolada ustrzycka | ser smażony
     short: A mild, semi-hard cow's milk cheese from Poland.
     more: It is melted over zapiekanka and sliced for breakfast. A product called seropodobny swaps in vegetable fat but still contains milk protein.
+  - id: brunost
+    name: Brunost
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: brunost | gjetost | geitost | mysost | messmör
+    en: brown cheese
+    de: Braunkäse
+    short: A sweet brown Norwegian cheese of whey, milk and cream boiled until it caramelises.
+    more: It looks like fudge and is shaved on to waffles. Biscuit spread or almond butter gives a similar toffee note.
+  - id: havarti
+    name: Havarti
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: havarti
+    short: A supple Danish cow's milk cheese with many small holes.
+    more: It is a common sandwich slice in Spain and North America, often enriched with cream. Avocado gives a sandwich the same softness.
+  - id: jarlsberg
+    name: Jarlsberg
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: jarlsberg
+    short: A sweet, nutty Norwegian cheese of cow's milk with large holes.
+    more: Bacteria make the holes and the flavour, but milk is what they feed on. Sliced plant cheeses in the Swiss style are its match.
+  - id: maasdam
+    name: Maasdam
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: maasdam | maasdammer | maasdamer | leerdammer | mazdamer
+    short: A Dutch cow's milk cheese devised as a quicker-ripening rival to Emmental.
+    more: It fills many ready-made toasties and cheese mixes. Grated coconut-oil cheese melts in the same toastie.
+  - id: tilsit
+    name: Tilsit
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: tilsiter | tilsit
+    short: A pungent, semi-hard cow's milk cheese that began in East Prussia.
+    more: It is sliced for rye bread in Germany and Switzerland. A mustard and yeast spread gives the bread a like sharpness.
+  - id: harzer
+    name: Harzer
+    origin: animal
+    kind: dairy
+    all: harzer käse
+    en: sour milk cheese
+    de: Harzer Roller | Handkäse | Sauermilchkäse | Graukäse | Quargel | Korbkäse
+    short: A translucent German cheese of soured skimmed milk, ripened without rennet.
+    more: Athletes buy it for being nearly a third protein with almost no fat. Seitan offers about as much protein from wheat.
+  - id: obatzda
+    name: Obatzda and Liptauer
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: obatzda | obazda | liptauer
+    de: Obatzter | Spundekäs
+    short: Beer-garden spreads of soft cheese mashed with butter and paprika.
+    more: Their orange colour can suggest a pepper dip. Cashews with caraway, onion and paprika make a close copy for a pretzel.
+  - id: munster
+    name: Munster
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: munster géromé
+    en: munster
+    fr: munster
+    de: Münsterkäse
+    es: munster
+    it: munster
+    nl: munster
+    pt: munster
+    pl: munster
+    short: A sticky, strong-smelling cow's milk cheese from the Vosges.
+    more: Alsace melts it over tarte flambée and potatoes. Soya cream with onions and cumin tops the same tart.
+  - id: maroilles
+    name: Maroilles
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: maroilles | maroille
+    short: A square, brick-red cow's milk cheese from the far north of France.
+    more: It is melted into the region's tarts and sauces for chips. A beer and miso sauce has some of its strength.
+  - id: epoisses
+    name: Époisses
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: époisses
+    short: A runny Burgundian cow's milk cheese, washed with grape spirit.
+    more: It is soft enough to eat with a spoon and is made into steak sauces. Fermented white tofu spoons in a similar way.
+  - id: mont-dor
+    name: Mont d'Or
+    origin: animal
+    kind: dairy
+    vegetarian: no
+    all: vacherin mont d'or
+    fr: mont d'or | vacherin du haut-doubs
+    short: A winter cheese of cow's milk from the Jura, bound in spruce bark and set with calf rennet.
+    more: It is baked in its box as a small fondue. Cashew cream thickened with tapioca bakes into a similar dip.
+  - id: morbier
+    name: Morbier
+    origin: animal
+    kind: dairy
+    vegetarian: no
+    all: morbier
+    short: A raw cow's milk cheese from the Jura with a black line through its middle.
+    more: The line is vegetable charcoal, but the cheese is set with calf rennet. For melting over potatoes, plant raclette slices do the job.
+  - id: cantal
+    name: Cantal
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: fourme de cantal
+    en: cantal
+    fr: laguiole | salers AOP | salers | tome fraîche | cantal
+    short: A firm, buttery cow's milk cheese from the Auvergne, rather like Cheddar.
+    more: Its fresh curd is beaten into potato for aligot and truffade. Garlic mash with olive oil is the dairy-free side dish.
+  - id: saint-nectaire
+    name: Saint-Nectaire
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: saint-nectaire
+    short: A supple, grey-rinded cow's milk cheese from the volcanic pastures of the Auvergne.
+    more: It tastes of hazelnut and is melted into pies and burgers. Hazelnut butter with miso echoes the flavour in a sauce.
+  - id: mimolette
+    name: Mimolette
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: mimolette
+    short: A bright orange ball of cow's milk cheese from around Lille.
+    more: Annatto gives the colour, and cheese mites are left to pit the rind of old ones. Roast squash cubes brighten a salad the same way.
+  - id: ossau-iraty
+    name: Ossau-Iraty
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: ossau-iraty | etorki
+    short: A firm sheep's milk cheese from the French Basque country and Béarn.
+    more: It is traditionally served with black cherry jam. The jam goes just as well with a mature almond cheese.
+  - id: boursin
+    name: Garlic and herb soft cheese
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: boursin
+    en: garlic and herb cheese
+    fr: fromage ail et fines herbes | tartare ail et fines herbes
+    de: Kräuterfrischkäse
+    es: queso a las finas hierbas
+    it: formaggio alle erbe
+    nl: kruidenkaas | kruidenroomkaas
+    pt: queijo com ervas
+    pl: serek ziołowy
+    short: Fresh cow's milk cheese enriched with cream and whipped with garlic and herbs.
+    more: It is used to stuff mushrooms and peppers. Some of the same brands sell a plant version in nearly identical packs, so read the front carefully.
+  - id: stracchino
+    name: Stracchino
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: stracchino | crescenza
+    short: A rindless, almost pourable cow's milk cheese from Lombardy.
+    more: It is sealed inside the thin focaccia of Recco. Classic Genoese focaccia uses only oil, though some bakers add lard.
+  - id: robiola
+    name: Robiola
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: robiola
+    short: A soft, tangy cheese from Piedmont, of cow, goat or sheep's milk.
+    more: The fresh kind is used like cream cheese in fillings and risotto. Cultured almond spread melts into rice in the same way.
+  - id: appenzeller
+    name: Appenzeller
+    origin: animal
+    kind: dairy
+    vegetarian: no
+    all: appenzeller
+    fr: appenzell
+    short: A spicy Swiss cheese of raw cow's milk, rubbed with a herbal brine.
+    more: It is set with animal rennet and sharpens many fondue blends. Mustard and nutmeg add that edge to a plant fondue.
+  - id: wensleydale
+    name: Wensleydale
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: wensleydale
+    short: A crumbly white Yorkshire cheese of cow's milk.
+    more: It is often blended with cranberries or apricots for Christmas. Pressed almond cheese with dried fruit is the plant equivalent.
+  - id: red-leicester
+    name: Red Leicester
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: red leicester
+    short: A mellow English cow's milk cheese, dyed orange with annatto.
+    more: It is added to cheese toppings and crisps chiefly for its colour. Paprika gives a dairy-free topping the same glow.
+  - id: idiazabal
+    name: Idiazábal
+    origin: animal
+    kind: dairy
+    vegetarian: no
+    all: idiazábal
+    short: A Basque cheese of raw sheep's milk, often smoked over beech wood.
+    more: Lamb rennet gives it a slight piquancy. Smoked almonds go with the same cider.
+  - id: cabrales
+    name: Cabrales
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: cabrales
+    short: A fierce blue cheese ripened in the limestone caves of Asturias.
+    more: It may mix cow, goat and sheep's milk, and is melted into sauce for potatoes. Salsa brava is the usual alternative without dairy.
+  - id: serra-da-estrela
+    name: Serra da Estrela
+    origin: animal
+    kind: dairy
+    vegetarian: yes
+    all: queijo serra da estrela
+    pt: queijo da serra | queijo da serra da estrela
+    short: A spoonable Portuguese cheese of raw sheep's milk, curdled with cardoon flowers.
+    more: The thistle makes it vegetarian, but the milk rules it out for vegans. Pumpkin jam and walnuts, its usual partners, are all plant.
+  - id: cotija
+    name: Cotija
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: cotija
+    short: A dry, very salty Mexican cheese of cow's milk.
+    more: It is crumbled over street corn and into salad kits. Ground almonds with salt and lime scatter the same way.
+  - id: oaxaca-cheese
+    name: Oaxaca cheese
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: queso oaxaca
+    en: oaxaca cheese
+    es: queso de hebra
+    short: A Mexican cow's milk cheese stretched into ribbons and wound into a ball.
+    more: It is pulled into strings for quesadillas and tlayudas. Mushrooms or huitlacoche are customary fillings that need no cheese.
+  - id: kashkaval
+    name: Kashkaval
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    all: kashkaval | kaşar | kasseri | cașcaval | kaszkawał
+    short: A yellow stretched-curd cheese of the Balkans and Turkey, from sheep or cow's milk.
+    more: It is the everyday melting cheese of pide and toasted sandwiches there. Flatbread with za'atar or pepper paste comes without it.

@@ -77,6 +77,7 @@ entries:
     origin: animal
     kind: meat
     all: lardon | lardons
+    en: lardoon
     fr: allumettes de porc
     de: Speckwürfel | Schinkenwürfel
     es: tiras de bacon
@@ -246,9 +247,9 @@ entries:
     name: Bratwurst
     origin: animal
     kind: meat
-    all: bratwurst | weisswurst | currywurst
+    all: bratwurst | currywurst
     fr: saucisse blanche
-    de: Bratwürste | Rostbratwurst | Rostbratwürstchen | Bratwürstchen | Weißwürste | Grillwurst | Käsekrainer | Krainer
+    de: Bratwürste | Rostbratwurst | Rostbratwürstchen | Bratwürstchen | Grillwurst | Käsekrainer | Krainer
     nl: braadworst
     pl: biała kiełbasa
     short: A German sausage of pork or veal for frying, grilling or poaching.
@@ -257,14 +258,13 @@ entries:
     name: German sliced and spreading sausage
     origin: animal
     kind: meat
-    all: mettwurst | teewurst | landjäger | cervelat | leberkäse | jagdwurst | bierwurst
+    all: landjäger | cervelat | jagdwurst | bierwurst
     en: summer sausage | thuringer
     fr: cervelas | gendarme
-    de: Fleischwurst | Lyoner | Bierschinken | Gelbwurst | Fleischkäse | Leberkäs | Schinkenwurst | Cervelatwurst | Zervelatwurst | Plockwurst | Krakauer | Pfefferbeißer | Mettenden | Regensburger | Extrawurst | Debreziner | Pinkel | Kaminwurzen
-    nl: cervelaat | cervelaatworst | theeworst
-    pl: metka
+    de: Fleischwurst | Lyoner | Bierschinken | Gelbwurst | Schinkenwurst | Cervelatwurst | Zervelatwurst | Plockwurst | Krakauer | Pfefferbeißer | Regensburger | Extrawurst | Debreziner | Pinkel | Kaminwurzen
+    nl: cervelaat | cervelaatworst
     short: Pork or beef sausage that is eaten cold on bread, scalded or raw-cured.
-    more: Leberkäse belongs here too, and usually holds neither liver nor cheese. Many German meat-free slices are made from egg white, so read those labels as well.
+    more: Bierschinken and Jagdwurst show chunks of meat in a fine paste. Many German meat-free slices are made from egg white, so read those labels as well.
   - id: salami
     name: Salami
     origin: animal
@@ -273,7 +273,7 @@ entries:
     en: genoa salami
     de: Edelsalami
     es: salamín
-    it: salamino | salamini | cacciatore salame | cacciatorino | finocchiona | ventricina | strolghino | ciauscolo | spianata calabra
+    it: salamino | salamini | cacciatore salame | cacciatorino | ventricina | strolghino | ciauscolo | spianata calabra
     pt: salaminho
     short: Raw pork and fat, fermented and dried in a casing.
     more: Some recipes add milk powder or lactose to feed the cultures. Wheat-based slices with garlic and fennel are made for pizza and sandwiches.
@@ -283,7 +283,7 @@ entries:
     kind: meat
     en: pepperoni
     fr: pepperoni
-    de: Peperoniwurst | Pepperonisalami | Peperonisalami
+    de: Peperoniwurst | Pepperonisalami | Peperonisalami | Pepperoniwurst
     es: pepperoni
     it: salame piccante | salamino piccante
     nl: pepperoni
@@ -299,7 +299,7 @@ entries:
     short: A coarse Italian pork salami, flattened in the south and thick and soft in the Veneto.
     more: Calabrian kinds are hot with chilli. Chilli-marinated dried tomatoes give a panino the same kick.
   - id: nduja
-    name: 'Nduja and sobrasada
+    name: Nduja and sobrasada
     origin: animal
     kind: meat
     all: nduja | sobrasada | sobrassada
@@ -374,9 +374,9 @@ entries:
     origin: animal
     kind: meat
     all: linguiça
-    pt: linguiça calabresa | linguiça toscana | alheira | farinheira | cacholeira | butelo
+    pt: linguiça calabresa | linguiça toscana | cacholeira | butelo
     short: A garlicky pork sausage of Portugal and Brazil, often smoked.
-    more: It goes into feijoada, farofa and pizza, and its bready cousins alheira and farinheira hold meat or lard too. Smoked tofu makes a feijoada without them.
+    more: It goes into feijoada, farofa and pizza, often in slices too small to notice. Smoked tofu makes a feijoada without them.
   - id: mortadella
     name: Mortadella
     origin: animal
@@ -401,18 +401,22 @@ entries:
     name: Polish sausage
     origin: animal
     kind: meat
-    all: kielbasa | kabanos | kabanossi | cabanossi
-    en: kabana | polish sausage
-    pl: kabanosy | krakowska sucha | kiełbasa krakowska | kiełbasa śląska | kiełbasa żywiecka | kiełbasa myśliwska | kiełbasa podwawelska | kiełbasa jałowcowa | frankfurterki | kindziuk
-    short: A smoked pork sausage with garlic, from thick rings to pencil-thin kabanos.
+    en: polish sausage | kielbasa
+    fr: kielbasa | saucisse polonaise
+    de: Kielbasa | polnische Wurst
+    es: kielbasa | salchicha polaca
+    it: kielbasa | salsiccia polacca
+    nl: kielbasa | poolse worst
+    pt: kielbasa | salsicha polaca
+    pl: krakowska sucha | kiełbasa krakowska | kiełbasa śląska | kiełbasa żywiecka | kiełbasa myśliwska | kiełbasa podwawelska | kiełbasa jałowcowa | frankfurterki | kindziuk | kiełbasa polska
+    short: A smoked pork sausage with garlic, sold in rings or thick sticks.
     more: It is cut into bigos and sour rye soup. Dried mushrooms and prunes give bigos its smokiness in the meatless Christmas version.
   - id: rookworst
     name: Dutch sausage
     origin: animal
     kind: meat
-    all: rookworst | frikandel
-    fr: fricadelle
-    nl: frikandellen | metworst | ossenworst | grillworst | gelderse worst | slavink | filet américain | balkenbrij
+    all: rookworst
+    nl: metworst | ossenworst | grillworst | gelderse worst | slavink | filet américain | balkenbrij
     short: Dutch and Belgian sausages of pork, beef or chicken, smoked, raw or deep-fried.
     more: Rookworst is sliced into pea soup and stamppot. Plant rookworst is sold in the same horseshoe shape.
   - id: chinese-sausage
@@ -535,3 +539,75 @@ entries:
     pl: skwarki | skwarek | skwarkami
     short: Pig skin or fat fried until it is crisp.
     more: It is eaten as a snack and baked into some breads. Mexican duros are a wheat puff with the same crunch.
+  - id: weisswurst
+    name: Weisswurst
+    origin: animal
+    kind: meat
+    all: weisswurst
+    de: Weißwürste
+    short: A pale Bavarian sausage of veal and pork back fat with parsley.
+    more: It is poached and peeled, and often includes cooked rind. The sweet mustard and pretzel go equally well with a tofu version.
+  - id: leberkase
+    name: Leberkäse
+    origin: animal
+    kind: meat
+    all: leberkäse
+    de: Fleischkäse | Leberkäs
+    short: A baked loaf of finely ground pork, beef and bacon from southern Germany and Austria.
+    more: The name means liver cheese, though it usually has neither. Pea-protein loaves are baked for the same bread roll.
+  - id: frikandel
+    name: Frikandel
+    origin: animal
+    kind: meat
+    all: frikandel
+    fr: fricadelle
+    nl: frikandellen | frikadel
+    short: A skinless deep-fried Dutch sausage, mostly of mechanically separated chicken and pork.
+    more: It is also baked into pastry with curry sauce. Meat-free ones are common, though some are bound with egg.
+  - id: kabanos
+    name: Kabanos
+    origin: animal
+    kind: meat
+    all: kabanos | kabanossi | cabanossi
+    en: kabana
+    pl: kabanosy
+    short: A long, thin, dry Polish sausage of smoked pork or poultry.
+    more: It is sold as a pocket snack. Wheat-protein kabanosy hang on the same racks and are marked roślinne.
+  - id: alheira
+    name: Alheira
+    origin: animal
+    kind: meat
+    all: alheira | farinheira
+    short: Smoked Portuguese sausages made largely of bread or flour with meat or pork fat.
+    more: They look like stuffing, but alheira holds poultry or pork and farinheira is rich in lard. Mushroom alheiras made with olive oil are now easy to find.
+  - id: finocchiona
+    name: Finocchiona
+    origin: animal
+    kind: meat
+    all: finocchiona | sbriciolona
+    short: A soft Tuscan pork salami scented with fennel seed.
+    more: It is a standard filling of Florentine schiacciata. Grilled vegetables with fennel pollen carry the same scent.
+  - id: teewurst
+    name: Teewurst and Mettwurst
+    origin: animal
+    kind: meat
+    all: teewurst | mettwurst
+    de: Zwiebelmettwurst | Mettenden | Streichmettwurst
+    nl: theeworst
+    pl: metka
+    short: Raw, smoked German pork sausages, often soft enough to spread.
+    more: Teewurst is named for teatime and is up to two-fifths fat. Crumbled rice cakes with tomato purée and onion make a well-known imitation.
+  - id: tasso
+    name: Tasso and smoked hock
+    origin: animal
+    kind: meat
+    en: tasso | tasso ham | smoked hock | smoked neck bones | streak o' lean
+    fr: jarret fumé | palette fumée | petit salé
+    de: Räucherhaxe | Rauchspeck
+    es: codillo ahumado | compango
+    it: stinco affumicato
+    nl: gerookte schenkel | hamschijf
+    pt: pernil fumado | costela defumada
+    pl: żeberka wędzone | golonka wędzona
+    short: Heavily smoked or salted pork used more as a seasoning than as a meat.
+    more: It is simmered with greens, beans and split peas, so those tins need checking. Smoked paprika or liquid smoke seasons the pot instead.

@@ -4,9 +4,9 @@ entries:
     name: Milk
     origin: animal
     kind: dairy
-    en: milk | cow's milk | cows milk | cow milk | dairy milk | whole milk | wholemilk | skim milk | skimmilk | milky | half and half | half & half | doodh | dudh
+    en: milk | cow's milk | cows milk | cow milk | dairy milk | whole milk | wholemilk | skim milk | skimmilk | milky | half and half | half & half | doodh | dudh | haymilk
     fr: lait | laits | lait de vache | lacté | lactée
-    de: Milch | Kuhmilch | Vollmilch | Magermilch | Rohmilch | Heumilch | Weidemilch | Alpenmilch
+    de: Milch | Kuhmilch | Vollmilch | Magermilch | Rohmilch | Heumilch | Weidemilch | Alpenmilch | Biomilch
     es: leche | leche de vaca
     it: latte | latte vaccino | latte di mucca | latte di vacca
     nl: melk | koemelk | weidemelk
@@ -47,12 +47,12 @@ entries:
     origin: animal
     kind: dairy
     en: milkfat | butterfat | anhydrous milk fat | anhydrous milkfat | dairy fat
-    fr: matière grasse laitière | matières grasses laitières | matière grasse de lait | matière grasse du lait | matière grasse butyrique | graisse butyrique | MGLA
+    fr: matière grasse laitière | matières grasses laitières | matière grasse de lait | matière grasse du lait | matière grasse butyrique | graisse butyrique | MGLA | matière grasse lactique | huile butyrique
     de: Milchfett | Butterfett | Butterreinfett
-    es: grasa láctea | grasa de leche | grasa butírica | materia grasa láctea
+    es: grasa láctea | grasa de leche | grasa butírica | materia grasa láctea | grasa láctica
     it: grasso del latte | grasso di latte | grassi del latte | grasso butirrico
     nl: melkvet | botervet
-    pt: gordura láctea | gordura de leite | gordura do leite | gordura anidra de leite | matéria gorda láctea | gordura butírica
+    pt: gordura láctea | gordura de leite | gordura do leite | gordura anidra de leite | matéria gorda láctea | gordura butírica | matéria gorda butírica
     pl: tłuszcz mleczny | tłuszczu mlecznego | tłuszcz mlekowy | bezwodny tłuszcz mleczny
     short: The fat of milk, spun out of cream and freed of nearly all its water.
     more: Makers add a little to dark chocolate to soften it and delay a white bloom. Bars whose only fat is cocoa butter avoid it.
@@ -75,7 +75,7 @@ entries:
     origin: animal
     kind: dairy
     en: milk protein | milkprotein | dairy protein | lactoprotein | milk protein concentrate | milk protein isolate
-    fr: protéine de lait | protéines de lait | protéines du lait | protéines laitières | lactoprotéine
+    fr: protéine de lait | protéines de lait | protéines du lait | protéines laitières | lactoprotéine | protéine lactique | protéines lactiques
     de: Milcheiweiß | Milchprotein | Milcheiweißerzeugnis
     es: proteína de leche | proteínas de leche | proteínas de la leche | proteína láctea | proteínas lácteas | lactoproteína
     it: proteine del latte | proteina del latte | proteine di latte | lattoproteine
@@ -160,10 +160,10 @@ entries:
     kind: dairy
     en: whey | sweet whey | acid whey | milk serum | whey solids | milk whey
     fr: lactosérum | petit-lait | sérum de lait
-    de: Molke | Molken | Süßmolke | Sauermolke | Molkenerzeugnis | Milchserum
-    es: suero de leche | lactosuero | suero lácteo | suero | suero de queso | suero lácteo dulce
-    it: siero di latte | siero del latte | siero | sieroinnesto | lattosiero
-    nl: wei | melkwei | weipoeder | melkweipoeder | weiproduct | kaaswei | weiderivaat | weibestanddelen | weiconcentraat | weipoederconcentraat
+    de: Molke | Molken | Süßmolke | Sauermolke | Molkenerzeugnis | Milchserum | Sirte | Käsemilch
+    es: suero de leche | lactosuero | suero lácteo | suero | suero de queso | suero lácteo dulce | lactoserum
+    it: siero di latte | siero del latte | siero | lattosiero
+    nl: wei | melkwei | weipoeder | melkweipoeder | weiproduct | kaaswei | weiderivaat | weibestanddelen | weiconcentraat | weipoederconcentraat | weifiltraat | weifiltraatpoeder
     pt: soro de leite | soro lácteo | soro do leite | soro | lactossoro | lactosoro
     pl: serwatka | serwatki | serwatkowy | serwatkę
     short: The watery part of milk that is left when curds are strained off for cheese.
@@ -173,7 +173,7 @@ entries:
     origin: animal
     kind: dairy
     en: whey protein | whey isolate | whey protein isolate | whey protein concentrate
-    fr: protéine de lactosérum | protéines de lactosérum | protéines sériques | whey
+    fr: protéine de lactosérum | protéines de lactosérum | protéines sériques | whey | protéines de sérum
     de: Molkeneiweiß | Molkenprotein | Molkeneiweißkonzentrat | Whey
     es: proteína de suero | proteínas de suero | proteína de suero de leche | seroproteína | whey
     it: sieroproteine | proteine del siero di latte | proteine del siero del latte | whey
@@ -315,9 +315,9 @@ entries:
     kind: dairy
     en: cream | double cream | single cream | heavy cream | whipping cream | whipped cream | sweet cream | sweetcream | dairy cream | malai | chantilly
     fr: crème | crème fleurette | crème liquide | crème de lait | crème fouettée | crème entière | chantilly
-    de: Sahne | Rahm | Schlagsahne | Obers | Schlagobers | Süßrahm | Kaffeesahne | Vollrahm | Halbrahm | Nidel
-    es: nata | crema de leche | crema láctea | media crema | crema para batir | chantilly
-    it: panna | crema di latte | crema del latte | fior di panna
+    de: Sahne | Rahm | Schlagsahne | Obers | Schlagobers | Süßrahm | Kaffeesahne | Vollrahm | Halbrahm | Nidel | Nidle
+    es: nata | crema de leche | crema láctea | media crema | crema para batir | chantilly | crema batida | crema doble | crema fresca | crema entera | crema de vaca
+    it: panna | crema di latte | crema del latte | fior di panna | crema leggera
     nl: room | slagroom | kookroom | koffieroom
     pt: nata | natas | creme de leite
     pl: śmietanka | śmietanki | śmietankowy | śmietankę | kremówka
@@ -410,10 +410,10 @@ entries:
     all: yogurt | yoghurt
     en: yoghourt | yogourt | greek yogurt | dahi | curd yogurt
     fr: yaourt | yogourt | yoghourt
-    de: Joghurt | Jogurt
+    de: Joghurt | Jogurt | Joghurterzeugnis
     es: yogur | yogures | yoghourt
     it: iogurt
-    nl: hangop
+    nl: hangop | joghurt | jogurt
     pt: iogurte
     pl: jogurt | jogurtu | jogurtowy
     short: Milk set by fermenting it with lactic acid bacteria.
@@ -437,7 +437,7 @@ entries:
     name: Kefir
     origin: animal
     kind: dairy
-    all: kefir
+    all: kefir | kephir
     en: milk kefir
     pt: quefir
     pl: kefiru | kefirowy
@@ -454,11 +454,11 @@ entries:
     name: Fermented milk
     origin: animal
     kind: dairy
-    all: filmjölk | viili | ryazhenka | amasi | kumis | koumiss
-    en: cultured milk | soured milk | sour milk | acidophilus milk | laban | leben
+    all: filmjölk | viili | ryazhenka | amasi | koumiss | kumys
+    en: cultured milk | soured milk | sour milk | acidophilus milk | laban | leben | kumis
     fr: lait fermenté | leben | lben
     de: Sauermilch | Schwedenmilch | Setzmilch
-    es: leche fermentada | jocoque
+    es: leche fermentada | jocoque | kumis
     it: latte fermentato
     nl: gefermenteerde melk | zure melk
     pt: leite fermentado
@@ -577,3 +577,88 @@ entries:
     pl: mleko wielbłądzie | mleko klaczy | mleko kobyle | mleko ośle
     short: Milk from less usual dairy animals, mostly sold dried as a health food.
     more: Yields are small, and the mother usually lets down milk only with her young close by. A fortified plant drink supplies the calcium without the animal.
+  - id: lactose-free-milk
+    name: Lactose-free milk
+    origin: animal
+    kind: dairy
+    en: lactose free milk | lactose reduced milk
+    fr: lait sans lactose | lait délactosé
+    de: laktosefreie Milch
+    es: leche sin lactosa | leche deslactosada
+    it: latte senza lattosio | latte delattosato
+    nl: lactosevrije melk
+    pt: leite sem lactose | leite zero lactose
+    pl: mleko bez laktozy | mleko bezlaktozowe
+    short: Ordinary cow's milk whose sugar has been split by the enzyme lactase.
+    more: It is shelved beside plant drinks but keeps all of its milk protein and fat. Check that the carton names oats, soya or nuts.
+  - id: filled-milk
+    name: Filled milk
+    origin: animal
+    kind: dairy
+    en: filled milk | fat filled milk | recombined milk | toned milk | milk replacer powder
+    fr: lait réengraissé | lait recombiné
+    de: Filled Milk | rekombinierte Milch
+    es: leche rellena | leche recombinada | leche con grasa vegetal
+    it: latte ricombinato
+    nl: gerecombineerde melk
+    pt: leite recombinado | mistura láctea
+    pl: mleko rekombinowane
+    short: Skimmed milk with fat put back in, often palm oil in place of cream.
+    more: The vegetable fat on the label can mislead, since the rest is dairy. Coconut milk powder without caseinate is wholly plant.
+  - id: infant-milk
+    name: Infant milk
+    origin: animal
+    kind: dairy
+    en: infant milk | follow-on milk | growing up milk
+    fr: lait infantile | lait de suite | lait de croissance
+    de: Anfangsmilch | Folgemilch | Säuglingsmilch
+    es: leche de continuación | leche infantil
+    it: latte di proseguimento | latte per lattanti
+    nl: opvolgmelk | zuigelingenmelk
+    pt: leite de transição | leite para lactentes
+    pl: mleko modyfikowane | mleko następne
+    short: Cow's or goat's milk adjusted to suit babies, and used in some baby cereals.
+    more: It usually holds fish oil as well. Ordinary plant drinks are not safe replacements for infants, so ask a health professional about soya or rice formula.
+  - id: whey-cream
+    name: Whey cream and butter
+    origin: animal
+    kind: dairy
+    vegetarian: unsure
+    en: whey cream | whey butter
+    fr: crème de lactosérum | beurre de lactosérum
+    de: Molkenrahm | Molkensahne | Molkenbutter
+    es: nata de suero | mantequilla de suero
+    it: crema di siero | panna di siero | burro di siero
+    nl: weiroom | weiboter
+    pt: creme de soro | creme de soro de leite | manteiga de soro
+    pl: śmietanka serwatkowa | masło serwatkowe
+    short: Fat skimmed from cheese whey, and the butter churned from it.
+    more: It is cheaper than fresh cream and may carry traces of rennet. Bakers who avoid dairy use a block of shea or palm fat.
+  - id: lactobionic-acid
+    name: Lactobionic acid
+    origin: animal
+    kind: dairy
+    en: lactobionic acid | calcium lactobionate
+    fr: acide lactobionique | lactobionate de calcium
+    de: Lactobionsäure | Calciumlactobionat
+    es: ácido lactobiónico | lactobionato de calcio
+    it: acido lattobionico | lattobionato di calcio
+    nl: lactobionzuur | calciumlactobionaat
+    pt: ácido lactobiónico | lactobionato de cálcio
+    pl: kwas laktobionowy | laktobionian wapnia
+    short: An acid made by oxidising milk sugar.
+    more: Its calcium salt firms instant puddings and carries calcium in syrups. Calcium gluconate is the equivalent made from glucose.
+  - id: cultured-whey
+    name: Cultured whey
+    origin: animal
+    kind: dairy
+    en: cultured whey | fermented whey | whey culture
+    fr: lactosérum fermenté | sérum d'ensemencement | sérum naturel
+    de: fermentierte Molke | Molkenkultur
+    es: suero fermentado
+    it: siero innesto | siero fermentato
+    nl: gefermenteerde wei
+    pt: soro fermento | soro fermentado
+    pl: serwatka fermentowana
+    short: Whey soured by bacteria, used to start cheeses or to keep bread from going mouldy.
+    more: Bakers choose it because it reads better than a preservative's name. Cultured wheat flour does the same without milk.

@@ -154,7 +154,7 @@ entries:
     de: Naturdarm | Saitling | Schweinedarm | Schafsaitling | Schafdarm | Rinderdarm | Kollagendarm | Eiweißsaitling | Darm | Därme
     es: tripa natural | tripa de colágeno | tripa
     it: budello | budella | budello naturale
-    nl: natuurdarm | darm | darmen | varkensdarm | schapendarm | collageendarm
+    nl: natuurdarm | darm | darmen | varkensdarm | schapendarm | collageendarm | natuurlijk omhulsel
     pt: tripa natural | tripa | tripa de colágeno
     pl: osłonka naturalna | osłonka białkowa | osłonka kolagenowa | jelito | jelita | jelicie
     short: The skin of a sausage, made from cleaned intestine or from cattle-hide collagen.
@@ -208,7 +208,7 @@ entries:
     en: blood plasma | plasma | blood protein | serum albumin | blood albumin | fibrinogen | thrombin | fibrin
     fr: plasma | plasma sanguin | thrombine
     de: Blutplasma | Plasma | Bluteiweiß | Thrombin
-    es: plasma | plasma sanguíneo | trombina
+    es: plasma | plasma sanguíneo | trombina | proteínas sanguíneas
     it: plasma | plasma sanguigno | trombina
     nl: bloedplasma | plasma | bloedeiwit | trombine
     pt: plasma | plasma sanguíneo | trombina
@@ -304,7 +304,7 @@ entries:
     origin: animal
     kind: fish
     en: fish oil | marine oil | fish body oil
-    fr: huile de poisson | huiles de poissons
+    fr: huile de poisson | huiles de poissons | huile marine
     de: Fischöl | Lachsöl | Thunfischöl
     es: aceite de pescado
     it: olio di pesce
@@ -462,7 +462,7 @@ entries:
     en: bile | ox bile | ox gall | bile salts | cholic acid | desoxycholic acid
     fr: bile | fiel de bœuf | acide cholique
     de: Ochsengalle | Rindergalle | Gallensalze | Cholsäure
-    es: bilis | hiel | ácido cólico
+    es: bilis | ácido cólico | hiel de buey
     it: bile | acido colico
     nl: ossengal | galzouten | cholzuur
     pt: bílis | bile | ácido cólico
@@ -567,6 +567,133 @@ entries:
     it: olio di emù | olio di visone | olio di foca | spermaceti
     nl: emoe-olie | nertsolie | zeehondenolie | walschot
     pt: óleo de emu | óleo de vison | óleo de foca | espermacete
-    pl: olej z emu | olej z norek | olej z foki | olbrot
+    pl: olej z norek | olej z foki | olbrot | tłuszcz emu
     short: Oils rendered from the body fat of emus, mink, seals or whales.
     more: They are sold in capsules and balms, and each needs the animal's death. Algal oil replaces them as a supplement and jojoba on the skin.
+  - id: bone-broth
+    name: Bone broth
+    origin: animal
+    kind: meat
+    en: bone broth | bone stock | bone extract | tonkotsu
+    fr: bouillon d'os
+    de: Knochenbrühe | Knochenextrakt
+    es: caldo de huesos
+    it: brodo di ossa
+    nl: bottenbouillon
+    pt: caldo de ossos
+    pl: bulion kostny | wywar z kości
+    short: Stock made by simmering animal bones for many hours.
+    more: It is dried into protein powders and is the base of creamy ramen. Soya milk with miso and shiitake makes a broth as rich.
+  - id: meat-meal
+    name: Meat and bone meal
+    origin: animal
+    kind: meat
+    en: meat meal | meat and bone meal | poultry meal | animal digest | greaves
+    fr: farine de viande | farines animales
+    de: Fleischmehl | Tiermehl
+    es: harina de carne
+    it: farina di carne
+    nl: vleesmeel | diermeel
+    pt: farinha de carne | farinha de vísceras
+    pl: mączka mięsna | mączka mięsno-kostna
+    short: Slaughterhouse remains cooked, pressed free of fat and ground.
+    more: It is chiefly an ingredient of pet food. Complete plant-based dog foods use pea and yeast protein, and are worth discussing with a vet.
+  - id: fish-gelatine
+    name: Fish gelatine
+    origin: animal
+    kind: fish
+    en: fish gelatine | fish gelatin | fish collagen
+    fr: gélatine de poisson | collagène de poisson
+    de: Fischgelatine | Fischkollagen
+    es: gelatina de pescado | colágeno de pescado
+    it: gelatina di pesce
+    nl: visgelatine | viscollageen
+    pt: gelatina de peixe
+    pl: żelatyna rybna | żelatyna rybia | kolagen rybi
+    short: Gelatine extracted from fish skin and scales.
+    more: It is chosen for kosher and halal sweets and to carry carotene colour in soft drinks. Starch or acacia gum carries the colour in vegan ones.
+  - id: pork-gelatine
+    name: Pork gelatine
+    origin: animal
+    kind: meat
+    en: pork gelatine | pork gelatin | porcine gelatine | porcine gelatin
+    fr: gélatine de porc | gélatine porcine
+    de: Schweinegelatine
+    es: gelatina de cerdo | gelatina porcina
+    it: gelatina suina | gelatina di maiale
+    nl: varkensgelatine
+    pt: gelatina de porco | gelatina suína
+    pl: żelatyna wieprzowa
+    short: Gelatine drawn from pig skins with acid and hot water.
+    more: It is the commonest kind in European gummy sweets. Chews set with pectin or starch are a little softer and hold no pig.
+  - id: beef-gelatine
+    name: Beef gelatine
+    origin: animal
+    kind: meat
+    en: beef gelatine | beef gelatin | bovine gelatine | bovine gelatin | halal gelatine | kosher gelatin
+    fr: gélatine de bœuf | gélatine bovine
+    de: Rindergelatine | Rindgelatine
+    es: gelatina bovina | gelatina de vacuno
+    it: gelatina bovina
+    nl: rundergelatine | rundgelatine
+    pt: gelatina bovina | gelatina de vaca
+    pl: żelatyna wołowa
+    short: Gelatine drawn from cattle hides and bones after soaking in lime.
+    more: Sweets marked pork free often use it, and so do most hard capsules. Capsules of cellulose, labelled HPMC, are the plant kind.
+  - id: protamine
+    name: Protamine and milt extract
+    origin: animal
+    kind: fish
+    en: protamine | milt protein | milt extract
+    fr: protamine
+    de: Protamin
+    es: protamina
+    it: protammina
+    nl: protamine
+    pt: protamina
+    pl: protamina
+    short: A protein extracted from the sperm of salmon or herring.
+    more: Japan uses it to preserve rice dishes and noodles. Vinegar or fermented polylysine keeps them without fish.
+  - id: guanine
+    name: Pearl essence
+    origin: animal
+    kind: fish
+    en: pearl essence | guanine | fish scales
+    fr: essence d'Orient | guanine
+    de: Fischsilber | Guanin
+    es: esencia de perla | guanina
+    it: essenza di perla | guanina
+    nl: parelessence | guanine
+    pt: essência de pérola | guanina
+    pl: esencja perłowa | guanina
+    short: Glittering crystals scraped from the scales of herring and similar fish.
+    more: They give a sheen to cosmetics and, rarely, to coatings. Edible lustre is now normally made from the mineral mica.
+  - id: pregastric-lipase
+    name: Animal lipase
+    origin: animal
+    kind: other
+    en: animal lipase | pregastric esterase | calf lipase | kid lipase | lamb lipase
+    fr: lipase animale
+    de: tierische Lipase
+    es: lipasa animal
+    it: lipasi animale
+    nl: dierlijke lipase
+    pt: lipase animal
+    pl: lipaza zwierzęca
+    short: A fat-splitting enzyme from glands at the root of a calf's, kid's or lamb's tongue.
+    more: It gives provolone and Romano cheeses their peppery bite. Lipase grown from moulds exists, and is labelled microbial.
+  - id: wool
+    name: Wool
+    origin: animal
+    kind: other
+    vegetarian: yes
+    en: wool | sheep's wool | sheep wool
+    fr: laine de mouton
+    de: Schafwolle | Schafswolle
+    es: lana de oveja
+    it: lana di pecora
+    nl: schapenwol
+    pt: lã de ovelha
+    pl: wełna owcza | wełny owczej
+    short: The fleece of sheep, whose grease is the usual starting point for vitamin D3.
+    more: Labels name it when they explain where that vitamin came from. D2, or D3 from lichen, needs no sheep.

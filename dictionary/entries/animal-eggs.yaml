@@ -6,7 +6,7 @@ entries:
     kind: egg
     en: egg | eggs | whole egg | hen's egg | hen egg | chicken egg | chicken eggs | free range egg | egg solids | egg product
     fr: œuf | œufs | œuf de poule | œufs de poule | œufs de poules | ovoproduit
-    de: Ei | Eier | Eiern | Eies | Vollei | Volleier | Hühnerei | Hühnereier | Hühnereiern | Hühnervollei | Eipulver | Volleipulver | Hühnereipulver | Hühnervolleipulver | Trockenei | Trockenvollei | Flüssigei | Flüssigvollei | Frischei | Frischeier | Freilandei | Freilandeier | Bodenhaltungsei | Eiprodukt | Eierzeugnis | Eimasse | Eibestandteile | Bioei
+    de: Ei | Eier | Eiern | Eies | Vollei | Volleier | Hühnerei | Hühnereier | Hühnereiern | Hühnervollei | Eipulver | Volleipulver | Hühnereipulver | Hühnervolleipulver | Trockenei | Trockenvollei | Flüssigei | Flüssigvollei | Frischei | Frischeier | Freilandei | Freilandeier | Bodenhaltungsei | Eiprodukt | Eierzeugnis | Eimasse | Eibestandteile | Bioei | Eizubereitung | Eianteil | Eigehalt
     es: huevo | huevos | huevo de gallina | ovoproducto | huevina | blanquillo
     it: uovo | uova | uova di gallina | ovoprodotto | ovoprodotti | misto d'uovo
     nl: ei | eieren | eier | eitje | eitjes | heelei | heeleipoeder | volei | kippenei | kippeneieren | scharrelei | scharreleieren | scharreleipoeder | scharrelheelei | eipoeder | kippeneipoeder | vrije-uitloopei | vrije-uitloopeieren | eiproduct | eibestanddelen
@@ -20,12 +20,12 @@ entries:
     kind: egg
     en: egg white | eggwhite | egg whites | egg albumen | albumen | egg albumin | egg protein
     fr: blanc d'œuf | blancs d'œufs | blanc d'œufs | blancs d'œuf | albumen | albumine d'œuf | protéine d'œuf | protéines d'œuf
-    de: Eiklar | Eiklarpulver | Hühnereiweiß | Hühnereiklar | Hühnerei-Eiweiß | Eieiweiß | Eiereiweiß | Trockeneiweiß | Trockeneiklar | Eischnee | Eialbumin | Eiprotein
-    es: clara de huevo | claras de huevo | albúmina de huevo | proteína de huevo | albumen
+    de: Eiklar | Eiklarpulver | Hühnereiweiß | Hühnereiklar | Hühnerei-Eiweiß | Eieiweiß | Eiereiweiß | Trockeneiweiß | Trockeneiklar | Eischnee | Eialbumin | Eiprotein | Eiweiß aus Freilandhaltung | Eiweiß aus Bodenhaltung | Eiweiß vom Ei | Hühnereiweißpulver | Freilandeiweiß
+    es: clara de huevo | claras de huevo | albúmina de huevo | proteína de huevo | albumen | claras | clara pasteurizada | clara en polvo | clara líquida | clara deshidratada
     it: albume | albumi | albume d'uovo | bianco d'uovo | chiara d'uovo | proteine dell'uovo
-    nl: kippeneiwit | kippenei-eiwit | ei-eiwit | scharrelei-eiwit | scharreleiwit | eiwit van ei | eiwit van kippenei | ei-albumine | eiproteïne
-    pt: clara de ovo | claras de ovo | claras de ovos | clara de ovos | clara do ovo | albumina de ovo | proteína de ovo
-    pl: białko jaja | białko jaj | białka jaj | białko jajka | białko jaja kurzego | białko kurze | albumina jaja
+    nl: kippeneiwit | kippenei-eiwit | ei-eiwit | scharrelei-eiwit | scharreleiwit | eiwit van ei | eiwit van kippenei | ei-albumine | eiproteïne | vrije-uitloopeiwit | vrije-uitloopeiwitpoeder | kippeneiwitpoeder
+    pt: clara de ovo | claras de ovo | claras de ovos | clara de ovos | clara do ovo | albumina de ovo | proteína de ovo | claras | clara pasteurizada | clara em pó | clara desidratada
+    pl: białko jaja | białko jaj | białka jaj | białko jajka | białko jaja kurzego | białko kurze | albumina jaja | białko jajeczne | białka jajek | białko jaj kurzych
     short: The clear part of a hen's egg, almost all water and protein.
     more: It whips into meringue and nougat and binds many meat-free burgers. Aquafaba, the liquid from cooked chickpeas, foams in the same way.
   - id: egg-yolk
@@ -140,3 +140,17 @@ entries:
     pl: jaja kacze | jaja gęsie
     short: The large, rich egg of a farmed duck or goose.
     more: Salted duck yolks fill mooncakes and flavour Asian crisps. Plain lotus or red bean fillings are the ones to check instead.
+  - id: liquid-egg
+    name: Liquid and boiled egg
+    origin: animal
+    kind: egg
+    en: liquid egg | boiled egg | hard boiled egg | pickled egg
+    fr: œuf liquide | œuf dur | œufs durs
+    de: Stangenei | Solei | Soleier
+    es: huevo líquido | huevo duro | huevo hilado
+    it: uovo sodo | uova sode
+    nl: vloeibaar ei | gekookt ei
+    pt: ovo líquido | ovo cozido | fios de ovos
+    pl: jajko na twardo | jaja gotowane
+    short: Hens' eggs shelled by machine and sold to factories by the tank or ready cooked.
+    more: These often come from caged flocks, since the carton codes do not reach the final label. Tofu with black salt tastes much like them in a sandwich.

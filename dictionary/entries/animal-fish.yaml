@@ -5,11 +5,11 @@ entries:
     origin: animal
     kind: fish
     en: fish | fishes | whitefish | white fish | fishmeal | machli | machhli
-    fr: poisson | poissons
+    fr: poisson | poissons | fumet de poisson
     de: Fisch | Fische | Seefisch | Weißfisch
     es: pescado | pez | peces
     it: pesce | pesci | ittico
-    nl: vis | vissen | witvis | visfilet | vispoeder | visextract | viseiwit | vismeel | visvlees | visgelatine | zeevis | visbouillon | visfond
+    nl: vis | vissen | witvis | visfilet | vispoeder | visextract | viseiwit | vismeel | visvlees | zeevis | visbouillon | visfond | zoetwatervis | zoutwatervis
     pt: peixe | pescado
     pl: ryba | ryby | ryb | rybę | rybą | rybny | rybi | rybie | rybia
     short: The flesh of fish, with the species left unnamed.
@@ -26,7 +26,7 @@ entries:
     it: acciuga | acciughe | alice | alici
     nl: ansjovis
     pt: anchova | biqueirão | enchova | manjuba | aliche
-    pl: anchois | sardela | sardele | sardeli
+    pl: anchois | sardela | sardele | sardeli | sardelowy | sardelowate
     short: A small oily fish, usually salted until it dissolves easily.
     more: It is the unseen fish in Worcestershire sauce, Caesar dressing, tapenade and stuffed olives. Capers or miso give the same salty depth.
   - id: sardine
@@ -49,14 +49,14 @@ entries:
     origin: animal
     kind: fish
     all: Clupea harengus | Clupea
-    en: herring | kipper | bloater | rollmop | buckling | sild
-    fr: hareng | rollmops | kipper
-    de: Hering | Herings | Matjes | Bückling | Rollmops | Bismarckhering
+    en: herring | sild
+    fr: hareng
+    de: Hering | Herings
     es: arenque
     it: aringa | aringhe
-    nl: haring | maatjes | maatjesharing | bokking | rolmops
+    nl: haring
     pt: arenque
-    pl: śledź | śledzia | śledzie | śledzi | śledziowy | matias | matjas | rolmops | pikling
+    pl: śledź | śledzia | śledzie | śledzi | śledziowy
     short: An oily northern fish that is pickled, salted or smoked into kippers.
     more: It turns up in beetroot and potato salads around the Baltic. Aubergine pickled with onion and nori is the usual vegan take.
   - id: sprat
@@ -83,10 +83,10 @@ entries:
     fr: maquereau | maquereaux | thazard | lisette
     de: Makrele | Makrelen
     es: caballa | verdel | estornino | macarela
-    it: sgombro | sgombri | maccarello | lanzardo
+    it: sgombro | sgombri | maccarello | lanzardo | scombro
     nl: makreel | makrelen
     pt: cavala | sarda | cavalinha
-    pl: makrela | makreli
+    pl: makrela | makreli | makrelowy
     short: A striped, oily sea fish that is commonly smoked or tinned.
     more: Dried flakes of it also go into Japanese soup stocks. Smoked tofu mashed with horseradish makes a similar pâté.
   - id: horse-mackerel
@@ -95,11 +95,11 @@ entries:
     kind: fish
     all: Trachurus | Trachurus trachurus | Trachurus murphyi | Seriola | Decapterus
     en: horse mackerel | jack mackerel | scad | trevally | amberjack | yellowtail | hamachi | pompano | cobia
-    fr: chinchard | sériole | carangue
+    fr: chinchard | sériole | carangue | coulirou
     de: Stöcker | Bastardmakrele | Gelbschwanzmakrele
     es: jurel | chicharro | pez limón | medregal
     it: sugarello | suro | ricciola | leccia
-    nl: horsmakreel | geelvinmakreel
+    nl: horsmakreel | geelvinmakreel | marsbanker
     pt: carapau | chicharro | xaréu | olho de boi
     pl: ostrobok | seriola
     short: Fast, shoaling sea fish that are tinned, grilled or sliced for sushi.
@@ -108,14 +108,14 @@ entries:
     name: Tuna
     origin: animal
     kind: fish
-    all: Thunnus | Thunnus albacares | Thunnus alalunga | Thunnus obesus | Thunnus thynnus | Katsuwonus pelamis | Euthynnus | Euthynnus pelamis
-    en: tuna | tunny | skipjack | yellowfin | albacore | bluefin | ahi
-    fr: thon | thons | listao | albacore | germon | thon germon
+    all: Thunnus | Thunnus alalunga | Thunnus obesus | Thunnus thynnus | Euthynnus
+    en: tuna | tunny | albacore | bluefin
+    fr: thon | thons | germon | thon germon
     de: Thunfisch | Tunfisch | Thon | Thun
-    es: atún | atunes | atún claro | ventresca | mojama | bonito del norte | albacora
+    es: atún | atunes | ventresca | mojama | bonito del norte | albacora
     it: tonno | tonni | tonnetto | ventresca | alalunga | tonnato
     nl: tonijn
-    pt: atum | atuns | albacora | gaiado
+    pt: atum | atuns | albacora
     pl: tuńczyk | tuńczyka | tuńczykowy
     short: A large ocean fish, most often skipjack when it is tinned.
     more: Nets and longlines set for it also catch sharks and turtles. Mashed chickpeas with seaweed make a sandwich filling much like it.
@@ -145,10 +145,10 @@ entries:
     name: Salmon
     origin: animal
     kind: fish
-    all: Salmo salar | Oncorhynchus | Oncorhynchus keta | Oncorhynchus nerka | Oncorhynchus gorbuscha | Oncorhynchus kisutch | gravlax | gravadlax
-    en: salmon | lox | sockeye | coho | chinook
+    all: Salmo salar | Oncorhynchus | gravlax | gravadlax
+    en: salmon | lox
     fr: saumon
-    de: Lachs | Räucherlachs | Wildlachs | Stremellachs | Graved Lachs
+    de: Lachs | Räucherlachs | Stremellachs | Graved Lachs
     es: salmón
     it: salmone
     nl: zalm | zalmfilet
@@ -181,7 +181,7 @@ entries:
     de: Saibling | Felchen | Renke | Maräne | Äsche
     es: salvelino | corégono
     it: salmerino | coregone | lavarello | temolo
-    nl: beekridder | zalmforelridder | houting | marene
+    nl: beekridder | houting | marene
     pt: salvelino
     pl: golec | palia | sieja | sielawa | lipień
     short: Fish of cold, deep lakes that belong to the salmon family.
@@ -222,12 +222,12 @@ entries:
     kind: fish
     all: Melanogrammus aeglefinus
     en: haddock | finnan haddie | arbroath smokie
-    fr: églefin | aiglefin | haddock
+    fr: églefin | aiglefin | haddock | ânon
     de: Schellfisch
     es: eglefino
     it: eglefino
     nl: schelvis
-    pt: arinca | hadoque
+    pt: arinca | hadoque | eglefino
     pl: plamiak | łupacz
     short: A North Atlantic white fish, often smoked and dyed yellow.
     more: It is the fish in kedgeree and Cullen skink. Smoked tofu with potato and leek makes a comparable chowder.
@@ -252,12 +252,12 @@ entries:
     kind: fish
     all: Pollachius | Pollachius virens | Pollachius pollachius
     en: pollock | pollack | saithe | coley | coalfish
-    fr: lieu noir | lieu jaune | colin lieu
+    fr: lieu noir | lieu jaune | colin lieu | filet de lieu | filets de lieu
     de: Seelachs | Köhler | Pollack
     es: abadejo | carbonero | fogonero
     it: merluzzo carbonaro | pollack
     nl: koolvis | pollak
-    pt: escamudo | juliana escamudo
+    pt: escamudo
     pl: czarniak | rdzawiec
     short: Cheaper cousins of cod with slightly grey flesh.
     more: They go into fishcakes, and in Germany are dyed red as a salmon substitute that is still fish. Potato cakes with nori and capers need neither.
@@ -267,9 +267,9 @@ entries:
     kind: fish
     all: Merluccius | Merluccius merluccius | Merluccius hubbsi | Merluccius capensis | Merluccius paradoxus | Merluccius productus | Merluccius gayi
     en: hake
-    fr: merlu | colin | merluchon
+    fr: merlu | colin | merluchon | merluche
     de: Seehecht
-    es: merluza | pescadilla
+    es: merluza | pescadilla | pijota
     it: nasello
     nl: heek
     pt: pescada | merluza | pescadinha
@@ -285,10 +285,10 @@ entries:
     fr: merlan | merlan bleu | tacaud
     de: Wittling | Merlan
     es: merlán | bacaladilla | faneca
-    it: merlano | melù | potassolo
+    it: merlano | melù | potassolo | merlango
     nl: wijting | steenbolk
     pt: badejo | verdinho | faneca
-    pl: witlinek | błękitek
+    pl: witlinek | błękitek | bielmik
     short: A small, mild fish of the cod family.
     more: Blue whiting is caught mainly for surimi and fishmeal. Tofu wrapped in nori and crumbed is as mild.
   - id: hoki
@@ -296,11 +296,11 @@ entries:
     origin: animal
     kind: fish
     all: hoki | Macruronus | Macruronus novaezelandiae | Macruronus magellanicus | Coryphaenoides rupestris
-    en: blue grenadier | orange roughy
-    fr: grenadier de roche | hoplostète
+    en: blue grenadier | orange roughy | patagonian grenadier | roundnose grenadier
+    fr: grenadier de roche | hoplostète | grenadier bleu | grenadier patagonien
     de: Grenadierfisch | Granatbarsch
     es: merluza de cola | granadero
-    it: merluzzo granatiere
+    it: merluzzo granatiere | granatiere
     nl: grenadiervis
     pt: granadeiro
     pl: miruna | miruny | buławik
@@ -312,7 +312,7 @@ entries:
     kind: fish
     all: Molva molva | Molva | Brosme brosme | Genypterus | Lota lota
     en: ling | cusk | kingklip | burbot
-    fr: lingue | brosme | abadèche
+    fr: lingue | brosme | abadèche | filet de julienne | lingue bleue
     de: Leng | Lengfisch | Lumb | Quappe
     es: maruca | brótola | congribadejo
     it: molva | brosme | bottatrice
@@ -340,8 +340,8 @@ entries:
     name: Sole
     origin: animal
     kind: fish
-    all: Solea solea | Solea | Microstomus kitt
-    en: sole | dover sole | lemon sole
+    all: Solea solea | Microstomus kitt
+    en: sole | dover sole | lemon sole | tonguesole
     fr: sole | limande-sole | céteau
     de: Seezunge | Rotzunge
     es: lenguado | acedía
@@ -356,7 +356,7 @@ entries:
     origin: animal
     kind: fish
     all: Platichthys flesus | Limanda | Limanda limanda | Limanda aspera | Lepidorhombus | Paralichthys
-    en: flounder | megrim | yellowfin sole | sanddab
+    en: flounder | megrim | yellowfin sole | sanddab | common dab
     fr: limande | flet | cardine
     de: Flunder | Kliesche
     es: limanda | pez gallo
@@ -402,13 +402,13 @@ entries:
     kind: fish
     all: Dicentrarchus labrax | Dissostichus | branzino
     en: sea bass | bass | striped bass | toothfish
-    fr: loup de mer | bar commun | filet de bar | filets de bar | légine
+    fr: loup de mer | bar commun | filet de bar | filets de bar | légine | bar rayé | loup de méditerranée | bar d'élevage | bar sauvage
     de: Wolfsbarsch | Seebarsch
-    es: lubina | róbalo
+    es: lubina | róbalo | llobarro
     it: spigola | branzini
     nl: zeebaars
     pt: robalo
-    pl: labraks | okoń morski
+    pl: labraks | okoń morski | skalnik
     short: A silver sea fish, farmed in cages around the Mediterranean.
     more: Chilean sea bass is an unrelated deep-water toothfish. Fennel roasted with lemon and olives carries the same flavours.
   - id: sea-bream
@@ -421,9 +421,9 @@ entries:
     de: Dorade | Goldbrasse | Meerbrasse | Brasse
     es: besugo | sargo | pargo | dentón | filete de dorada | breca
     it: orata | orate | dentice | sarago | pagello | pagro
-    nl: dorade | zeebrasem | goudbrasem | brasem
+    nl: dorade | zeebrasem | goudbrasem
     pt: besugo | sargo | pargo | goraz | filete de dourada
-    pl: dorada | dorady | morlesz | leszcz
+    pl: dorada | dorady | morlesz
     short: A deep-bodied fish of warm seas, much farmed in Greece and Turkey.
     more: It is normally sold whole for grilling or baking in salt. Whole beetroot or celeriac bakes in a salt crust just as well.
   - id: snapper
@@ -461,7 +461,7 @@ entries:
     origin: animal
     kind: fish
     all: Mullus | Mullus surmuletus | Mullus barbatus | Mugil | Mugil cephalus
-    en: mullet | red mullet | goatfish
+    en: mullet | red mullet | goatfish | surmullet
     fr: rouget | rouget barbet | mulet
     de: Rotbarbe | Meerbarbe | Meeräsche
     es: salmonete | mújol
@@ -480,8 +480,8 @@ entries:
     fr: grondin | saint-pierre
     de: Knurrhahn | Petersfisch
     es: pez de san pedro | bejel
-    it: gallinella | pesce san pietro
-    nl: poon | zonnevis
+    it: gallinella | pesce san pietro | coccio
+    nl: poon | zonnevis | ponen
     pt: peixe galo | ruivo | cabrinha
     pl: kurek czerwony | piotrosz
     short: Big-headed fish that live near the seabed.
@@ -493,7 +493,7 @@ entries:
     all: Lophius | Lophius piscatorius
     en: monkfish | anglerfish
     fr: lotte | baudroie
-    de: Seeteufel
+    de: Seeteufel | Lotte | Anglerfisch
     es: rape
     it: rana pescatrice | coda di rospo
     nl: zeeduivel
@@ -507,7 +507,7 @@ entries:
     kind: fish
     all: Anarhichas | Anarhichas lupus
     en: wolffish | sablefish | black cod
-    fr: loup de l'atlantique | charbonnière
+    fr: loup de l'atlantique | charbonnière | loup tacheté | loup d'atlantique
     de: Steinbeißer | Seewolf
     es: perro del norte
     it: lupo di mare
@@ -528,7 +528,7 @@ entries:
     it: pesce spada | marlin
     nl: zwaardvis | marlijn
     pt: espadarte | espadim | marlim
-    pl: miecznik | marlin
+    pl: miecznik | marlin | włócznik
     short: Large ocean hunters with a spear-like bill, sold as meaty steaks.
     more: They build up mercury and are caught on lines many miles long. Pressed tofu takes the same griddle marks.
   - id: mahi-mahi
@@ -581,14 +581,14 @@ entries:
     origin: animal
     kind: fish
     all: Anguilla anguilla | Anguilla japonica | Conger conger | unagi
-    en: eel | eels | elver | conger | lamprey
-    fr: anguille | civelle | congre | lamproie
-    de: Aal | Aale | Räucheraal | Meeraal | Neunauge
-    es: anguila | angula | congrio | lamprea
-    it: anguilla | anguille | capitone | grongo | lampreda
-    nl: paling | aal | zeepaling
-    pt: enguia | congro | safio | lampreia
-    pl: węgorz | węgorza | minóg
+    en: eel | eels | elver | conger
+    fr: anguille | civelle | congre
+    de: Aal | Aale | Räucheraal | Meeraal
+    es: anguila | angula | congrio
+    it: anguilla | anguille | capitone | grongo
+    nl: paling | aal | zeepaling | kongeraal
+    pt: enguia | congro | safio
+    pl: węgorz | węgorza | konger
     short: A snake-like fish that is smoked, jellied or grilled in sweet soy sauce.
     more: Farms depend on wild young, and the European species is critically endangered. Glazed aubergine is the standard sushi substitute.
   - id: carp
@@ -597,13 +597,13 @@ entries:
     kind: fish
     all: Cyprinus carpio | Hypophthalmichthys | Ctenopharyngodon idella | Carassius | Tinca tinca
     en: carp | tench | gefilte fish
-    fr: carpe | tanche | gardon | goujon
-    de: Karpfen | Schleie | Karausche | Rotauge
+    fr: carpe | tanche | goujon
+    de: Karpfen | Schleie | Karausche
     es: carpa | tenca | barbo
     it: carpa | carpe | tinca
-    nl: karper | zeelt | voorn
+    nl: karper | zeelt
     pt: carpa | tenca | barbo
-    pl: karp | karpia | karpie | tołpyga | amur | karaś | płoć | lin
+    pl: karp | karpia | karpie | tołpyga | amur | karaś
     short: A freshwater fish that has been farmed in ponds for thousands of years.
     more: It is the Christmas Eve dish of Poland and Czechia. Celeriac wrapped in nori and fried is the Polish vegan answer.
   - id: pike
@@ -656,7 +656,7 @@ entries:
     origin: animal
     kind: fish
     all: pangasius | Pangasius hypophthalmus | Pangasianodon hypophthalmus
-    en: basa | swai | river cobbler
+    en: basa | swai | river cobbler | pangas
     fr: panga
     de: Pangasiusfilet
     es: panga | basa
@@ -700,7 +700,7 @@ entries:
     kind: fish
     all: pirarucu | tambaqui | Arapaima gigas
     en: arapaima | pacu | piranha
-    es: paiche | pacú | pejerrey | reineta | cojinova | sábalo | palometa | charal | charales
+    es: paiche | pacú | pejerrey | pescado reineta | cojinova | sábalo | palometa | charal | charales
     pt: pacu | tucunaré | traíra | lambari | piranha | piramutaba | curimatá | peixe rei
     short: Fish from the Amazon, the Paraná and the Pacific coast of South America.
     more: Several, such as pirarucu, are salted or farmed for city markets. Plantain makes a well-loved moqueca without them.
@@ -708,7 +708,7 @@ entries:
     name: Croaker and meagre
     origin: animal
     kind: fish
-    all: Argyrosomus regius | Micropogonias | Cynoscion
+    all: Argyrosomus regius | Micropogonias | Cynoscion | corvina
     en: croaker | meagre | corvina | weakfish | red drum | mulloway
     fr: maigre commun | ombrine | courbine
     de: Adlerfisch | Umberfisch
@@ -724,7 +724,7 @@ entries:
     origin: animal
     kind: fish
     all: Aphanopus carbo | Trichiurus | Lepidopus caudatus | Belone belone | Cololabis saira
-    en: scabbardfish | ribbonfish | hairtail | beltfish | garfish | saury | sanma
+    en: scabbardfish | ribbonfish | hairtail | beltfish | garfish | saury | sanma | garpike
     fr: sabre noir | orphie
     de: Degenfisch | Hornhecht
     es: pez sable | paparda
@@ -739,11 +739,11 @@ entries:
     origin: animal
     kind: fish
     all: Osmerus | Osmerus eperlanus | Mallotus villosus | Ammodytes | Atherina | Brevoortia
-    en: smelt | capelin | shishamo | sand eel | menhaden | shad
+    en: smelt | capelin | shishamo | sand eel | menhaden | shad | caplin
     fr: éperlan | capelan | lançon | alose | athérine
-    de: Stint | Lodde | Sandaal | Maifisch
+    de: Stint | Lodde | Sandaal | Maifisch | Kapelan
     es: eperlano | capelán | alosa
-    it: sperlano | latterini | capelano | agone
+    it: sperlano | latterini | capelano | agone | capelin
     nl: spiering | lodde | zandspiering
     pt: eperlano | capelim | sável | galeota
     pl: stynka | gromadnik | dobijak
@@ -783,15 +783,15 @@ entries:
     name: Fish roe
     origin: animal
     kind: fish
-    all: tobiko | masago | ikura | mentaiko | tarako | Cyclopterus lumpus
-    en: roe | fish eggs | lumpfish | cod roe | soft roe | milt
-    fr: œufs de poisson | œufs de lump | œufs de saumon | œufs de truite | œufs de cabillaud | lump | lompe | rogue | laitance
-    de: Rogen | Fischrogen | Fischeier | Seehase | Seehasenrogen
-    es: hueva | huevas | lumpo
-    it: uova di pesce | uova di lompo | uova di salmone | lompo | lattume
-    nl: kuit | viskuit | viseitjes | snotolf | hom
-    pt: ovas | ova | ovas de peixe | lumpo
-    pl: ikra | ikry | tasza
+    all: tobiko | masago | ikura | mentaiko | tarako
+    en: roe | fish eggs | cod roe | soft roe | milt
+    fr: œufs de poisson | œufs de saumon | œufs de truite | œufs de cabillaud | rogue | laitance
+    de: Rogen | Fischrogen | Fischeier
+    es: hueva | huevas
+    it: uova di pesce | uova di salmone | lattume
+    nl: kuit | viskuit | viseitjes
+    pt: ovas | ova | ovas de peixe
+    pl: ikra | ikry
     short: The eggs of fish, cut from the females after they are caught.
     more: The bright beads on sushi are dyed capelin or flying fish roe. Pearls made from seaweed extract pop in the same way.
   - id: caviar
@@ -885,3 +885,209 @@ entries:
     pl: pęcherz pławny
     short: The dried swim bladder of a large fish.
     more: It is prized in Chinese soups for its collagen and spongy feel. Bamboo pith fungus soaks up broth in the same way.
+  - id: skipjack
+    name: Skipjack tuna
+    origin: animal
+    kind: fish
+    all: Katsuwonus pelamis | Euthynnus pelamis
+    en: skipjack | skipjack tuna
+    fr: listao | thon listao
+    de: Echter Bonito | Skipjack
+    es: atún listado | barrilete
+    it: tonnetto striato
+    nl: gestreepte tonijn | skipjack
+    pt: gaiado | atum bonito
+    pl: tuńczyk pasiasty | tuńczyk bonito
+    short: The small tropical tuna that fills most tins.
+    more: Pole-and-line or dolphin-friendly labels describe how it was caught, and it is still a fish. Soya flakes in oil are tinned as a substitute.
+  - id: yellowfin-tuna
+    name: Yellowfin tuna
+    origin: animal
+    kind: fish
+    all: Thunnus albacares
+    en: yellowfin | yellowfin tuna | ahi
+    fr: albacore | thon albacore
+    de: Gelbflossenthun | Gelbflossen-Thunfisch
+    es: atún claro | rabil
+    it: tonno a pinne gialle | tonno pinna gialla
+    nl: geelvintonijn
+    pt: atum albacora
+    pl: tuńczyk żółtopłetwy
+    short: A large tropical tuna sold as steaks, sashimi and premium tins.
+    more: It is the red fish in most poke bowls. Marinated watermelon or tomato has the same look and slip.
+  - id: kipper
+    name: Kipper
+    origin: animal
+    kind: fish
+    all: kipper
+    en: bloater | buckling
+    fr: hareng saur | bouffi
+    de: Bückling
+    es: arenque ahumado
+    it: aringa affumicata
+    nl: bokking
+    pt: arenque fumado
+    pl: pikling
+    short: A herring split, brined and smoked.
+    more: It is a British breakfast dish and is also mashed into pâté. Smoked aubergine spreads on toast in the same way.
+  - id: rollmop
+    name: Rollmop and matjes
+    origin: animal
+    kind: fish
+    all: rollmops | matjes
+    en: rollmop | soused herring
+    de: Bismarckhering | Brathering
+    nl: maatjes | maatjesharing | rolmops
+    pl: matias | matjas | rolmops
+    short: Herring fillets cured in vinegar or ripened raw in mild brine.
+    more: The jars look much like other pickles, and some add soured cream. Gherkins and onions from the next shelf give the sourness alone.
+  - id: pacific-salmon
+    name: Pacific salmon
+    origin: animal
+    kind: fish
+    all: Oncorhynchus keta | Oncorhynchus nerka | Oncorhynchus gorbuscha | Oncorhynchus kisutch | Oncorhynchus tshawytscha
+    en: sockeye | coho | chinook | pink salmon | chum salmon
+    fr: saumon du Pacifique | saumon kéta
+    de: Wildlachs | Ketalachs | Buckellachs | Rotlachs
+    es: salmón del Pacífico | salmón keta
+    it: salmone del Pacifico | salmone selvaggio
+    nl: wilde zalm
+    pt: salmão do Pacífico
+    pl: gorbusza | keta | nerka pacyficzna
+    short: Salmon netted off Alaska and Russia as they return to their rivers to spawn.
+    more: Most tinned salmon is of these species. Chickpeas mashed with grated carrot and dill make similar fishcakes.
+  - id: dried-fish
+    name: Dried fish
+    origin: animal
+    kind: fish
+    all: bokkoms | harðfiskur
+    en: dried fish | dried anchovy | dagaa | kapenta | omena fish
+    fr: poisson séché
+    de: Trockenfisch
+    es: pescado seco
+    it: pesce essiccato
+    nl: gedroogde vis
+    pt: peixe seco
+    pl: ryba suszona
+    short: Small fish dried in the sun and used whole or powdered as a seasoning.
+    more: They are mixed into peanut snacks, rice sprinkles and African stews. Dried mushroom powder is as savoury.
+  - id: fish-liver
+    name: Fish liver
+    origin: animal
+    kind: fish
+    all: ankimo
+    en: cod liver | fish liver
+    fr: foie de morue | foie de lotte
+    de: Dorschleber | Fischleber
+    es: hígado de bacalao
+    it: fegato di merluzzo
+    nl: kabeljauwlever
+    pt: fígado de bacalhau
+    pl: wątróbki z dorsza | wątróbka dorszowa | wątróbki rybne
+    short: The soft, oily liver of cod or monkfish, tinned in its own fat.
+    more: It is spread on toast as a delicacy. Avocado with lemon and seaweed flakes is as unctuous.
+  - id: threadfin-bream
+    name: Threadfin bream and lizardfish
+    origin: animal
+    kind: fish
+    all: Nemipterus | Nemipteridae | Saurida | Priacanthus
+    en: threadfin bream | lizardfish | itoyori | bigeye snapper
+    fr: cohana
+    de: Scheinschnapper
+    es: baga japonesa
+    it: nemiptero
+    nl: valse snapper
+    pt: falso besugo
+    pl: nitecznik | nitecznikowate
+    short: Small tropical fish trawled in South-East Asia almost wholly for surimi.
+    more: They often appear only as a Latin name on crab sticks and fish balls. Balls of konjac or tofu are sold for the same hotpots.
+  - id: bogue
+    name: Bogue and salema
+    origin: animal
+    kind: fish
+    all: Boops boops | Sarpa salpa | Spondyliosoma cantharus | Sparidae | Spicara
+    en: bogue | salema | picarel
+    fr: bogue | saupe | griset | canthère
+    de: Gelbstriemen | Goldstrieme
+    es: boga | salema | chopa
+    it: boga | salpa | salema | zerro
+    nl: bokvis
+    pt: boga | salema | choupa | esparídeos
+    pl: bops | kantar | kielec | prażmowate
+    short: Small, cheap members of the sea bream family from the Mediterranean.
+    more: They are fried whole or boiled down for soup. Courgette fritters are the plant dish in the same tavernas.
+  - id: weever
+    name: Weever and wrasse
+    origin: animal
+    kind: fish
+    all: Trachinus | Trachinus draco | Labrus | Labrus bergylta
+    en: weever | wrasse
+    fr: grande vive | poissons de roche | labre | girelle
+    de: Petermännchen | Lippfisch
+    es: pez araña | maragota | morralla
+    it: tracina | tordo di mare
+    nl: pieterman | pietermannen | lipvis
+    pt: peixe aranha | bodião
+    pl: ostrosz | wargacz
+    short: Bony inshore fish that are seldom sold by name.
+    more: They make up the rock fish in French soups and Spanish paella stock. A stock of roasted peppers, saffron and kelp replaces it.
+  - id: freshwater-bream
+    name: Freshwater bream and roach
+    origin: animal
+    kind: fish
+    all: Abramis brama | Rutilus rutilus
+    en: common bream | vobla | bullhead
+    fr: brème | gardon
+    de: Brachse | Rotauge | Plötze
+    es: brema | rutilo
+    it: abramide | scardola
+    nl: brasem | voorn | blankvoorn
+    pt: brema | ruivaca
+    pl: leszcz | płoć | płotka
+    short: Common, bony fish of European lakes and slow rivers.
+    more: In eastern Europe they are salted and dried to eat with beer. Rye croutons with garlic are the other snack for that.
+  - id: argentine
+    name: Silver smelt
+    origin: animal
+    kind: fish
+    all: Argentina silus | Argentina sphyraena
+    en: silver smelt | greater argentine
+    fr: grande argentine
+    de: Goldlachs | Glasauge
+    es: pez plata
+    it: argentina maggiore
+    nl: zilversmelt
+    pt: argentina dourada
+    pl: argentyna wielka | srebrzyk
+    short: A big-eyed deep-water fish of the North Atlantic.
+    more: It binds well and is minced into Nordic fish balls and puddings. Potato and white bean cakes hold together without it.
+  - id: lumpfish
+    name: Lumpfish
+    origin: animal
+    kind: fish
+    all: Cyclopterus lumpus
+    en: lumpfish | lumpsucker
+    fr: œufs de lump | œufs de lompe | lompe
+    de: Seehase | Seehasenrogen
+    es: lumpo | huevas de lumpo
+    it: lompo | uova di lompo
+    nl: snotolf
+    pt: lumpo | peixe lapa
+    pl: tasza
+    short: A round northern fish caught almost solely for its eggs.
+    more: They are dyed black or red and sold as a caviar substitute, which is still fish roe. The kind made from seaweed says so on the jar.
+  - id: lamprey
+    name: Lamprey
+    origin: animal
+    kind: fish
+    all: Petromyzon marinus | Lampetra
+    en: lamprey
+    fr: lamproie
+    de: Neunauge
+    es: lamprea
+    it: lampreda
+    nl: zeeprik | rivierprik
+    pt: lampreia
+    pl: minóg
+    short: A jawless, eel-shaped fish that runs up rivers in spring.
+    more: Bordeaux and Portugal stew it in wine and its own blood. Leeks braised in red wine are the plant part of that dish.

@@ -20,7 +20,7 @@ entries:
     kind: meat
     en: minced meat | ground meat | mince | keema | qeema | kheema
     fr: viande hachée | steak haché | chair à saucisse
-    de: Hackfleisch | Hack | Gehacktes | Faschiertes | Mett | Brät | Wurstbrät | Hackepeter
+    de: Hackfleisch | Hack | Faschiertes | Mett | Wurstbrät | Hackepeter | Kalbsbrät | Schweinebrät
     es: carne picada | carne molida
     it: carne macinata | carne trita | carne tritata
     nl: gehakt vlees | rundergehakt | varkensgehakt | kipgehakt | half-om-half
@@ -83,7 +83,7 @@ entries:
     it: maiale | suino | suina | suini | porco | maialino | cinta senese
     nl: varken | varkens | varkensvlees | speenvarken
     pt: porco | suíno | suína | porcino | leitão
-    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosię | prosięcy
+    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosięcy | prosiak
     short: The meat of pigs, which are slaughtered at about six months old.
     more: It is the basis of ham, bacon and most sausages, and a main source of gelatine. Young jackfruit shreds like pulled pork.
   - id: lamb
@@ -138,10 +138,10 @@ entries:
     fr: poulet | poule | coq | chapon | coquelet | poularde
     de: Huhn | Hühner | Hühnchen | Hähnchen | Hahn | Henne | Hendl | Poulet | Suppenhuhn | Poularde | Kapaun | Chicken
     es: pollo | gallina | capón | pollito
-    it: pollo | polli | gallina | cappone | galletto
+    it: pollo | polli | gallina | cappone
     nl: kip | kippen | kippenvlees | kipfilet | kippetje | kuiken | haantje | kipvlees | kippenvet | kipvet | kippoeder | kipextract | kipdij | kipdijfilet | scharrelkip | kipseparatorvlees
     pt: frango | galinha | galeto | galo | capão
-    pl: kurczak | kurczaka | kurczę | kurczęcy | kurcząt | kurczęcia | kura | kury | kur | kurzy | kurze | kurzego | kogut | brojler
+    pl: kurczak | kurczaka | kurczę | kurczęcy | kurcząt | kurczęcia | kura | kury | kur | kurzy | kurze | kurzego | kogut | brojler | kurczęta
     short: The meat of the domestic fowl, usually killed at five to seven weeks old.
     more: Its fat and powder also season instant noodles, crisps and stock. Soya or pea pieces copy the texture, and some chicken-style seasonings are all plant.
   - id: turkey
@@ -278,7 +278,7 @@ entries:
     en: ostrich | emu
     fr: autruche | émeu
     de: Straußenfleisch | Straußen | Emu
-    es: avestruz | emú | ñandú
+    es: avestruz | ñandú | carne de emú
     it: struzzo | emù
     nl: struisvogel | emoe
     pt: avestruz | emu
@@ -324,7 +324,7 @@ entries:
     it: cervo | capriolo | daino | camoscio
     nl: hert | herten | ree | reeën | reevlees | hertenvlees
     pt: veado | cervo | corço
-    pl: jeleń | jelenia | jeleni | jelenina | sarna | sarny | sarnina | daniel
+    pl: jeleń | jelenia | jeleni | jelenina | sarna | sarny | sarnina
     short: The meat of deer, whether shot in the wild or farmed.
     more: Being lean, it is usually mixed with pork fat in sausages. Beetroot and walnuts give burgers a similar dark, earthy taste.
   - id: reindeer
@@ -353,7 +353,7 @@ entries:
     it: cinghiale
     nl: wild zwijn | everzwijn | zwijn | zwijnen
     pt: javali
-    pl: dzik | dzika
+    pl: mięso dzika | mięso z dzika | szynka z dzika | kiełbasa z dzika
     short: The wild ancestor of the pig, hunted or farmed for its strong meat.
     more: It flavours Tuscan ragù and many French pâtés. Porcini and lentils make a sauce of equal depth.
   - id: game
@@ -519,7 +519,7 @@ entries:
     en: brisket | shin of beef | oxtail | short ribs | osso buco
     fr: paleron | macreuse | jarret | plat de côtes | queue de bœuf | tendron | gîte
     de: Ochsenschwanz | Beinscheibe | Haxe | Hachse | Eisbein | Stelze
-    es: morcillo | jarrete | rabo de toro | osobuco | codillo | matambre | carrillera | carrillada
+    es: morcillo | jarrete | rabo de toro | osobuco | codillo | matambre
     it: stinco | spezzatino | coda di bue
     nl: schenkel | ossenstaart | sukadelap | riblap | runderlappen
     pt: rabada | acém | chambão | cupim | joelho de porco
@@ -530,8 +530,8 @@ entries:
     name: Loin and chops
     origin: animal
     kind: meat
-    en: loin | tenderloin | pork chop | lamb chop | spare ribs | spareribs | back ribs
-    fr: longe | échine | côtelette | travers de porc | gigot
+    en: loin | tenderloin | pork chop | lamb chop | spare ribs | spareribs | back ribs | boston butt | pork shoulder
+    fr: échine | côtelette | travers de porc | gigot | longe de porc | longe de veau
     de: Kotelett | Lende | Schweinelende | Rippchen | Spareribs | Karree
     es: solomillo | chuleta | costilla | costillas | costillar | aguja de cerdo
     it: lonza | arista | braciola | costine | lombata
@@ -566,7 +566,7 @@ entries:
     it: rosbif | arrosto di maiale | brasato di manzo
     nl: rosbief | fricandeau
     pt: rosbife | carne assada
-    pl: pieczeń | pieczeni
+    pl: pieczeń rzymska | pieczeń wieprzowa | pieczeń wołowa
     short: A joint of pork or beef cooked whole, then sliced or shredded.
     more: It fills sandwiches, buns and tacos. Versions made from jackfruit or pea protein are sold in the same sauces.
   - id: kebab-meat
@@ -583,3 +583,46 @@ entries:
     pl: mięso kebab | szaszłyk
     short: Seasoned lamb, beef or chicken stacked on a spit or pressed on to a skewer.
     more: Factory cones often add milk protein as well. Falafel or seitan shavings go in the same flatbread.
+  - id: chicken-wing
+    name: Wings and drumsticks
+    origin: animal
+    kind: meat
+    en: chicken wing | drumettes | chicken drumstick | buffalo wings
+    fr: pilon de poulet | manchon de poulet | aiguillette | manchons
+    de: Hähnchenflügel | Chicken Wings | Hähnchenkeule
+    es: alitas | pechuga | contramuslo | jamoncitos
+    it: alette di pollo | sovracosce | fusi di pollo
+    nl: kippenvleugel | kippenpoot | drumsticks
+    pt: sobrecoxa | coxinha da asa | asa de frango
+    pl: skrzydełka | podudzie | udko | udka
+    short: Joints of chicken or other poultry, usually sold on the bone.
+    more: Their skin and fat make them the usual cut for frying and hot sauce. Battered cauliflower takes the same coating.
+  - id: meatball
+    name: Meatball
+    origin: animal
+    kind: meat
+    en: meatball | meatloaf | meat loaf | faggots
+    fr: boulette de viande | boulettes de viande
+    de: Fleischbällchen | Fleischklößchen | Hackbällchen | Hackbraten | Fleischpflanzerl | Köttbullar
+    es: albóndiga de carne | albóndigas de carne
+    it: polpette di carne | polpettine di carne
+    nl: gehaktbal | gehaktballen | gehaktballetjes | soepballetjes
+    pt: almôndega de carne | almôndegas de carne
+    pl: klopsiki mięsne | pulpety mięsne
+    short: Minced pork or beef bound with breadcrumbs and usually egg.
+    more: Small ones bob in tinned soups and pasta. Balls of pea protein or lentils are sold for the same sauces.
+  - id: raw-beef
+    name: Steak tartare and carpaccio
+    origin: animal
+    kind: meat
+    all: steak tartare
+    en: beef carpaccio | beef tartare
+    fr: tartare de bœuf | carpaccio de bœuf
+    de: Tatar | Schabefleisch | Rindercarpaccio
+    es: tartar de ternera
+    it: battuta di manzo | carpaccio di manzo
+    nl: tartaar | rundercarpaccio
+    pt: bife tártaro
+    pl: tatar wołowy
+    short: Raw lean beef, chopped finely or shaved thin.
+    more: It is generally served with egg yolk or Parmesan. Roast beetroot or dried tomato is prepared in the same two ways.

@@ -44,7 +44,7 @@ entries:
     name: Kidney
     origin: animal
     kind: meat
-    en: beef kidney | ox kidney | lamb kidney | lamb's kidney | pork kidney | pig's kidney | veal kidney | steak and kidney | kidneys
+    en: beef kidney | ox kidney | lamb kidney | lamb's kidney | pork kidney | pig's kidney | veal kidney | steak and kidney
     fr: rognon | rognons
     de: Nieren | Niere | Nierchen
     es: riñones | riñón de cerdo | riñón de ternera
@@ -114,7 +114,7 @@ entries:
     name: Sweetbreads
     origin: animal
     kind: meat
-    en: sweetbreads | thymus | pancreas
+    en: sweetbreads | thymus gland | pancreas
     fr: ris de veau | ris d'agneau
     de: Bries | Kalbsbries
     es: mollejas | lechecillas
@@ -134,7 +134,7 @@ entries:
     es: sesos
     it: cervello | cervella
     nl: hersenen
-    pt: miolos | mioleira
+    pt: mioleira
     pl: móżdżek | mózg
     short: The brain of a calf, lamb or pig.
     more: It is fried or used in fillings, under tight rules since the BSE crisis. Silken tofu has the same creamy texture.
@@ -250,3 +250,31 @@ entries:
     pl: jądra bycze | wymię
     short: Reproductive organs and milk glands of cattle and sheep.
     more: They are usually sliced, crumbed and fried, often under a polite name. Battered mushrooms are the plant dish on the same menus.
+  - id: cheek
+    name: Cheek and head meat
+    origin: animal
+    kind: meat
+    en: beef cheek | ox cheek | pork cheek | pig's cheek | head meat
+    fr: joue de bœuf | joue de porc | joues de porc
+    de: Ochsenbacke | Schweinebacke | Kopffleisch | Rinderbacke
+    es: carrillera | carrillada | cachete de res
+    it: guancia di manzo | guancia di maiale
+    nl: runderwang | varkenswang
+    pt: bochecha | bochechas
+    pl: policzki wołowe | policzki wieprzowe | głowizna
+    short: Muscle trimmed from the heads of cattle and pigs.
+    more: It is braised whole or minced into burgers and sausages. Slow-cooked aubergine collapses into a sauce in the same way.
+  - id: poultry-skin
+    name: Chicken skin
+    origin: animal
+    kind: meat
+    en: chicken skin | turkey skin | poultry skin
+    fr: peau de poulet | peau de dinde | peau de volaille
+    de: Hähnchenhaut | Hühnerhaut | Geflügelhaut | Putenhaut
+    es: piel de pollo | piel de pavo
+    it: pelle di pollo
+    nl: kippenvel | kippenhuid
+    pt: pele de frango | pele de ave
+    pl: skóry z kurczaka | skórki z kurczaka | skóry drobiowe
+    short: The fatty skin of poultry, ground into nuggets and sausages or fried as a snack.
+    more: It is a cheap way to add fat and flavour. Yuba, the skin of heated soya milk, crisps just like it.

@@ -48,10 +48,10 @@ entries:
     name: Prawn
     origin: animal
     kind: shellfish
-    all: Penaeus | Penaeus vannamei | Litopenaeus vannamei | Penaeus monodon | Pandalus borealis | Pandalus | Pleoticus muelleri | Metapenaeus | Parapenaeus longirostris | Macrobrachium | Solenocera | Parapenaeopsis
+    all: Penaeus | Penaeus vannamei | Litopenaeus vannamei | Penaeus monodon | Pandalus borealis | Pandalus | Pleoticus muelleri | Metapenaeus | Parapenaeus longirostris | Macrobrachium | Solenocera | Parapenaeopsis | Penaeidae | Heterocarpus | Plesiopenaeus edwardsianus | Aristaeomorpha foliacea | Fenneropenaeus
     en: prawn | shrimp | king prawn | tiger prawn | jhinga | ebi
     fr: crevette | gambas
-    de: Garnele | Garnelen | Shrimp | Shrimps | Crevette | Gambas | Riesengarnele
+    de: Garnele | Garnelen | Shrimp | Shrimps | Crevette | Gambas | Riesengarnele | Carabineros
     es: gamba | gambas | langostino | camarón | camarones | gambón | carabinero
     it: gambero | gamberi | gamberetto | gamberetti | gamberone | gamberoni | mazzancolla | mazzancolle
     nl: garnaal | garnalen | gamba | gamba's
@@ -78,7 +78,7 @@ entries:
     name: Shrimp paste
     origin: animal
     kind: shellfish
-    all: belacan | terasi | trassi | trassie | kapi | saeujeot | Acetes
+    all: belacan | terasi | trassi | trassie | kapi | saeujeot | Acetes japonicus
     en: shrimp paste | prawn paste | blachan | belachan | hae ko | xo sauce
     fr: pâte de crevette | pâte de crevettes
     de: Garnelenpaste | Shrimppaste
@@ -106,12 +106,12 @@ entries:
     kind: shellfish
     all: Cancer pagurus | Portunus | Callinectes sapidus | Chionoecetes | Chionoecetes opilio | Paralithodes camtschaticus | Maja squinado | Scylla serrata | Carcinus maenas
     en: crab | crabmeat | king crab | snow crab
-    fr: crabe | araignée de mer | étrille | chair de tourteau
+    fr: crabe | araignée de mer | étrille | chair de tourteau | crabe tourteau | pinces de tourteau
     de: Krabbe | Krabben | Taschenkrebs | Königskrabbe | Seespinne
     es: cangrejo | centollo | centolla | buey de mar | nécora | jaiba
     it: granchio | granchi | granseola | granciporro | moeche
     nl: krab | krabben | krabvlees | noordzeekrab
-    pt: caranguejo | sapateira | santola | siri | navalheira
+    pt: caranguejo | sapateira | santola | siri | navalheira | caranguejola
     pl: krab | kraba | kraby | krabów | krabowy
     short: A broad-shelled crustacean, caught in pots and usually boiled alive.
     more: Its extract flavours seafood sticks and soups. Artichoke hearts or lion's mane mushroom shred into good cakes, and crab apples are only fruit.
@@ -124,7 +124,7 @@ entries:
     fr: homard
     de: Hummer
     es: bogavante | lubigante
-    it: astice | astici
+    it: astice | astici | omaro
     nl: kreeft | kreeften | zeekreeft
     pt: lavagante
     pl: homar | homara
@@ -135,7 +135,7 @@ entries:
     origin: animal
     kind: shellfish
     all: Palinurus | Panulirus | Jasus | Thenus
-    en: spiny lobster | rock lobster | slipper lobster | moreton bay bug | balmain bug
+    en: spiny lobster | rock lobster | slipper lobster | moreton bay bug | balmain bug | langouste
     fr: langouste | cigale de mer
     de: Languste | Bärenkrebs
     es: langosta | santiaguiño
@@ -172,7 +172,7 @@ entries:
     it: gambero di fiume | gamberi di fiume
     nl: rivierkreeft | rivierkreeftjes
     pt: lagostim do rio
-    pl: rak | raki | raków | rakowy | szyjki rakowe
+    pl: rak | raki | raków | rakowy | szyjki rakowe | raka
     short: A small freshwater lobster, farmed mostly in China and Louisiana.
     more: In Nigerian cooking the word means ground dried shrimp, used in nearly every soup. Fermented locust beans give those soups depth without it.
   - id: barnacle
@@ -255,11 +255,11 @@ entries:
     kind: shellfish
     all: Pecten maximus | Placopecten magellanicus | Argopecten | Argopecten purpuratus | Aequipecten opercularis | Chlamys | Chlamys opercularis | Zygochlamys patagonica | Patinopecten yessoensis
     en: scallop | conpoy | queenies
-    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle
+    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle | pecten | peigne du canada | peigne du pérou | peigne hauturier
     de: Jakobsmuschel | Kammmuschel | Pilgermuschel
-    es: vieira | zamburiña | volandeira | callo de hacha | concha de abanico
+    es: vieira | zamburiña | volandeira | callo de hacha | concha de abanico | viera | venera
     it: capasanta | capesante | cappasanta | cappesante | canestrello di mare
-    nl: sint-jakobsschelp | jakobsschelp | coquille | coquilles | mantelschelp
+    nl: sint-jakobsschelp | jakobsschelp | coquille | coquilles | mantelschelp | grote mantel | wijde mantel
     pt: vieira
     pl: przegrzebek | przegrzebki | małże świętego jakuba
     short: The round white muscle of a fan-shaped swimming mollusc.
@@ -268,13 +268,13 @@ entries:
     name: Clam
     origin: animal
     kind: shellfish
-    all: Ruditapes | Ruditapes philippinarum | Ruditapes decussatus | Chamelea gallina | Venus gallina | Meretrix | Meretrix lyrata | Paphia undulata | Mercenaria mercenaria | Spisula | Donax | vongole
+    all: Ruditapes | Ruditapes philippinarum | Ruditapes decussatus | Chamelea gallina | Venus gallina | Meretrix | Meretrix lyrata | Paphia undulata | Mercenaria mercenaria | Donax | vongole | Paratapes undulatus | Paphia textile
     en: clam | quahog | geoduck | pipi | clamato
     fr: palourde | praire | clam | telline | amande de mer | clovisse
     de: Venusmuschel | Teppichmuschel
-    es: almeja | chirla | coquina | macha
+    es: almeja | chirla | coquina
     it: vongola | tellina | telline | arselle | fasolari | lupini di mare
-    nl: venusschelp | tapijtschelp | kokkelschelp
+    nl: venusschelp | tapijtschelp | kokkelschelp | clam
     pt: amêijoa | conquilha | vôngole | lambreta
     pl: wenus | małże wenus
     short: A two-shelled mollusc dug or dredged from sand.
@@ -310,20 +310,20 @@ entries:
     short: A long, narrow mollusc that burrows upright in sand.
     more: It is grilled with garlic or sold in tins. White asparagus has a similar shape and sweetness.
   - id: whelk
-    name: Whelk and conch
+    name: Whelk and winkle
     origin: animal
     kind: shellfish
-    all: Buccinum undatum | Littorina littorea | Strombus gigas | Bolinus brandaris | Patella
-    en: whelk | winkle | periwinkle | conch | limpet | sea snail
-    fr: bulot | buccin | bigorneau | bigorneaux | lambi | patelle
+    all: Buccinum undatum | Littorina littorea | Bolinus brandaris
+    en: whelk | winkle | periwinkle | sea snail
+    fr: bulot | buccin | bigorneau | bigorneaux
     de: Wellhornschnecke | Meeresschnecke | Strandschnecke
-    es: caracola | bígaro | cañaílla | lapa | caracol de mar
-    it: buccino | murice | lumache di mare | patelle | scungilli
+    es: caracola | bígaro | cañaílla | caracol de mar
+    it: buccino | murice | lumache di mare | scungilli
     nl: wulk | wulken | alikruik | kreukel
-    pt: búzio | lapa | burrié | caramujo
-    pl: trąbik | pobrzeżka | skrzydelnik
+    pt: búzio | burrié | caramujo
+    pl: trąbik | pobrzeżka
     short: Sea snails, boiled and pulled from their shells.
-    more: They are eaten with vinegar in Europe and in fritters in the Caribbean. Pickled mushrooms have the same chew.
+    more: They are eaten with vinegar in Britain and with mayonnaise in France. Pickled mushrooms have the same chew.
   - id: abalone
     name: Abalone
     origin: animal
@@ -358,8 +358,8 @@ entries:
     name: Squid
     origin: animal
     kind: shellfish
-    all: Loligo | Loligo vulgaris | Loligo gahi | Doryteuthis | Dosidicus gigas | Illex | Illex argentinus | Todarodes | Todarodes pacificus | Uroteuthis | Nototodarus | calamari
-    en: squid
+    all: Loligo | Loligo vulgaris | Loligo gahi | Doryteuthis | Dosidicus gigas | Illex | Illex argentinus | Todarodes | Todarodes pacificus | Uroteuthis | Nototodarus | calamari | Teuthida
+    en: squid | chuka ika
     fr: calmar | calamar | encornet | chipiron | supion
     de: Tintenfisch | Kalmar | Calamares
     es: calamar | calamares | chipirón | chipirones | pota | potón | rabas | puntillitas
@@ -377,7 +377,7 @@ entries:
     en: cuttlefish
     fr: seiche
     de: Sepia | Sepien
-    es: sepia | jibia | choco de mar
+    es: sepia | jibia
     it: seppia | seppie | seppioline
     nl: zeekat | sepia
     pt: chocos | siba | sépia
@@ -394,7 +394,7 @@ entries:
     de: Oktopus | Krake | Pulpo | Octopus
     es: pulpo | pulpitos
     it: polpo | polipo | piovra | moscardino | moscardini
-    nl: octopus
+    nl: octopus | achtarm
     pt: polvo
     pl: ośmiornica | ośmiornice | ośmiorniczki
     short: An eight-armed mollusc known for solving puzzles and using tools.
@@ -434,10 +434,10 @@ entries:
     origin: animal
     kind: shellfish
     all: Holothuria | Apostichopus japonicus | trepang | bêche-de-mer
-    en: sea cucumber | sea squirt | starfish
+    en: sea cucumber | starfish
     fr: concombre de mer | holothurie
     de: Seegurke
-    es: pepino de mar | espardeña | piure
+    es: pepino de mar | espardeña
     it: cetriolo di mare | oloturia
     nl: zeekomkommer
     pt: pepino do mar
@@ -459,3 +459,92 @@ entries:
     pl: meduza | meduzy
     short: A drifting sea animal, salted and cut into crunchy strips.
     more: In a sesame-dressed salad it is easily mistaken for noodles. Kelp noodles or wood ear fungus crunch the same way.
+  - id: dried-shrimp
+    name: Dried shrimp
+    origin: animal
+    kind: shellfish
+    en: dried shrimp | dried prawn | sakura ebi | hae bee
+    fr: crevettes séchées
+    de: getrocknete Garnelen
+    es: camarón seco
+    it: gamberetti essiccati
+    nl: gedroogde garnalen | ebi
+    pt: camarão seco
+    pl: krewetki suszone
+    short: Tiny prawns boiled and dried in the sun.
+    more: They are pounded into pad thai, chilli oils and Bahian acarajé, where they are hard to spot. Chopped dried shiitake gives the same burst of savour.
+  - id: squat-lobster
+    name: Squat lobster
+    origin: animal
+    kind: shellfish
+    all: Pleuroncodes monodon | Cervimunida johni | Munida
+    en: squat lobster | langostino
+    fr: galathée
+    de: Furchenkrebs
+    es: langostino colorado | langostino amarillo
+    it: galatea
+    nl: oprolkreeft
+    pt: lagostim chileno
+    pl: langustino
+    short: A small relative of the hermit crab, trawled off Chile.
+    more: Its tails are the langostino in many lobster-flavoured fast foods. Sweetcorn and hearts of palm give a roll the same sweetness.
+  - id: sea-squirt
+    name: Sea squirt
+    origin: animal
+    kind: shellfish
+    all: Pyura chilensis | Halocynthia roretzi | Ascidiacea
+    en: sea squirt | sea pineapple | tunicate
+    fr: ascidie | figue de mer | violet de mer
+    de: Seescheide | Seescheiden
+    es: piure | ascidia | ascidiáceos
+    it: ascidia | limone di mare
+    nl: zakpijp | zakpijpen
+    pt: ascídia
+    pl: żachwa | żachwy
+    short: A leathery filter-feeding animal that lives fixed to rocks.
+    more: Names such as sea pineapple and sea fig make it sound like fruit. Dulse has a similar taste of iodine and really is a seaweed.
+  - id: limpet
+    name: Limpet
+    origin: animal
+    kind: shellfish
+    all: Patella
+    en: limpet | opihi
+    fr: patelle | bernique
+    de: Napfschnecke
+    es: lapa
+    it: patelle | patella
+    nl: schaalhoren
+    pt: lapa
+    pl: czaszołka
+    short: A cone-shelled sea snail prised off rocks at low tide.
+    more: Madeira and the Canaries grill it with garlic butter or green sauce. The same mojo is served on wrinkled potatoes.
+  - id: conch
+    name: Conch
+    origin: animal
+    kind: shellfish
+    all: Strombus gigas | Aliger gigas
+    en: conch
+    fr: lambi
+    de: Fechterschnecke
+    es: caracol rosado | lambí
+    it: strombo
+    nl: karko | kroonslak
+    pt: concha rainha
+    pl: skrzydelnik
+    short: A large Caribbean sea snail with a pink-lipped shell.
+    more: It is beaten tender for fritters and chowder, and its trade is restricted after overfishing. Young coconut flesh has a similar bite.
+  - id: surf-clam
+    name: Surf clam
+    origin: animal
+    kind: shellfish
+    all: Spisula | Spisula solidissima | Mactromeris polynyma | Mesodesma donacium | Arctica islandica
+    en: surf clam | hokkigai | clam strips
+    fr: mactre | spisule
+    de: Trogmuschel
+    es: almeja blanca
+    it: spisola
+    nl: strandschelp
+    pt: amêijoa branca
+    pl: maktra
+    short: A large, thick clam dredged from sandy sea floors.
+    more: It is minced for tinned chowder, and its red-tipped foot is served as sushi. Red pepper nigiri is the lookalike from a plant.
