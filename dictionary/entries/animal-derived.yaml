@@ -567,7 +567,7 @@ entries:
     it: olio di emù | olio di visone | olio di foca | spermaceti
     nl: emoe-olie | nertsolie | zeehondenolie | walschot
     pt: óleo de emu | óleo de vison | óleo de foca | espermacete
-    pl: olej z norek | olej z foki | olbrot | tłuszcz emu
+    pl: olej z norek | olej z foki | olbrot
     short: Oils rendered from the body fat of emus, mink, seals or whales.
     more: They are sold in capsules and balms, and each needs the animal's death. Algal oil replaces them as a supplement and jojoba on the skin.
   - id: bone-broth

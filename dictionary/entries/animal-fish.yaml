@@ -222,7 +222,7 @@ entries:
     kind: fish
     all: Melanogrammus aeglefinus
     en: haddock | finnan haddie | arbroath smokie
-    fr: églefin | aiglefin | haddock | ânon
+    fr: églefin | aiglefin | haddock
     de: Schellfisch
     es: eglefino
     it: eglefino
@@ -253,7 +253,7 @@ entries:
     all: Pollachius | Pollachius virens | Pollachius pollachius
     en: pollock | pollack | saithe | coley | coalfish
     fr: lieu noir | lieu jaune | colin lieu | filet de lieu | filets de lieu
-    de: Seelachs | Köhler | Pollack
+    de: Seelachs | Köhlerfilet | Pollack
     es: abadejo | carbonero | fogonero
     it: merluzzo carbonaro | pollack
     nl: koolvis | pollak
@@ -480,7 +480,7 @@ entries:
     fr: grondin | saint-pierre
     de: Knurrhahn | Petersfisch
     es: pez de san pedro | bejel
-    it: gallinella | pesce san pietro | coccio
+    it: gallinella | pesce san pietro | pesce coccio
     nl: poon | zonnevis | ponen
     pt: peixe galo | ruivo | cabrinha
     pl: kurek czerwony | piotrosz
@@ -691,7 +691,7 @@ entries:
     origin: animal
     kind: fish
     all: rohu | hilsa | catla | Labeo rohita | Tenualosa ilisha | Harpadon nehereus
-    en: pomfret | ilish | bombay duck | bombil | rawas | mrigal | karimeen | nethili
+    en: pomfret | ilish | bombay duck | bombil | rawas fish | mrigal | karimeen | nethili
     short: River and coastal fish eaten in India and Bangladesh, such as rohu, hilsa and pomfret.
     more: They go into curries and pickles, and Bombay duck is one of them despite its name. Packs sold in India carry a brown mark for them, where green means vegetarian.
   - id: south-american-fish
