@@ -1,4 +1,4 @@
-// Installs the dependencies and builds the dictionary, each only when out of date.
+// Installs the dependencies and builds the dictionary and the browser's recogniser, each only when out of date.
 import { run } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -20,4 +20,8 @@ await whenStale(
     'types.ts',
   ].map((path) => `dictionary/${path}`),
   () => run('npm', ['run', '-s', 'dictionary']),
+);
+
+await whenStale('public/ocr/.built', ['services/recognition', 'package-lock.json'], () =>
+  run('npm', ['run', '-s', 'recogniser']),
 );

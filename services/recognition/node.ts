@@ -1,0 +1,58 @@
+import { stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import runtime from 'onnxruntime-web';
+import sharp from 'sharp';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, MAX_PHOTO_PIXELS } from '@/config/photo';
+import type { RecognisedPage } from '@/label/types';
+import { readModelFiles } from './model-files';
+import { loadNetworks, type Networks } from './ppocr/networks';
+import { recognisePage } from './ppocr/page';
+import type { Raster } from './ppocr/raster';
+
+const MAX_THREADS = 4;
+
+export class UnusableImageError extends Error {
+  override name = 'UnusableImageError';
+
+  constructor(readonly reason: 'missing' | 'too_large' | 'unreadable') {
+    super(`The image cannot be used (${reason})`);
+  }
+}
+
+async function decodePhoto(path: string): Promise<Raster> {
+  const refuse = (reason: UnusableImageError['reason']) => (): never => {
+    throw new UnusableImageError(reason);
+  };
+  const { size } = await stat(path).catch(refuse('missing'));
+  if (size > MAX_PHOTO_BYTES) throw new UnusableImageError('too_large');
+  const image = sharp(path, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(refuse('unreadable'));
+  if (width * height > MAX_PHOTO_PIXELS) throw new UnusableImageError('too_large');
+  const { data, info } = await image
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuse('unreadable'));
+  return { data, width: info.width, height: info.height };
+}
+
+let networks: Promise<Networks> | undefined;
+
+function loadOnce(): Promise<Networks> {
+  runtime.env.wasm.numThreads = Math.min(MAX_THREADS, availableParallelism());
+  return (networks ??= readModelFiles().then((files) => loadNetworks(runtime, files)));
+}
+
+/** Loads the models, which the first photo would otherwise wait for. */
+export async function warmUpRecogniser(): Promise<void> {
+  await loadOnce();
+}
+
+/** Rejects with `UnusableImageError` if the file is missing, too large or not an image. */
+export async function recognisePhotoFile(path: string): Promise<RecognisedPage> {
+  return recognisePage(await decodePhoto(path), await loadOnce());
+}

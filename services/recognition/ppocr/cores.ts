@@ -1,0 +1,91 @@
+/** The detector's answer for a photo. A cell covers `cellWidth` by `cellHeight` of the photo's pixels. */
+export interface TextMap {
+  probabilities: Float32Array;
+  width: number;
+  height: number;
+  cellWidth: number;
+  cellHeight: number;
+}
+
+/** The thin band that the detector draws along the middle of a line of text, in the photo's pixels. */
+export interface Core {
+  /** Of each cell, from the centre. */
+  xs: Float32Array;
+  ys: Float32Array;
+  centreX: number;
+  centreY: number;
+  area: number;
+  /** Of the long axis, in radians. It does not say which way the text runs. */
+  angle: number;
+  /** Length over thickness. */
+  elongation: number;
+}
+
+const TEXT_THRESHOLD = 0.3;
+const MIN_MEAN_PROBABILITY = 0.5;
+const MIN_CELLS = 12;
+
+function connectedCells({ probabilities, width }: TextMap): number[][] {
+  const unclaimed = new Uint8Array(probabilities.length);
+  for (let cell = 0; cell < unclaimed.length; cell++)
+    if (probabilities[cell] >= TEXT_THRESHOLD) unclaimed[cell] = 1;
+  const groups: number[][] = [];
+  for (let seed = unclaimed.indexOf(1); seed >= 0; seed = unclaimed.indexOf(1, seed)) {
+    const group: number[] = [];
+    const claim = (cell: number) => {
+      if (!unclaimed[cell]) return;
+      unclaimed[cell] = 0;
+      group.push(cell);
+    };
+    claim(seed);
+    for (const cell of group) {
+      if (cell % width > 0) claim(cell - 1);
+      if (cell % width < width - 1) claim(cell + 1);
+      claim(cell - width);
+      claim(cell + width);
+    }
+    groups.push(group);
+  }
+  return groups;
+}
+
+function mean(values: Float32Array): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function measureCore(cells: number[], map: TextMap): Core {
+  const xs = Float32Array.from(cells, (cell) => ((cell % map.width) + 0.5) * map.cellWidth);
+  const ys = Float32Array.from(cells, (cell) => (Math.floor(cell / map.width) + 0.5) * map.cellHeight);
+  const centreX = mean(xs);
+  const centreY = mean(ys);
+  let spreadX = 0;
+  let spreadY = 0;
+  let covariance = 0;
+  for (let index = 0; index < cells.length; index++) {
+    const x = (xs[index] -= centreX);
+    const y = (ys[index] -= centreY);
+    spreadX += x * x;
+    spreadY += y * y;
+    covariance += x * y;
+  }
+  const spread = spreadX + spreadY;
+  const imbalance = Math.hypot(spreadX - spreadY, 2 * covariance);
+  return {
+    xs,
+    ys,
+    centreX,
+    centreY,
+    area: cells.length * map.cellWidth * map.cellHeight,
+    angle: Math.atan2(2 * covariance, spreadX - spreadY) / 2,
+    elongation: Math.sqrt((spread + imbalance) / Math.max(1, spread - imbalance)),
+  };
+}
+
+export function findCores(map: TextMap): Core[] {
+  const isText = (cells: number[]) =>
+    cells.length >= MIN_CELLS &&
+    cells.reduce((sum, cell) => sum + map.probabilities[cell], 0) >= MIN_MEAN_PROBABILITY * cells.length;
+  return connectedCells(map)
+    .filter(isText)
+    .map((cells) => measureCore(cells, map));
+}
