@@ -1,0 +1,56 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.veganscanner';
+const EMERALD = '#10B981';
+
+const config: ExpoConfig = {
+  name: 'Vegan Scanner',
+  slug: 'vegan-scanner',
+  scheme: 'veganscanner',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: EMERALD,
+    },
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: EMERALD },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera photographs ingredient lists. Photos stay on your phone.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo of an ingredient list. Photos stay on your phone.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true },
+};
+
+export default config;

@@ -1,0 +1,27 @@
+import '@/global.css';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RootNavigator } from '@/components/RootNavigator';
+import { QueryProvider } from '@/context/QueryProvider';
+import { ServicesProvider } from '@/context/ServicesProvider';
+import { ToastProvider } from '@/context/ToastProvider';
+import { i18n } from '@/i18n';
+
+void preventAutoHideAsync();
+
+export default function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <ServicesProvider>
+          <QueryProvider>
+            <ToastProvider>
+              <RootNavigator />
+            </ToastProvider>
+          </QueryProvider>
+        </ServicesProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useSettings } from '@/hooks/useSettings';
+import { useTheme } from '@/hooks/useTheme';
+import { ThemeScope } from './ui/ThemeScope';
+import { ToastHost } from './ui/ToastHost';
+
+/** Waits for the settings, so that no screen is drawn in the wrong theme. */
+export function RootNavigator() {
+  const { loaded } = useSettings();
+  const { scheme, colors } = useTheme();
+
+  useEffect(() => {
+    if (loaded) void hideAsync();
+  }, [loaded]);
+
+  if (!loaded) return null;
+  return (
+    <ThemeScope>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+      <ToastHost />
+    </ThemeScope>
+  );
+}

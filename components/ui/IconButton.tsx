@@ -1,0 +1,33 @@
+import { Pressable } from 'react-native';
+import type { ColorToken } from '@/config/theme';
+import { Icon, type IconName } from './Icon';
+
+const VARIANTS = {
+  plain: { ground: 'bg-transparent', color: 'ink' },
+  primary: { ground: 'bg-action', color: 'on-action' },
+  overPhoto: { ground: 'bg-glass', color: 'on-photo' },
+} satisfies Record<string, { ground: string; color: ColorToken }>;
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  large?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, variant = 'plain', large, disabled }: Props) {
+  const { ground, color } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className={`items-center justify-center rounded-full active:opacity-60 ${large ? 'h-14 w-14' : 'h-11 w-11'} ${ground} ${disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Entrance } from './Entrance';
+import { ThemeScope } from './ThemeScope';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  position: 'center' | 'bottom';
+  onClose: () => void;
+}
+
+/** Dims the screen behind a sheet or a dialog. Escape, Android's Back and a tap outside close it. */
+export function Overlay({ label, position, onClose, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <ThemeScope>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            className={`flex-1 ${position === 'center' ? 'justify-center' : 'justify-end'}`}
+            style={{ paddingTop: top + 16 }}
+          >
+            <Pressable
+              testID="scrim"
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              className="absolute inset-0 bg-scrim"
+            />
+            <View className="w-full max-w-lg shrink self-center">
+              <Entrance>{children}</Entrance>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoBack } from '@/hooks/useGoBack';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const LEAVE_ICONS = { back: 'chevron-left', close: 'x' } as const;
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** The button that leaves the screen. Without one the title is large, as on a tab. */
+  leave?: keyof typeof LEAVE_ICONS;
+  /** Icon buttons at the header's end. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View className={`flex-row items-center gap-1 ${leave ? 'min-h-[56px] px-2 py-1' : 'px-4 pb-4 pt-6'}`}>
+      {leave && <IconButton icon={LEAVE_ICONS[leave]} label={t(`common.${leave}`)} onPress={goBack} />}
+      <View className="flex-1">
+        {title ? (
+          <Text role="heading" variant={leave ? 'strong' : 'title'} numberOfLines={leave ? 1 : undefined}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant={leave ? 'note' : 'body'} color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}

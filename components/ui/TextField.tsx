@@ -1,0 +1,31 @@
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, ...input }: Props) {
+  const { colors, scheme } = useTheme();
+  return (
+    <View className="gap-1.5">
+      <Text variant="noteStrong" color="muted" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={scheme}
+        className={`min-h-[52px] rounded-2xl border bg-page px-4 text-[16px] text-ink ${error ? 'border-red-ink' : 'border-grey'}`}
+        {...input}
+      />
+      {error ? (
+        <Text role="alert" variant="note" color="red-ink">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { createContext, useContext, useState, type PropsWithChildren } from 'react';
+import { createPhotoStore } from '@/services/photos';
+import { createSettingsStore } from '@/services/settings';
+import { createScanRepository } from '@/services/storage';
+
+export type ErrorCode = 'recognition_failed' | 'matching_failed' | 'save_failed';
+
+function reportError(code: ErrorCode, error: unknown) {
+  console.warn(code, error);
+}
+
+function createServices() {
+  return {
+    scans: createScanRepository(),
+    photos: createPhotoStore(),
+    settings: createSettingsStore(),
+    reportError,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({ children }: PropsWithChildren) {
+  const [services] = useState(createServices);
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesProvider');
+  return services;
+}

@@ -1,0 +1,25 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/context/ServicesProvider';
+import { useShowToast } from '@/context/ToastProvider';
+import { DEFAULT_SETTINGS, type Settings } from '@/services/settings';
+
+export const SETTINGS_KEY = ['settings'];
+
+export function useSettings() {
+  const { settings } = useServices();
+  const { data } = useQuery({ queryKey: SETTINGS_KEY, queryFn: settings.read });
+  return { settings: data ?? DEFAULT_SETTINGS, loaded: data !== undefined };
+}
+
+export function useUpdateSettings() {
+  const { settings } = useServices();
+  const client = useQueryClient();
+  const showToast = useShowToast();
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: (changes: Partial<Settings>) => settings.update(changes),
+    onSuccess: (saved) => client.setQueryData(SETTINGS_KEY, saved),
+    onError: () => showToast({ kind: 'error', message: t('common.saveFailed') }),
+  });
+}

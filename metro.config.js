@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+config.resolver.sourceExts.push('sql');
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,42 @@
+// Builds the browser app when it is out of date, and serves it on this machine only.
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import './setup.mjs';
+import { ROOT, run } from './run.mjs';
+import { whenStale } from './stale.mjs';
+
+const SOURCES = [
+  ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
+  ...['dictionary/bundled', 'dictionary/fold.ts', 'public', 'global.css', 'package-lock.json'],
+  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+];
+
+const port = Number(process.env.PORT || 8080);
+if (!Number.isInteger(port) || port < 0 || port > 65535) {
+  console.error(`PORT must be a number from 0 to 65535, not "${process.env.PORT}".`);
+  process.exit(1);
+}
+
+await whenStale('dist/.built', SOURCES, () =>
+  run('npx', ['expo', 'export', '--platform', 'web'], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  }),
+);
+
+// Imported late, since a fresh clone has no packages until the set-up has run.
+const { default: sirv } = await import('sirv');
+const serveFile = sirv(join(ROOT, 'dist'), { single: true, etag: true, dev: true });
+
+const server = createServer((request, response) => {
+  // Cross-origin isolation lets the recogniser use several threads.
+  response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
+  response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
+  serveFile(request, response);
+});
+server.on('error', (error) => {
+  console.error(`Cannot serve on port ${port} (${error.code}). Set PORT to another one.`);
+  process.exit(1);
+});
+server.listen(port, '127.0.0.1', () =>
+  console.log(`Vegan Scanner is running at http://localhost:${server.address().port}`),
+);

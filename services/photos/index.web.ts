@@ -1,0 +1,28 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { PhotoStore } from './types';
+
+export function createPhotoStore(): PhotoStore {
+  const store = createStore('photos', 'photos');
+  const objectUrls = new Map<string, string>();
+
+  return {
+    async keep(uri, name) {
+      await set(name, await (await fetch(uri)).blob(), store);
+    },
+    async uriOf(name) {
+      const blob = await get<Blob>(name, store);
+      if (!blob) return null;
+      const url = objectUrls.get(name) ?? URL.createObjectURL(blob);
+      objectUrls.set(name, url);
+      return url;
+    },
+    async remove(name) {
+      await del(name, store);
+      const url = objectUrls.get(name);
+      if (url) URL.revokeObjectURL(url);
+      objectUrls.delete(name);
+    },
+    names: () => keys<string>(store),
+    discard: (uri) => URL.revokeObjectURL(uri),
+  };
+}

@@ -1,0 +1,63 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createQueue } from '../queue';
+import generated from './migrations/migrations';
+
+export const DATABASE_NAME = 'scans.db';
+
+const MIGRATIONS: string[] = Object.values(generated.migrations);
+
+/** `user_version` is the format: the number of migrations applied. A failed one changes nothing. */
+async function migrate(connection: SQLiteDatabase) {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const format = row?.user_version ?? 0;
+  if (format > MIGRATIONS.length) throw new Error(`Database format ${format} is newer than this app`);
+  for (let next = format; next < MIGRATIONS.length; next++) {
+    await connection.withTransactionAsync(() =>
+      connection.execAsync(`${MIGRATIONS[next]}\nPRAGMA user_version = ${next + 1};`),
+    );
+  }
+}
+
+async function open(): Promise<SqliteRemoteDatabase> {
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await migrate(connection);
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  // Drizzle's own Expo driver is synchronous, which blocks the screen and fails in a browser.
+  return drizzle(async (sql, params, method) => {
+    const statement = await connection.prepareAsync(sql);
+    try {
+      const rows = await (await statement.executeForRawResultAsync(params)).getAllAsync();
+      return { rows: method === 'get' ? rows[0] : rows };
+    } finally {
+      await statement.finalizeAsync();
+    }
+  });
+}
+
+export type WithDatabase = <T>(work: (db: SqliteRemoteDatabase) => PromiseLike<T>) => Promise<T>;
+
+/**
+ * Opens on first use, and tries again after a failure. Work runs in turn, since a statement sent
+ * during another's transaction would become part of it.
+ */
+export function createDatabase(): WithDatabase {
+  const inTurn = createQueue();
+  let db: SqliteRemoteDatabase | undefined;
+  return (work) =>
+    inTurn(async () => {
+      db ??= await open();
+      try {
+        return await work(db);
+      } catch (error) {
+        // Drizzle's message quotes the parameters, which hold the label's text.
+        throw error instanceof DrizzleQueryError ? error.cause : error;
+      }
+    });
+}

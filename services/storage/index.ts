@@ -1,0 +1,111 @@
+import { desc, eq, isNotNull, sql } from 'drizzle-orm';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { fold } from '@/dictionary/fold';
+import type { LabelItem } from '@/label/types';
+import { createDatabase } from './database';
+import { localDay } from './localDay';
+import { interpretationColumns, nameColumns, toItemRows, toScan, toScanRow } from './rows';
+import { scanItems, scans, usage } from './schema';
+import type { Interpretation, Scan, ScanPage, ScanSummary } from './types';
+
+/** Keeps a statement well under SQLite's limit on parameters. */
+const ITEMS_PER_INSERT = 500;
+
+async function insertItems(db: Pick<SqliteRemoteDatabase, 'insert'>, scanId: string, items: LabelItem[]) {
+  const rows = toItemRows(scanId, items);
+  for (let at = 0; at < rows.length; at += ITEMS_PER_INSERT) {
+    await db.insert(scanItems).values(rows.slice(at, at + ITEMS_PER_INSERT));
+  }
+}
+
+export function createScanRepository() {
+  const withDatabase = createDatabase();
+
+  return {
+    /** Stores the scan and its items and, if `counted`, adds one to its day's usage: all or nothing. */
+    save: (scan: Scan, { counted }: { counted: boolean }) =>
+      withDatabase((db) =>
+        db.transaction(async (tx) => {
+          await tx.insert(scans).values(toScanRow(scan));
+          await insertItems(tx, scan.id, scan.reading.items);
+          if (!counted) return;
+          await tx
+            .insert(usage)
+            .values({ date: localDay(new Date(scan.createdAt)), scansToday: 1 })
+            .onConflictDoUpdate({ target: usage.date, set: { scansToday: sql`${usage.scansToday} + 1` } });
+        }),
+      ),
+
+    find: (id: string): Promise<Scan | null> =>
+      withDatabase(async (db) => {
+        const [row] = await db.select().from(scans).where(eq(scans.id, id));
+        if (!row) return null;
+        const items = await db
+          .select()
+          .from(scanItems)
+          .where(eq(scanItems.scanId, id))
+          .orderBy(scanItems.position);
+        return toScan(row, items);
+      }),
+
+    /** Newest first. */
+    list: ({ limit, offset = 0, search }: ScanPage): Promise<ScanSummary[]> =>
+      withDatabase((db) => {
+        const { id, createdAt, name, photoUri, rating, searchName } = scans;
+        return db
+          .select({ id, createdAt, name, photoUri, rating })
+          .from(scans)
+          .where(search ? sql`instr(${searchName}, ${fold(search)}) > 0` : undefined)
+          .orderBy(desc(createdAt), desc(id))
+          .limit(limit)
+          .offset(offset);
+      }),
+
+    count: (): Promise<number> => withDatabase((db) => db.$count(scans)),
+
+    /** The photo names that scans refer to. Any other file in the photo store is a stray. */
+    photoNames: (): Promise<string[]> =>
+      withDatabase(async (db) => {
+        const rows = await db.select({ name: scans.photoUri }).from(scans).where(isNotNull(scans.photoUri));
+        return rows.flatMap(({ name }) => name ?? []);
+      }),
+
+    /** How many scans were counted on a `localDay`. Deleting a scan does not lower it. */
+    usageOn: (day: string): Promise<number> =>
+      withDatabase(async (db) => {
+        const [row] = await db.select().from(usage).where(eq(usage.date, day));
+        return row?.scansToday ?? 0;
+      }),
+
+    rename: (id: string, name: string | null) =>
+      withDatabase(async (db) => {
+        await db.update(scans).set(nameColumns(name)).where(eq(scans.id, id));
+      }),
+
+    replaceReading: (id: string, interpretation: Interpretation) =>
+      withDatabase((db) =>
+        db.transaction(async (tx) => {
+          await tx.update(scans).set(interpretationColumns(interpretation)).where(eq(scans.id, id));
+          await tx.delete(scanItems).where(eq(scanItems.scanId, id));
+          await insertItems(tx, id, interpretation.reading.items);
+        }),
+      ),
+
+    /** Removes the scan and its items. Its photo is the caller's to remove afterwards. */
+    delete: (id: string) =>
+      withDatabase(async (db) => {
+        await db.delete(scans).where(eq(scans.id, id));
+      }),
+
+    /** Removes every scan and all usage. */
+    clear: () =>
+      withDatabase((db) =>
+        db.transaction(async (tx) => {
+          await tx.delete(scans);
+          await tx.delete(usage);
+        }),
+      ),
+  };
+}
+
+export type ScanRepository = ReturnType<typeof createScanRepository>;

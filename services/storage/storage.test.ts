@@ -1,0 +1,99 @@
+import { sqlite } from '@/test/native/sqlite';
+import { sampleScan } from '@/test/scans';
+import { createScanRepository } from '.';
+import { DATABASE_NAME } from './database';
+import { localDay } from './localDay';
+
+const COUNTED = { counted: true };
+const today = () => localDay(new Date());
+const itemRows = () => sqlite.file(DATABASE_NAME).prepare('SELECT * FROM scanItems').all();
+
+let scans;
+beforeEach(() => {
+  scans = createScanRepository();
+});
+
+test('a saved scan comes back whole after a restart', async () => {
+  const scan = sampleScan({ name: 'Crisps', photoUri: 'a.jpg' });
+  await scans.save(scan, COUNTED);
+  const restarted = createScanRepository();
+  expect(await restarted.find(scan.id)).toEqual(scan);
+  expect(await restarted.photoNames()).toEqual(['a.jpg']);
+  expect(await restarted.find('another')).toBeNull();
+});
+
+test('only counted scans raise the usage, and deleting one does not lower it', async () => {
+  const scan = sampleScan();
+  await scans.save(scan, COUNTED);
+  await scans.save(sampleScan(), { counted: false });
+  await scans.delete(scan.id);
+  expect(await scans.usageOn(today())).toBe(1);
+  expect(await scans.count()).toBe(1);
+  expect(itemRows()).toHaveLength(2);
+});
+
+test.each([/into "scans"/, /into "scanItems"/, /into "usage"/, /^commit/])(
+  'a failure at %s saves nothing, and its error holds no label text',
+  async (step) => {
+    sqlite.failOn(step);
+    const error = await scans.save(sampleScan(), COUNTED).catch((thrown) => thrown);
+    expect(error.message).toMatch(/disk is full/);
+    expect(error.message).not.toMatch(/whey/);
+    sqlite.failOn(null);
+    expect([await scans.count(), await scans.usageOn(today()), itemRows()]).toEqual([0, 0, []]);
+  },
+);
+
+test('saves at the same time stay apart when one fails', async () => {
+  const first = sampleScan();
+  const outcomes = await Promise.allSettled([first, first, sampleScan()].map((scan) => scans.save(scan, COUNTED)));
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect([await scans.count(), await scans.usageOn(today())]).toEqual([2, 2]);
+});
+
+test('lists pages newest first, and searches names as plain text without case or accents', async () => {
+  for (const [day, name] of ['Crème 100%', null, 'CREME_brûlée'].entries()) {
+    await scans.save(sampleScan({ id: `${day}`, name, createdAt: `2026-03-0${day + 1}T10:00:00.000Z` }), COUNTED);
+  }
+  const ids = async (page) => (await scans.list({ limit: 10, ...page })).map(({ id }) => id);
+  expect(await ids({ limit: 2, offset: 1 })).toEqual(['1', '0']);
+  expect(await ids({ search: 'crÈme' })).toEqual(['2', '0']);
+  expect(await ids({ search: '%' })).toEqual(['0']);
+  await scans.rename('1', 'Pâté');
+  expect(await ids({ search: 'pate' })).toEqual(['1']);
+});
+
+test('replacing a reading keeps the text and costs no scan', async () => {
+  const scan = sampleScan();
+  await scans.save(scan, COUNTED);
+  const counts = { red: 0, orange: 0, green: 1, unknown: 0 };
+  const next = {
+    reading: { ...scan.reading, rating: 'vegan', items: scan.reading.items.slice(1), counts },
+    corrections: [{ start: 0, end: 4, text: 'salt' }],
+    dictVersion: 'newer',
+  };
+  await scans.replaceReading(scan.id, next);
+  expect(await scans.find(scan.id)).toEqual({ ...scan, ...next });
+  expect(await scans.usageOn(today())).toBe(1);
+});
+
+test('clearing removes scans, items and usage', async () => {
+  await scans.save(sampleScan(), COUNTED);
+  await scans.clear();
+  expect([await scans.count(), await scans.usageOn(today()), itemRows()]).toEqual([0, 0, []]);
+});
+
+test('a failed migration changes nothing and is tried again', async () => {
+  sqlite.failOn(/CREATE TABLE/);
+  await expect(scans.count()).rejects.toThrow();
+  expect(sqlite.file(DATABASE_NAME).pragma('user_version', { simple: true })).toBe(0);
+  sqlite.failOn(null);
+  expect(await scans.count()).toBe(0);
+});
+
+test('a database from a newer app is refused and left alone', async () => {
+  await scans.save(sampleScan(), COUNTED);
+  sqlite.file(DATABASE_NAME).pragma('user_version = 99');
+  await expect(createScanRepository().count()).rejects.toThrow(/newer/);
+  expect(itemRows()).toHaveLength(2);
+});

@@ -1,0 +1,46 @@
+// Stands in for expo-camera's native module and native view.
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { writePhoto } from './files';
+
+export const camera = {
+  /** 'granted', 'denied' or 'undetermined'. */
+  permission: 'granted',
+  /** What the user answers when asked. */
+  answer: 'granted',
+  /** The page in front of the lens. */
+  scene: null,
+  shots: 0,
+  reset() {
+    Object.assign(camera, { permission: 'granted', answer: 'granted', scene: null, shots: 0 });
+  },
+};
+
+const response = () => ({
+  status: camera.permission,
+  granted: camera.permission === 'granted',
+  canAskAgain: camera.permission !== 'denied',
+  expires: 'never',
+});
+
+globalThis.expo.modules.ExpoCamera = {
+  getCameraPermissionsAsync: async () => response(),
+  async requestCameraPermissionsAsync() {
+    if (camera.permission === 'undetermined') camera.permission = camera.answer;
+    return response();
+  },
+};
+
+export function NativeCameraView({ ref, onCameraReady, enableTorch, zoom }) {
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      if (!camera.scene) throw new Error('Failed to capture image');
+      camera.shots++;
+      return { uri: writePhoto('Camera', camera.scene), width: camera.scene.width, height: camera.scene.height };
+    },
+  }));
+  useEffect(() => {
+    onCameraReady();
+  }, [onCameraReady]);
+  return <View testID="native-camera" enableTorch={enableTorch} zoom={zoom} />;
+}

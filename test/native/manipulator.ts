@@ -1,0 +1,46 @@
+// Stands in for expo-image-manipulator's native module: it moves a photo's words as it would move pixels.
+import { readPhoto, writePhoto } from './files';
+
+function moveWords(page, size, move) {
+  const inside = ({ box }) =>
+    box.x >= 0 && box.y >= 0 && box.x + box.w <= size.width && box.y + box.h <= size.height;
+  const blocks = page.blocks.map(({ lines }) => ({
+    lines: lines
+      .map(({ words }) => ({ words: words.map((word) => ({ ...word, box: move(word.box) })).filter(inside) }))
+      .filter(({ words }) => words.length > 0),
+  }));
+  return { ...size, blocks: blocks.filter(({ lines }) => lines.length > 0) };
+}
+
+function manipulate(source) {
+  const steps = [];
+  const context = {
+    crop({ originX, originY, width, height }) {
+      steps.push((page) => {
+        if (originX < 0 || originY < 0 || originX + width > page.width || originY + height > page.height) {
+          throw new Error('Invalid crop options');
+        }
+        return moveWords(page, { width, height }, (box) => ({ ...box, x: box.x - originX, y: box.y - originY }));
+      });
+      return context;
+    },
+    resize({ width, height }) {
+      steps.push((page) => {
+        const [across, down] = [width / page.width, height / page.height];
+        const scale = ({ x, y, w, h }) => ({ x: x * across, y: y * down, w: w * across, h: h * down });
+        return moveWords(page, { width, height }, scale);
+      });
+      return context;
+    },
+    async renderAsync() {
+      const page = steps.reduce((last, step) => step(last), source.page ?? readPhoto(source));
+      const { width, height } = page;
+      const saveAsync = async () => ({ uri: writePhoto('ImageManipulator', page), width, height });
+      return { page, width, height, saveAsync, release() {} };
+    },
+    release() {},
+  };
+  return context;
+}
+
+globalThis.expo.modules.ExpoImageManipulator = { manipulate };

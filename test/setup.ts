@@ -1,0 +1,30 @@
+// Runs before each phone test file. Only native modules are replaced: every library's JavaScript is real.
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { mlKit, mlKitResult } from './mlkit';
+import { camera } from './native/camera';
+import { readPhoto, resetFiles } from './native/files';
+import { gallery } from './native/gallery';
+import './native/manipulator';
+import { sqlite } from './native/sqlite';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('expo-camera/build/ExpoCamera', () => jest.requireActual('./native/camera').NativeCameraView);
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
+  ...jest.requireActual('expo-crypto/mocks/ExpoCrypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+// It would look for a development server.
+jest.mock('expo-sqlite/build/SQLiteDevToolsClient');
+
+beforeEach(async () => {
+  camera.reset();
+  gallery.reset();
+  sqlite.reset();
+  resetFiles();
+  mlKit.recognizeText.mockReset().mockImplementation(async (uri) => mlKitResult(readPhoto(uri)));
+  await AsyncStorage.clear();
+});

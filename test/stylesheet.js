@@ -1,0 +1,1 @@
+// Jest draws nothing, so the style sheet is left out.
