@@ -1,5 +1,6 @@
 import { createContext, useContext, useState, type PropsWithChildren } from 'react';
 import { createPhotoStore } from '@/services/photos';
+import { createRecogniser } from '@/services/recognition';
 import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
 
@@ -14,6 +15,7 @@ function createServices() {
     scans: createScanRepository(),
     photos: createPhotoStore(),
     settings: createSettingsStore(),
+    recogniser: createRecogniser(),
     reportError,
   };
 }
