@@ -17,8 +17,8 @@ const phone = (platform) => ({
     '<rootDir>/{components,context,hooks,i18n,services,test}/**/*.test.{ts,tsx}',
     '!**/*.node.test.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/store/install.ts'],
-  moduleNameMapper: alias,
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/store/install.ts'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/stylesheet.js', ...alias },
 });
 
 module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };
