@@ -28,7 +28,15 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-build-properties', { ios: { useFrameworks: 'static', extraPods: [{ name: 'GoogleMLKit/TextRecognition', version: '9.0.0' }] } }],
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          useFrameworks: 'static',
+          extraPods: [{ name: 'GoogleMLKit/TextRecognition', version: '9.0.0' }],
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: EMERALD },

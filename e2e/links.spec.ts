@@ -6,5 +6,8 @@ test('a link that leads nowhere says so, in the theme of the system', async ({ a
   await expect(title).toHaveCSS('color', 'rgb(17, 24, 39)');
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(title).toHaveCSS('color', 'rgb(249, 250, 251)');
-  await expect(page.getByRole('button', { name: 'Scan a label' })).toHaveCSS('background-color', 'rgb(16, 185, 129)');
+  await expect(page.getByRole('button', { name: 'Scan a label' })).toHaveCSS(
+    'background-color',
+    'rgb(16, 185, 129)',
+  );
 });

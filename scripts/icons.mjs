@@ -23,11 +23,17 @@ const ground = (radius) => `
   <rect x="-512" y="-512" width="1024" height="1024" rx="${radius}" fill="url(#ground)" />`;
 
 const draw = (content) =>
-  sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${content}</svg>`));
+  sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${content}</svg>`),
+  );
 
 const folder = join(ROOT, 'assets');
 mkdirSync(folder, { recursive: true });
-await draw(ground(0) + MARK).removeAlpha().toFile(join(folder, 'icon.png'));
+await draw(ground(0) + MARK)
+  .removeAlpha()
+  .toFile(join(folder, 'icon.png'));
 // Android crops an adaptive icon to a circle of two thirds of its width.
 await draw(`<g transform="scale(0.72)">${MARK}</g>`).toFile(join(folder, 'icon-foreground.png'));
-await draw(`${ground(220)}<g transform="scale(1.2)">${MARK}</g>`).resize(96).toFile(join(folder, 'favicon.png'));
+await draw(`${ground(220)}<g transform="scale(1.2)">${MARK}</g>`)
+  .resize(96)
+  .toFile(join(folder, 'favicon.png'));

@@ -12,7 +12,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
-jest.mock('../node_modules/expo-camera/build/ExpoCamera', () => jest.requireActual('./native/camera').NativeCameraView);
+jest.mock(
+  '../node_modules/expo-camera/build/ExpoCamera',
+  () => jest.requireActual('./native/camera').NativeCameraView,
+);
 jest.mock('../node_modules/expo-crypto/build/ExpoCrypto', () => ({
   ...jest.requireActual('../node_modules/expo-crypto/mocks/ExpoCrypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,

@@ -14,7 +14,13 @@ interface Props extends PropsWithChildren {
 export function Overlay({ label, position, onClose, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View

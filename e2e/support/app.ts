@@ -46,6 +46,7 @@ function drive(page: Page, browser, cameraFile: string) {
 export const test = base.extend({
   // Chromium plays this file as its camera, and reads it again each time the camera starts.
   cameraFile: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
     async ({}, provide) => {
       const folder = await mkdtemp(join(tmpdir(), 'vegan-camera-'));
       await provide(join(folder, 'camera.mjpeg'));
@@ -55,7 +56,10 @@ export const test = base.extend({
   ],
   launchOptions: [
     async ({ launchOptions, cameraFile }, provide) => {
-      const camera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraFile}`];
+      const camera = [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraFile}`,
+      ];
       await provide({ ...launchOptions, args: [...QUIET_FLAGS, ...camera] });
     },
     { scope: 'worker' },

@@ -4,7 +4,11 @@ import { createSettingsStore, DEFAULT_SETTINGS } from '.';
 test('changes made at the same time are all kept', async () => {
   const store = createSettingsStore();
   await Promise.all([store.update({ theme: 'dark' }), store.update({ keepPhotos: false })]);
-  expect(await createSettingsStore().read()).toEqual({ ...DEFAULT_SETTINGS, theme: 'dark', keepPhotos: false });
+  expect(await createSettingsStore().read()).toEqual({
+    ...DEFAULT_SETTINGS,
+    theme: 'dark',
+    keepPhotos: false,
+  });
 });
 
 test.each(['{broken', 'null', '[1]'])('unreadable settings (%s) give the defaults', async (stored) => {

@@ -54,7 +54,12 @@ export function toScan(row: ScanRow, itemRows: ItemRow[]): Scan {
     label: { text: row.ocrText, photo: { width, height, words } },
     reading: {
       rating: row.rating,
-      counts: { red: row.redCount, orange: row.orangeCount, green: row.greenCount, unknown: row.unknownCount },
+      counts: {
+        red: row.redCount,
+        orange: row.orangeCount,
+        green: row.greenCount,
+        unknown: row.unknownCount,
+      },
       notes: row.notes,
       incomplete: row.incomplete,
       items: itemRows.map(({ id: _id, scanId: _scanId, position: _position, ...item }) => item),

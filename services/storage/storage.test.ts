@@ -46,14 +46,19 @@ test.each([/into "scans"/, /into "scanItems"/, /into "usage"/, /^commit/])(
 
 test('saves at the same time stay apart when one fails', async () => {
   const first = sampleScan();
-  const outcomes = await Promise.allSettled([first, first, sampleScan()].map((scan) => scans.save(scan, COUNTED)));
+  const outcomes = await Promise.allSettled(
+    [first, first, sampleScan()].map((scan) => scans.save(scan, COUNTED)),
+  );
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect([await scans.count(), await scans.usageOn(today())]).toEqual([2, 2]);
 });
 
 test('lists pages newest first, and searches names as plain text without case or accents', async () => {
   for (const [day, name] of ['Crème 100%', null, 'CREME_brûlée'].entries()) {
-    await scans.save(sampleScan({ id: `${day}`, name, createdAt: `2026-03-0${day + 1}T10:00:00.000Z` }), COUNTED);
+    await scans.save(
+      sampleScan({ id: `${day}`, name, createdAt: `2026-03-0${day + 1}T10:00:00.000Z` }),
+      COUNTED,
+    );
   }
   const ids = async (page) => (await scans.list({ limit: 10, ...page })).map(({ id }) => id);
   expect(await ids({ limit: 2, offset: 1 })).toEqual(['1', '0']);

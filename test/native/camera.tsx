@@ -36,7 +36,11 @@ export function NativeCameraView({ ref, onCameraReady, enableTorch, zoom }) {
     async takePicture() {
       if (!camera.scene) throw new Error('Failed to capture image');
       camera.shots++;
-      return { uri: writePhoto('Camera', camera.scene), width: camera.scene.width, height: camera.scene.height };
+      return {
+        uri: writePhoto('Camera', camera.scene),
+        width: camera.scene.width,
+        height: camera.scene.height,
+      };
     },
   }));
   useEffect(() => {

@@ -14,9 +14,13 @@ export const gallery = {
 globalThis.expo.modules.ExponentImagePicker = {
   async launchImageLibraryAsync() {
     const { choice, fileSize, denied } = gallery;
-    if (denied) throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    if (denied)
+      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
     if (!choice) return { canceled: true, assets: null };
     const uri = writeCacheFile('ImagePicker', typeof choice === 'string' ? choice : JSON.stringify(choice));
-    return { canceled: false, assets: [{ uri, fileSize, width: choice.width ?? 0, height: choice.height ?? 0 }] };
+    return {
+      canceled: false,
+      assets: [{ uri, fileSize, width: choice.width ?? 0, height: choice.height ?? 0 }],
+    };
   },
 };

@@ -20,7 +20,11 @@ function manipulate(source) {
         if (originX < 0 || originY < 0 || originX + width > page.width || originY + height > page.height) {
           throw new Error('Invalid crop options');
         }
-        return moveWords(page, { width, height }, (box) => ({ ...box, x: box.x - originX, y: box.y - originY }));
+        return moveWords(page, { width, height }, (box) => ({
+          ...box,
+          x: box.x - originX,
+          y: box.y - originY,
+        }));
       });
       return context;
     },
