@@ -1,10 +1,13 @@
 import type { Box, LabelText, PlacedWord, RecognisedPage } from '@/label/types';
 import { findColumns } from './columns';
 import { findDirections, type BoxedText } from './directions';
-import { findLines } from './lines';
+import { attachSideHeadings } from './headings';
+import { findLines } from './rows';
 import { clamp } from './maths';
 import { orderBlocks } from './order';
 import { uprightWords } from './upright';
+import { isRuling } from './wording';
+import { rejoinWrappedText } from './wrapping';
 
 /** Words without a box cannot be placed, so they travel with the nearest word that has one. */
 interface Carrier extends BoxedText {
@@ -25,7 +28,7 @@ function collectRuns(page: RecognisedPage) {
       const run: Carrier[] = [];
       for (const { text: printed, box } of words) {
         const text = printed.trim().replace(/\s+/g, ' ');
-        if (!text) continue;
+        if (!text || isRuling(text)) continue;
         if (isPlaced(box) && page.width > 0 && page.height > 0) {
           run.push((carrier = { text, box, before: waiting, after: '' }));
           waiting = '';
@@ -49,15 +52,16 @@ function asFractions({ x, y, w, h }: Box, { width, height }: RecognisedPage): Bo
 /** Puts a page's words in reading order, from their boxes rather than from the recogniser's own blocks. */
 export function arrangePage(page: RecognisedPage): LabelText {
   const { runs, unplacedBlocks } = collectRuns(page);
-  const blocks = findDirections(runs).flatMap((direction) =>
-    orderBlocks(findColumns(findLines(uprightWords(direction)))),
-  );
+  const blocks = findDirections(runs).flatMap((direction) => {
+    const columns = findColumns(findLines(uprightWords(direction)));
+    return orderBlocks(attachSideHeadings(rejoinWrappedText(columns)));
+  });
 
   let text = '';
   let separator = '';
   const words: PlacedWord[] = [];
   for (const block of blocks) {
-    for (const line of block) {
+    for (const line of block.flatMap((line) => (line.heading ? [line.heading, line] : line))) {
       for (const { source } of line.words) {
         const start = text.length + separator.length + source.before.length;
         text += separator + source.before + source.text + source.after;

@@ -1,6 +1,6 @@
 import type { BoxedText } from './directions';
 import { last, ratio } from './maths';
-import { dropBetween, type Line } from './upright';
+import { dropBetween, type Line } from './line';
 import { endsOpen, endsSentence, hasSeparator } from './wording';
 
 /** The line spacing round a gap: the least of the drops near it, or one that suits the letters. */
@@ -31,7 +31,7 @@ export function splitIntoBlocks<T extends BoxedText>(column: Line<T>[]): Line<T>
   drops.forEach((drop, index) => {
     const [upper, lower] = [column[index], column[index + 1]];
     const spacing = spacingNear(drops, index, Math.min(upper.size, lower.size));
-    if (startsBlock(upper, lower, drop / spacing)) blocks.push([lower]);
+    if (lower.heading || startsBlock(upper, lower, drop / spacing)) blocks.push([lower]);
     else last(blocks).push(lower);
   });
   return blocks;

@@ -1,7 +1,7 @@
 import type { Box, LabelText, Range } from '@/label/types';
 import { clamp } from './maths';
 import { linesTouching, printedLines, type PrintedWord } from './printed-lines';
-import type { Word } from './upright';
+import type { Word } from './line';
 
 const NARROW = /[iljtfrI1.,;:'()[\]!|* -]/;
 const BROAD = /[mwMW%]/;

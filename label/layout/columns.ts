@@ -1,7 +1,7 @@
 import type { BoxedText } from './directions';
 import { indexByHeight, ratio } from './maths';
-import { dropBetween, middleOf, overlapOf, type Line } from './upright';
-import { endsOpen, hasSeparator, isHeading, isTabular } from './wording';
+import { dropBetween, middleOf, overlapOf, type Line } from './line';
+import { endsOpen, hasSeparator, isHeading, isScrap, isTabular } from './wording';
 
 /** In line heights: far enough to carry a column over a few lost lines. */
 const FURTHEST_DROP = 6;
@@ -12,22 +12,24 @@ interface Link<T extends BoxedText> {
   cost: number;
 }
 
-/** The lines directly beneath a line, with nothing between. */
+/** The lines directly beneath a line, with nothing but scraps between. */
 function linesBeneath<T extends BoxedText>(upper: Line<T>, candidates: Line<T>[]) {
   const found: { lower: Line<T>; drop: number }[] = [];
-  const slack = upper.letter;
+  const isHidden = (lower: Line, drop: number) =>
+    found.some(
+      (nearer) =>
+        drop - nearer.drop > lower.size * 0.6 &&
+        overlapOf(nearer.lower, lower) > 0 &&
+        !isScrap(nearer.lower.text),
+    );
   for (const lower of candidates) {
-    if (lower === upper || lower.left > upper.right + slack || lower.right < upper.left - slack) continue;
-    if (overlapOf(upper, lower) <= 0) continue;
-    if (
-      found.some((nearer) => lower.y - nearer.lower.y > 2 * upper.size && overlapOf(nearer.lower, lower) > 0)
-    )
-      continue;
+    if (lower.left >= upper.right || lower.right <= upper.left || lower === upper) continue;
+    if (isHidden(lower, lower.y - upper.y - 2 * upper.size)) continue;
     const drop = dropBetween(upper, lower);
-    if (drop > Math.min(upper.size, lower.size) * 0.4 && drop < FURTHEST_DROP * upper.size)
-      found.push({ lower, drop });
+    const isBelow = drop > Math.min(upper.size, lower.size) * 0.4;
+    if (isBelow && drop < FURTHEST_DROP * upper.size) found.push({ lower, drop });
   }
-  return found;
+  return found.filter(({ lower, drop }) => !isHidden(lower, drop));
 }
 
 /** Low when the lower line looks like the next of the same paragraph. */
@@ -38,15 +40,18 @@ function costOf(upper: Line, lower: Line, drop: number): number {
     Math.abs(middleOf(upper) - middleOf(lower)) + size / 2,
     Math.abs(upper.right - lower.right) + 2 * size,
   );
+  // Text under a heading begins on the left.
+  const leftwards = isHeading(upper.text) && lower.left < upper.left + size ? 0.3 : 0;
   const inList = hasSeparator(upper.text) || isHeading(upper.text);
   return (
-    drop / size +
+    drop / size -
+    leftwards +
     Math.min(0.6, offset / size / 5) +
     Math.min(0.8, Math.log(ratio(upper.letter, lower.letter))) +
     (isTabular(upper.text) === isTabular(lower.text) ? 0 : 0.5) -
     (inList && hasSeparator(lower.text) ? 0.5 : 0) -
     (endsOpen(upper.text) ? 0.2 : 0) +
-    (Math.min(upper.text.length, lower.text.length) < 3 ? 1.5 : 0)
+    (isScrap(upper.text) || isScrap(lower.text) ? 1.5 : 0)
   );
 }
 

@@ -1,15 +1,15 @@
 import type { PhotoGeometry } from '@/label/types';
 import type { ListShape } from './list-shape';
-import { last } from './maths';
+import { last, rotate } from './maths';
 import type { PrintedLine } from './printed-lines';
-import { middleOf, turnUpright, type Word } from './upright';
+import { middleOf, type Word } from './line';
 import { endsOpen, endsSentence } from './wording';
 
 const [FORWARDS, DOWN, BACKWARDS, UP] = [0, 1, 2, 3].map((quarters) => (quarters * Math.PI) / 2);
 
 /** How far it is from a point of a word to the photo's edge, heading one way as the reader sees it. */
 function roomFrom(x: number, word: Word, line: PrintedLine, way: number, photo: PhotoGeometry): number {
-  const from = turnUpright({ x, y: word.y + word.slope * (x - middleOf(word)) }, -line.angle);
+  const from = rotate({ x, y: word.y + word.slope * (x - middleOf(word)) }, line.angle);
   const [dx, dy] = [Math.cos(line.angle + way), Math.sin(line.angle + way)];
   return Math.min(
     (dx > 0 ? photo.width - from.x : from.x) / (Math.abs(dx) + 1e-9),

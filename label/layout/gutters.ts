@@ -1,78 +1,113 @@
 import { indexByHeight, last, ratio } from './maths';
-import type { Line, Word } from './upright';
+import { dropBetween, type Line, type Span, type Word } from './line';
+import { hasSeparator, isTabular } from './wording';
 
-/** Gaps are measured in letters, and reach in line heights. */
-export const WIDE_GAP = 1.2;
+/** In letters. */
 const COLUMN_GAP = 4;
+/** In line heights. */
 const REACH = 7;
+const SIGNS_NEEDED = 4;
+
+export interface Gap {
+  before: Line;
+  after: Line;
+  /** The widest that a space between words is expected to be here, in pixels. */
+  space: number;
+  /** Whether the recogniser read straight across it. */
+  readAsOne: boolean;
+}
 
 interface Channel {
   /** The rows of text that the white space passes. */
   rows: number;
   /** The words that begin where the word after the gap begins. */
-  alignedStarts: Word[];
-  alignedEnds: number;
-  /** Whether the very next row runs across the gap. */
-  bridged: boolean;
+  starts: Word[];
+  /** How many end where the word before the gap ends. */
+  ends: number;
+  /** Whether the row after those runs across it. */
+  closed: boolean;
 }
 
-/** Follows the white space between two words through `others`, which are ordered away from them. */
-function followChannel(before: Word, after: Word, others: Word[], letter: number, size: number): Channel {
-  const channel: Channel = { rows: 0, alignedStarts: [], alignedEnds: 0, bridged: false };
-  const narrowest = Math.min(letter, (after.left - before.right) * 0.6);
-  let [left, right] = [before.right, after.left];
-  let [start, end] = [after.left, before.right];
-  let rowAt = 0;
+const longerOf = ({ before, after }: Gap) => (before.text.length > after.text.length ? before : after);
+
+/** What is left of the white spaces once a word stands among them. */
+function freeOf(word: Word, spaces: Span[], narrowest: number): Span[] {
+  const free: Span[] = [];
+  for (const space of spaces) {
+    if (word.right <= space.left || word.left >= space.right) {
+      free.push(space);
+      continue;
+    }
+    if (word.left - space.left >= narrowest) free.push({ left: space.left, right: word.left });
+    if (space.right - word.right >= narrowest) free.push({ left: word.right, right: space.right });
+  }
+  return free;
+}
+
+/** Follows the white space of a gap through `others`, which are ordered away from it. */
+function followChannel(gap: Gap, others: Word[]): Channel {
+  const { letter, size } = longerOf(gap);
+  const [before, after] = [last(gap.before.words), gap.after.words[0]];
+  const isNarrow = after.left - before.right < gap.space;
+  const narrowest = isNarrow ? -letter : gap.space * 0.8;
+  const channel: Channel = { rows: 0, starts: [], ends: 0, closed: false };
+  let free = [{ left: before.right, right: after.left }];
+  let [start, end, rowAt] = [after.left, before.right, 0];
   for (const word of others) {
-    if (word.right < left - 3 * letter || word.left > right + 3 * letter) continue;
-    const distance = Math.abs(word.y - (word.left > left ? after.y : before.y));
+    if (word.right < before.right - 3 * letter || word.left > after.left + 3 * letter) continue;
+    const distance = Math.abs(word.y - (word.left > before.right ? after.y : before.y));
     if (distance < size * 0.55) continue;
     const isNewRow = distance - rowAt > size * 0.55;
-    const startsHere = Math.abs(word.left - start) < letter * 0.7;
-    if (word.right > left && word.left < right && !(startsHere && narrowest < letter / 2)) {
-      if (Math.max(word.left - left, right - word.right) < narrowest) {
-        if (!isNewRow && channel.rows) channel.rows--;
-        channel.bridged = channel.rows === 0 && distance < size * 2.4;
-        break;
-      }
-      if (word.left - left > right - word.right) right = word.left;
-      else left = word.right;
+    free = freeOf(word, free, narrowest);
+    if (!free.length) {
+      if (!isNewRow && channel.rows) channel.rows--;
+      channel.closed = distance - rowAt < size * 2.4;
+      break;
     }
     if (isNewRow) [channel.rows, rowAt] = [channel.rows + 1, distance];
-    if (startsHere) {
-      channel.alignedStarts.push(word);
+    if (Math.abs(word.left - start) < letter * 0.7) {
+      channel.starts.push(word);
       start = word.left;
     } else if (Math.abs(word.right - end) < letter * 0.7) {
-      channel.alignedEnds++;
+      channel.ends++;
       end = word.right;
     }
   }
-  channel.alignedStarts.length = Math.min(channel.alignedStarts.length, channel.rows);
-  channel.alignedEnds = Math.min(channel.alignedEnds, channel.rows);
-  return channel;
+  return {
+    ...channel,
+    starts: channel.starts.slice(0, channel.rows),
+    ends: Math.min(channel.ends, channel.rows),
+  };
 }
 
 /**
  * Returns a test of whether the gap between two pieces of a row divides columns. Justified text and lost words
  * leave wide gaps too, but only a gutter carries on through the rows above and below.
  */
-export function gutterTest(runs: Word[][]): (before: Line, after: Line) => boolean {
+export function gutterTest(runs: Word[][]): (gap: Gap) => boolean {
   const wordsBetween = indexByHeight(runs.flat());
-  const openers = new Set(runs.filter((run) => run.length > 1).map((run) => run[0]));
+  const openers = new Set(runs.map((run) => run[0]));
 
-  return (before, after) => {
-    const [a, b] = [last(before.words), after.words[0]];
-    const { letter, size } = before.text.length > after.text.length ? before : after;
-    const gap = (b.left - a.right) / letter;
-    const up = followChannel(a, b, wordsBetween(b.y - REACH * size, b.y).reverse(), letter, size);
-    const down = followChannel(a, b, wordsBetween(b.y, b.y + REACH * size), letter, size);
-    const starts = [...up.alignedStarts, ...down.alignedStarts];
-    if (gap < WIDE_GAP) return starts.filter((word) => openers.has(word)).length >= 2;
+  return (gap) => {
+    const { before, after, space } = gap;
+    const { letter, size } = longerOf(gap);
+    const { y, left } = after.words[0];
+    const width = left - before.right;
+    const up = followChannel(gap, wordsBetween(y - REACH * size, y).reverse());
+    const down = followChannel(gap, wordsBetween(y, y + REACH * size));
+    const starts = [...up.starts, ...down.starts];
+    // Columns that all but touch show only in where the recogniser began its lines.
+    if (width < space) return starts.filter((word) => openers.has(word)).length >= 2;
 
+    if (ratio(before.size, after.size) > 1.5 && ratio(before.letter, after.letter) > 1.3) return true;
     const rows = up.rows + down.rows;
-    const unlike = ratio(before.size, after.size) > 1.5 && ratio(before.letter, after.letter) > 1.3;
-    if (unlike || rows >= 4 || starts.length >= 2 || up.alignedEnds + down.alignedEnds >= 3) return true;
-    if (gap < COLUMN_GAP) return false;
-    return rows >= 2 || starts.length > 0 || !(up.bridged || down.bridged);
+    const aligned = Math.max(starts.length, up.ends + down.ends - 1);
+    const closed = up.closed || down.closed;
+    const stepped = Math.abs(dropBetween(before, after)) > size * 0.25;
+    const besideTable =
+      isTabular(before.text) !== isTabular(after.text) && hasSeparator(before.text + after.text);
+    if (width > COLUMN_GAP * letter && !closed) return true;
+    const signs = [!closed && rows > 0, stepped, besideTable, !gap.readAsOne];
+    return aligned + Math.max(0, rows - 2) + signs.filter(Boolean).length >= SIGNS_NEEDED;
   };
 }

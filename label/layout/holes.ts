@@ -1,5 +1,5 @@
 import { isBeneath, type ListShape } from './list-shape';
-import { dropBetween } from './upright';
+import { dropBetween } from './line';
 import { endsSentence } from './wording';
 
 export function hasHoles({ lines, spacing }: ListShape): boolean {

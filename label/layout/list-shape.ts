@@ -2,7 +2,7 @@ import type { LabelText, PhotoGeometry, Range } from '@/label/types';
 import { dropsIn } from './blocks';
 import { last, median } from './maths';
 import { linesTouching, printedLines, type PrintedLine } from './printed-lines';
-import { dropBetween, overlapOf } from './upright';
+import { dropBetween, overlapOf } from './line';
 
 export interface FoundList extends Range {
   /** It followed a heading, which lies just before `start`. */

@@ -49,3 +49,10 @@ export function indexByHeight<T extends { y: number; left: number }>(entries: T[
       firstIndex(sorted, ({ y }) => y > to),
     );
 }
+
+/** Clockwise on the screen, about the origin. */
+export function rotate({ x, y }: Point, angle: number): Point {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  return { x: x * cos - y * sin, y: y * cos + x * sin };
+}

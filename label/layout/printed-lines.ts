@@ -1,7 +1,8 @@
 import type { LabelText, PhotoGeometry, Range } from '@/label/types';
 import { findDirections, type BoxedText } from './directions';
 import { firstIndex, last } from './maths';
-import { lineOf, uprightWords, type Line } from './upright';
+import { lineOf, type Line } from './line';
+import { uprightWords } from './upright';
 
 export type PrintedWord = BoxedText & Range;
 

@@ -1,44 +1,11 @@
 import type { BoxedText, Direction } from './directions';
-import { centreOf, clamp, last, median, sum, type Point } from './maths';
-
-/** A word as seen with the photo turned so that its text runs from left to right. In pixels. */
-export interface Word<T extends BoxedText = BoxedText> {
-  source: T;
-  text: string;
-  left: number;
-  right: number;
-  /** Of its middle. */
-  y: number;
-  /** The height of its letters. */
-  size: number;
-  /** How far its line drops for each pixel to the right, near this word. */
-  slope: number;
-}
-
-export interface Line<T extends BoxedText = BoxedText> {
-  words: Word<T>[];
-  text: string;
-  left: number;
-  right: number;
-  y: number;
-  size: number;
-  /** The width of a letter. Unlike a box's height, it is much the same from every recogniser. */
-  letter: number;
-}
+import { lineOf, middleOf, overlapOf, type Word } from './line';
+import { centreOf, clamp, indexByHeight, last, rotate, type Point } from './maths';
 
 const LETTER_ASPECT = 0.5;
 const STEEPEST = 0.7;
-
-export const middleOf = ({ left, right }: { left: number; right: number }) => (left + right) / 2;
-
-/** Negative for the width of the gap between the two. */
-export const overlapOf = (a: { left: number; right: number }, b: { left: number; right: number }) =>
-  Math.min(a.right, b.right) - Math.max(a.left, b.left);
-
-export function turnUpright({ x, y }: Point, angle: number): Point {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return { x: x * cos + y * sin, y: y * cos - x * sin };
-}
+/** In line heights: the stretch over which a slope stands out from the jitter of ascenders and descenders. */
+const SLOPE_SPAN = 7;
 
 /** The slanted word that an upright box holds. Near 45° the box cannot tell, and the count of letters does. */
 function extentOf({ text, box }: BoxedText, angle: number) {
@@ -49,64 +16,78 @@ function extentOf({ text, box }: BoxedText, angle: number) {
   const trust = (cos - sin) ** 2;
   const measured = (total * trust - (box.w - box.h) * (cos - sin)) / 2;
   const doubt = 0.3 * (cos * sin) ** 2;
-  const size = clamp(
-    (measured + guessed * doubt) / (trust + doubt),
-    Math.min(guessed, box.w, box.h) / 2,
-    total * 0.95,
-  );
+  const least = Math.min(guessed, box.w, box.h) * 0.6;
+  const size = clamp((measured + guessed * doubt) / (trust + doubt), least, total * 0.95);
   return { length: total - size, size };
 }
 
-/** Measured over several words, and drawn towards level, since ascenders shift a box's middle. */
-function slopeAt(centres: Point[], index: number, thickness: number): number {
-  const from = centres[Math.max(0, index - 2)];
-  const to = centres[Math.min(centres.length - 1, index + 2)];
+function slopeAt(centres: Point[], index: number, size: number): number {
+  let from = centres[index];
+  let to = from;
+  for (let reach = 1; reach <= 3 && to.x - from.x < SLOPE_SPAN * size; reach++) {
+    from = centres[index - reach] ?? from;
+    to = centres[index + reach] ?? to;
+  }
   const run = to.x - from.x;
-  return clamp(((to.y - from.y) * run) / (run * run + 4 * thickness * thickness), -STEEPEST, STEEPEST);
+  return clamp(((to.y - from.y) * run) / (run * run + size * size), -STEEPEST, STEEPEST);
 }
 
-export function uprightWords<T extends BoxedText>({ angle, runs }: Direction<T>): Word<T>[][] {
+function wordAt<T extends BoxedText>(source: T, { x, y }: Point, slope: number, angle: number): Word<T> {
+  const { length, size } = extentOf(source, angle + Math.atan(slope));
+  const half = length / Math.sqrt(1 + slope * slope) / 2;
+  return { source, text: source.text, left: x - half, right: x + half, y, size, slope };
+}
+
+const centreOfWord = (word: Word) => ({ x: middleOf(word), y: word.y });
+
+/** A comma's box lies low, and a careless box takes in the next row. Such words take a neighbour's height. */
+function steady(words: Word[]): void {
+  const { size } = lineOf(words);
+  const sound = words.filter((word) => word.size < size * 1.5 && word.size > size * 0.55);
+  if (sound.length === words.length || sound.length < 2) return;
+  const centres = sound.map(centreOfWord);
+  sound.forEach((word, index) => (word.slope = slopeAt(centres, index, size)));
+  let index = 0;
+  for (const word of words) {
+    const x = middleOf(word);
+    while (index < sound.length - 1 && centres[index].x + centres[index + 1].x < 2 * x) index++;
+    const guide = sound[index];
+    const y = guide.y + guide.slope * (x - centres[index].x);
+    const isNear =
+      overlapOf(word, guide) > -4 * size && Math.abs(y - word.y) < Math.max(size, word.size) * 0.6;
+    if (word !== guide && isNear) Object.assign(word, { y, size, slope: guide.slope });
+  }
+}
+
+const showsSlope = (words: Word[]) =>
+  middleOf(last(words)) - middleOf(words[0]) > (SLOPE_SPAN / 2) * words[0].size && words.length > 1;
+
+/** Lines too short to show their slope take that of the nearest word whose line does. */
+function borrowSlopes<T extends BoxedText>(runs: Word<T>[][], angle: number): Word<T>[][] {
+  const guidesBetween = indexByHeight(runs.filter(showsSlope).flat());
   return runs.map((run) => {
-    const centres = run.map(({ box }) => turnUpright(centreOf(box), angle));
-    return run.map((source, index) => {
-      const slope = slopeAt(centres, index, Math.min(source.box.w, source.box.h));
-      const { length, size } = extentOf(source, angle + Math.atan(slope));
-      const half = length / Math.sqrt(1 + slope * slope) / 2;
-      const { x, y } = centres[index];
-      return { source, text: source.text, left: x - half, right: x + half, y, size, slope };
-    });
+    if (showsSlope(run)) return run;
+    const { y, size } = run[0];
+    const x = (run[0].left + last(run).right) / 2;
+    let [slope, nearest] = [0, 10 * size];
+    for (const guide of guidesBetween(y - 2 * size, y + 2 * size)) {
+      const distance = Math.abs(middleOf(guide) - x) + Math.abs(guide.y - y);
+      if (distance < nearest) [slope, nearest] = [guide.slope, distance];
+    }
+    return run.map((word) => wordAt(word.source, centreOfWord(word), slope, angle));
   });
 }
 
-export function lineOf<T extends BoxedText>(words: Word<T>[]): Line<T> {
-  const full = words.filter(({ text }) => text.length > 2);
-  const typical = full.length ? full : words;
-  return {
-    words,
-    text: words.map(({ text }) => text).join(' '),
-    left: words[0].left,
-    right: Math.max(words[0].right, last(words).right),
-    y: (words[0].y + last(words).y) / 2,
-    size: median(typical.map(({ size }) => size)),
-    letter: sum(typical, ({ left, right }) => right - left) / sum(typical, ({ text }) => text.length),
-  };
-}
-
-/** The height of a line at `x`, following its curve, and its slope beyond its ends. */
-export function heightAt({ words }: Line, x: number): number {
-  let index = 0;
-  while (index < words.length - 1 && words[index + 1].left + words[index].right < 2 * x) index++;
-  const word = words[index];
-  return word.y + word.slope * (x - middleOf(word));
-}
-
-/** How far the second line lies below the first, where they overlap or come closest. */
-export function dropBetween(upper: Line, lower: Line): number {
-  const from = Math.max(upper.left, lower.left);
-  const to = Math.min(upper.right, lower.right);
-  const dropAt = (x: number) => heightAt(lower, x) - heightAt(upper, x);
-  if (to <= from) return dropAt((from + to) / 2);
-  const step = (to - from) / 6;
-  const [a, b, c] = [dropAt(from + step), dropAt(from + 3 * step), dropAt(to - step)];
-  return Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+/** The words as seen with the photo turned so that they run from left to right. */
+export function uprightWords<T extends BoxedText>({ angle, runs }: Direction<T>): Word<T>[][] {
+  const turned = runs.map((run) => {
+    const centres = run.map(({ box }) => rotate(centreOf(box), -angle));
+    const words = run.map((source, index) => {
+      const slope = slopeAt(centres, index, Math.min(source.box.w, source.box.h));
+      return wordAt(source, centres[index], slope, angle);
+    });
+    if (words.length > 2) steady(words);
+    return words;
+  });
+  return borrowSlopes(turned, angle);
 }
