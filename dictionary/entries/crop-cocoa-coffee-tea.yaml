@@ -33,7 +33,7 @@ entries:
     en: cocoa butter | cacao butter | cocoa fat
     fr: beurre de cacao
     de: Kakaobutter | Cacaobutter | Kakaofett
-    es: manteca de cacao | mantequilla de cacao | grasa de cacao
+    es: manteca de cacao | mantequilla de cacao | grasa de cacao | manteca de cocoa
     it: burro di cacao | burro cacao
     nl: cacaoboter | cacaovet
     pt: manteiga de cacau | gordura de cacau
@@ -98,7 +98,7 @@ entries:
   - id: green-tea
     name: Green tea
     origin: plant
-    all: sencha | bancha | gunpowder | hojicha | genmaicha | gyokuro | kukicha
+    all: sencha | bancha | gunpowder | hojicha | genmaicha | gyokuro | kukicha | tencha
     en: green tea
     fr: thé vert
     de: Grüntee | grüner Tee
@@ -188,7 +188,7 @@ entries:
     de: Zichorie | Chicorée | Wegwarte
     es: achicoria
     it: cicoria | puntarelle | catalogna
-    nl: cichorei | witlof | witloof
+    nl: cichorei | witlof | witloof | chicorei
     pt: chicória | almeirão
     pl: cykoria | cykorii
     short: A blue-flowered plant grown for its bitter leaves and its thick root.

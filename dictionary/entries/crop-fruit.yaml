@@ -43,7 +43,7 @@ entries:
   - id: apple
     name: Apple
     origin: plant
-    all: Malus domestica | Granny Smith | Golden Delicious | Braeburn | Elstar | Jonagold | Boskoop | Pink Lady
+    all: Malus domestica | Granny Smith | Golden Delicious | Braeburn | Elstar | Jonagold | Boskoop | Pink Lady | Royal Gala | Gala | Fuji
     en: apple | Bramley | applesauce | Cox
     fr: pomme | reinette
     de: Apfel | Äpfel | Äpfeln | Apfelmus
@@ -71,11 +71,11 @@ entries:
   - id: pear
     name: Pear
     origin: plant
-    all: Pyrus communis | nashi
-    en: pear | Bartlett | Williams pear | butter pear
-    fr: poire | poire Williams | poire beurré
+    all: Pyrus communis | nashi | Conference
+    en: pear | Bartlett | Williams pear
+    fr: poire | poire Williams | poire conférence
     de: Birne | Butterbirne | Williamsbirne | Williams Christ
-    es: pera | peras
+    es: pera | peras | pera conferencia
     it: pera | pere
     nl: peer | peren | stoofpeer | stoofperen
     pt: pêra | peras | pêra rocha
@@ -270,12 +270,12 @@ entries:
     origin: plant
     en: raisin | sultana | currant | Zante currant | kishmish
     fr: raisin sec | raisins secs | raisins de Corinthe | sultanine
-    de: Rosine | Sultanine | Korinthe
-    es: pasa | pasas | uva pasa | uvas pasas | sultana
+    de: Rosine | Sultanine | Korinthe | Sultana
+    es: pasa | pasas | uva pasa | uvas pasas | sultana | sultanina
     it: uvetta | uva passa | uva sultanina | sultanina
     nl: rozijn | rozijnen | krent | krenten | sultana
-    pt: passa | passas | uva-passa | uvas-passas | sultana | corintos
-    pl: rodzynki | rodzynek | rodzynka | sułtanki
+    pt: passa | passas | uva-passa | uvas-passas | sultana | corintos | sultanina
+    pl: rodzynki | rodzynek | rodzynka | sułtanki | rodzynki sułtańskie
     short: A dried grape, sold also as sultanas and currants.
     more: A trace of vegetable oil is often added to keep them from clumping.
   - id: banana
@@ -469,7 +469,7 @@ entries:
     it: sambuco
     nl: vlier | vlierbes | vlierbessen
     pt: sabugueiro
-    pl: czarny bez | czarnego bzu | bez czarny | bzu czarnego | bzu | dziki bez
+    pl: czarny bez | czarnego bzu | bez czarny | bzu czarnego | bzu | dziki bez | bzowy
     short: The small black fruit of the elder tree.
     more: Always cooked before use, its juice is a common purple food colour.
   - id: aronia
@@ -684,14 +684,14 @@ entries:
     name: Plum
     origin: plant
     all: Prunus domestica | mirabelle
-    en: plum | damson | greengage | egg plum
+    en: plum | damson | greengage
     fr: prune | quetsche | reine-claude
     de: Pflaume | Zwetschge | Zwetsche | Zwetschke | Reneklode | Eierpflaume
     es: ciruela
     it: prugna | prugne | susina
-    nl: pruim | pruimen | kwets | eierpruim | mirabel
+    nl: pruim | pruimen | kwets | eierpruim | mirabel | reine claude
     pt: ameixa
-    pl: śliwka | śliwek | śliwkowy | śliwa | mirabelka | węgierka
+    pl: śliwka | śliwek | śliwkowy | śliwa | mirabelka | węgierka | renkloda
     short: A smooth-skinned stone fruit, sweet inside and sharp at the skin.
     more: In central Europe it is boiled for hours into a thick, dark spread.
   - id: prune
@@ -740,7 +740,7 @@ entries:
     pt: figo | figos
     pl: figa | figi | fig | figę | figowy
     short: A soft, seedy fruit that is really a cluster of flowers turned inwards.
-    more: Some kinds are pollinated by tiny wasps, but vegan societies treat all figs as plant food.
+    more: Some kinds are pollinated by tiny wasps, but most grown for sale need none, and vegans generally eat them all.
   - id: date
     name: Date
     origin: plant
@@ -758,15 +758,15 @@ entries:
   - id: melon
     name: Melon
     origin: plant
-    all: Cucumis melo | cantaloupe | galia
+    all: Cucumis melo | cantaloupe | galia | Charentais
     en: melon | rockmelon | muskmelon
     fr: melon | cantaloup
     de: Melone | Zuckermelone
-    es: melón | melones | melón piel de sapo
-    it: melone
+    es: melón | melones | melón piel de sapo | cantalupo
+    it: melone | cantalupo
     nl: meloen
-    pt: melão | melões | meloa
-    pl: melon | melonowy
+    pt: melão | melões | meloa | cantalupo
+    pl: melon | melonowy | kantalupa
     short: A sweet, scented fruit of the cucumber family.
     more: It gains no more sugar once it is cut from the vine.
   - id: honeydew-melon
@@ -878,7 +878,7 @@ entries:
     de: Guave
     es: guayaba
     it: guava | guaiava
-    nl: guave
+    nl: guave | guava
     pt: goiaba
     pl: gujawa | guawa
     short: A musky tropical fruit with pink or white flesh.
@@ -1023,6 +1023,7 @@ entries:
     name: Durian
     origin: plant
     all: durian
+    nl: doerian
     pt: durião
     short: A large, spiky South East Asian fruit with a powerful smell.
     more: Its flesh is as soft as custard and flavours sweets and ices.
@@ -1030,7 +1031,7 @@ entries:
     name: Custard apple
     origin: plant
     all: cherimoya | Annona
-    en: custard apple | sugar apple | sitaphal | bullock's heart
+    en: custard apple | sugar apple | sitaphal
     fr: chérimole | pomme cannelle | anone
     de: Rahmapfel | Zimtapfel
     es: chirimoya | anón
@@ -1284,7 +1285,7 @@ entries:
     name: Hawthorn
     origin: plant
     all: Crataegus
-    en: hawthorn | haw | haws
+    en: hawthorn
     fr: aubépine | cenelle
     de: Weißdorn
     es: espino blanco | majuelo | tejocote

@@ -122,7 +122,7 @@ entries:
     fr: petit épeautre | engrain
     es: escaña
     it: monococco | piccolo farro
-    nl: eenkoorn
+    nl: eenkoorn | eenkoren
     pl: samopsza
     short: A small-grained ancient wheat with one seed in each spikelet.
     more: Its flour is yellow with carotenoids and makes a soft, sticky dough.
@@ -155,7 +155,7 @@ entries:
     name: Seitan
     origin: plant
     all: seitan
-    en: wheat meat | mianjin
+    en: mianjin
     short: Wheat gluten kneaded and cooked into a firm, sliceable food.
     more: Buddhist cooks in China have used it in place of meat for centuries.
   - id: oat
@@ -305,7 +305,7 @@ entries:
     origin: plant
     all: Panicum miliaceum
     en: millet | bajra | ragi | pearl millet | finger millet | foxtail millet | barnyard millet | kodo | proso
-    fr: millet | mil
+    fr: millet
     de: Hirse | Goldhirse | Braunhirse
     es: mijo | mijos
     it: miglio

@@ -31,13 +31,13 @@ entries:
     name: Peanut butter
     origin: plant
     en: peanut butter | groundnut butter
-    fr: beurre de cacahuète | beurre de cacahouète | beurre d'arachide
+    fr: beurre de cacahuète | beurre de cacahouète | beurre d'arachide | beurre de cacahuètes
     de: Erdnussbutter | Erdnussmus
     es: mantequilla de cacahuete | mantequilla de maní | manteca de maní | manteca de cacahuete | crema de cacahuete | crema de cacahuate | mantequilla de cacahuate
-    it: burro di arachidi | burro d'arachidi
+    it: burro di arachidi | burro d'arachidi | burro di noccioline
     nl: pindakaas | pindaboter
     pt: manteiga de amendoim | pasta de amendoim
-    pl: masło orzechowe | masła orzechowego | masło arachidowe
+    pl: masło orzechowe | masła orzechowego | masło arachidowe | masło z orzeszków ziemnych | masło z orzechów ziemnych
     short: Roasted peanuts ground to a paste.
     more: The name describes how it spreads, for its fat is the peanut's own oil and not dairy butter.
   - id: almond
@@ -170,7 +170,7 @@ entries:
     origin: plant
     all: Castanea sativa
     en: chestnut | sweet chestnut
-    fr: châtaigne | marron | châtaignier | crème de marrons
+    fr: châtaigne | marron | châtaignier
     de: Kastanie | Esskastanie | Edelkastanie | Marone | Maroni
     es: castaña
     it: castagna | castagne | marroni

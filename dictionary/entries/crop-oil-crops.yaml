@@ -171,7 +171,7 @@ entries:
     all: Carthamus | Carthamus tinctorius
     en: safflower | kardi
     fr: carthame
-    de: Saflor | Färberdistel | Distel
+    de: Saflor | Färberdistel | Distel | Safflor
     es: cártamo | alazor
     it: cartamo
     nl: saffloer | distel

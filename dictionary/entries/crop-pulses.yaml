@@ -136,7 +136,7 @@ entries:
     name: Gram flour
     origin: plant
     all: besan
-    en: gram flour | gram | sattu
+    en: gram flour | sattu
     fr: farine de pois chiche
     de: Kichererbsenmehl
     es: harina de garbanzo
@@ -163,7 +163,7 @@ entries:
     en: lentil | masoor | masoor dal | Puy lentil | beluga lentil
     fr: lentille | lentille corail | lentille beluga | lentillon
     de: Linse | Belugalinse | Tellerlinse | Berglinse
-    es: lenteja | lenteja pardina | lenteja beluga | lenteja caviar
+    es: lenteja | lenteja pardina | lenteja beluga | lenteja caviar | pardina
     it: lenticchia | lenticchie | lenticchie beluga
     nl: linze | linzen | belugalinzen
     pt: lentilha | lentilha beluga | lentilha coral
@@ -218,7 +218,7 @@ entries:
     fr: haricot noir
     de: schwarze Bohnen
     es: frijol negro | alubia negra | poroto negro
-    it: fagioli neri
+    it: fagioli neri | fagiolo tartaruga
     nl: zwarte bonen
     pt: feijão preto
     pl: fasola czarna | czarna fasola

@@ -8,7 +8,7 @@ entries:
     de: Gemüse | Wurzelgemüse | Suppengrün | Suppengemüse
     es: verdura | hortaliza | vegetales
     it: verdura | ortaggio | ortaggi | vegetali
-    nl: groente | groenten | groentes | soepgroente
+    nl: groente | groenten | groentes | soepgroente | rauwkost
     pt: legume | hortaliça | hortícola | produtos hortícolas | vegetais | verdura
     pl: warzywo | warzywa | warzyw | warzywny | jarzyny | jarzynowy | włoszczyzna
     short: The edible leaves, roots, stems and savoury fruits of plants.
@@ -20,7 +20,7 @@ entries:
     fr: mesclun | jeunes pousses | légumes-feuilles
     de: Blattgemüse | Blattsalat | Pflücksalat
     es: hojas verdes | brotes tiernos | mézclum | quelites
-    it: misticanza | verdure a foglia | erbette
+    it: misticanza | verdure a foglia | erbette | insalata a foglia
     nl: bladgroente | slamix | gemengde sla
     pt: folhas verdes | folhosas
     pl: warzywa liściaste | mix sałat
@@ -37,7 +37,7 @@ entries:
     it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro
     nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori
     pt: tomate | tomate cereja | tomate coração de boi | tomate chucha
-    pl: pomidor | pomidorowy | pomidorki | pomidor bawole serce | pomidory bawole serce
+    pl: pomidor | pomidorowy | pomidorki | pomidor bawole serce | pomidory bawole serce | pomidory koktajlowe | pomidorki koktajlowe
     short: The juicy red fruit of a South American nightshade, used as a vegetable.
     more: It is naturally high in glutamate, which is why it makes sauces taste savoury.
   - id: passata
@@ -114,7 +114,7 @@ entries:
     it: manioca
     nl: cassave | maniok
     pt: mandioca | aipim | macaxeira
-    pl: maniok
+    pl: maniok | kassawa
     short: A starchy tropical root from South America.
     more: It is soaked, dried or cooked to make it safe, and is the source of tapioca.
   - id: taro
@@ -150,7 +150,7 @@ entries:
     de: Frühlingszwiebel | Lauchzwiebel
     es: cebolleta | cebolla de verdeo | cebollín | calçot
     it: cipollotto
-    nl: lente-ui | lente-uitjes | bosui | bosuitjes
+    nl: lente-ui | lente-uitjes | bosui | bosuitjes | stengelui
     pt: cebolinha | ceboleta
     pl: dymka | cebula dymka
     short: A young onion eaten with its green leaves.
@@ -202,7 +202,7 @@ entries:
     all: Daucus carota
     en: carrot | gajar | Chantenay
     fr: carotte
-    de: Karotte | Möhre | Mohrrübe | Rüebli
+    de: Karotte | Möhre | Mohrrübe | Rüebli | Babykarotte
     es: zanahoria
     it: carota | carote
     nl: wortel | wortelen | worteltjes | peen | winterpeen
@@ -436,7 +436,7 @@ entries:
     it: cavolini di Bruxelles | cavoletti di Bruxelles
     nl: spruitjes | spruiten | spruitkool
     pt: couve-de-bruxelas
-    pl: brukselka
+    pl: brukselka | kapusta brukselska
     short: A miniature cabbage that buds along a tall stalk.
     more: Modern varieties have been bred to be much less bitter than the old ones.
   - id: spinach
@@ -489,7 +489,7 @@ entries:
     de: Kopfsalat | Eisbergsalat | Eissalat | Romanasalat | Römersalat | Salatherzen | Buttersalat | Eichblattsalat | Lattich
     es: lechuga | cogollo | lechuga mantecosa | lechuga mantequilla | corazones de lechuga
     it: lattuga | lattughino | cuori di lattuga
-    nl: sla | kropsla | ijsbergsla | botersla | eikenbladsla
+    nl: sla | kropsla | ijsbergsla | botersla | eikenbladsla | bindsla
     pt: alface | alface manteiga
     pl: sałata | sałata masłowa | sałaty masłowej | sałata lodowa | sałata rzymska
     short: The commonest salad leaf, a member of the daisy family.
@@ -498,7 +498,7 @@ entries:
     name: Lamb's lettuce
     origin: plant
     all: Valerianella
-    en: lamb's lettuce | corn salad | mâche
+    en: lamb's lettuce | corn salad | mâche | lamb lettuce
     fr: mâche | doucette
     de: Feldsalat | Vogerlsalat | Nüsslisalat | Rapunzel
     es: canónigo
@@ -673,7 +673,7 @@ entries:
   - id: courgette
     name: Courgette
     origin: plant
-    en: courgette | zucchini | vegetable marrow | baby marrow | summer squash | pattypan
+    en: courgette | zucchini | vegetable marrow | baby marrow | summer squash | pattypan | custard squash
     fr: courgette | pâtisson
     de: Zucchini | Zucchetti | Patisson
     es: calabacín | calabacines | calabacita | zapallito
@@ -782,7 +782,7 @@ entries:
     origin: plant
     all: Capsicum annuum
     en: sweet pepper | bell pepper | red pepper | green pepper | yellow pepper | orange pepper | peppers | capsicum | pimiento | pimento | piquillo | shimla mirch
-    fr: poivron
+    fr: poivron | piquillo
     de: Gemüsepaprika | Paprikaschote | Spitzpaprika | Peperoni
     es: pimiento | pimientos | morrón | pimiento morrón | piquillo | ñora | pimiento choricero
     it: peperone | peperoni | friggitelli
@@ -853,6 +853,7 @@ entries:
     en: Jerusalem artichoke | sunchoke
     fr: topinambour
     es: tupinambo | pataca
+    it: topinambour
     nl: aardpeer | aardperen
     pt: tupinambo
     pl: słonecznik bulwiasty
@@ -945,8 +946,8 @@ entries:
   - id: avocado
     name: Avocado
     origin: plant
-    all: Persea americana
-    en: avocado | butter fruit
+    all: Persea americana | Hass
+    en: avocado
     fr: avocat
     de: Avocado
     es: aguacate | palta
