@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootNavigator } from '@/components/RootNavigator';
+import { EntitlementProvider } from '@/context/EntitlementProvider';
 import { QueryProvider } from '@/context/QueryProvider';
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { ToastProvider } from '@/context/ToastProvider';
@@ -17,7 +18,9 @@ export default function RootLayout() {
         <ServicesProvider>
           <QueryProvider>
             <ToastProvider>
-              <RootNavigator />
+              <EntitlementProvider>
+                <RootNavigator />
+              </EntitlementProvider>
             </ToastProvider>
           </QueryProvider>
         </ServicesProvider>

@@ -3,6 +3,7 @@ import { createPhotoStore } from '@/services/photos';
 import { createRecogniser } from '@/services/recognition';
 import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
+import { createSubscriptionService } from '@/services/subscription';
 
 export type ErrorCode = 'recognition_failed' | 'matching_failed' | 'save_failed';
 
@@ -15,6 +16,7 @@ function createServices() {
     scans: createScanRepository(),
     photos: createPhotoStore(),
     settings: createSettingsStore(),
+    subscription: createSubscriptionService(),
     recogniser: createRecogniser(),
     reportError,
   };

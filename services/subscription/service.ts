@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { isOnline, onNetworkChange } from '../network';
+import { createQueue } from '../queue';
 import type { Billing } from './billing';
 import { checkOut, PAYMENT_DEADLINE_MS, reasonOf } from './checkout';
 import { withDeadline } from './deadline';
@@ -21,18 +22,16 @@ async function whileOnline<T>(ask: () => Promise<T>, deadlineMs: number): Promis
 /** The rules that hold whichever store takes the money. */
 export function createService(billing: Billing): SubscriptionService {
   const ledger = createLedger();
-  let lastRead: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   let purchasing: Promise<PurchaseOutcome> | undefined;
   let stopWatching: (() => void) | undefined;
 
   /** Reads take turns, so that an older answer never replaces a newer one. */
   function read(): Promise<Entitlement> {
-    const reading = lastRead.then(async () => {
+    return inTurn(async () => {
       const holdings = await whileOnline(() => billing.read(), READ_DEADLINE_MS);
       return ledger.update((standing, now) => afterRead(standing, holdings, now));
     });
-    lastRead = reading.catch(() => undefined);
-    return reading;
   }
 
   const refresh = () => read().catch(ledger.entitlement);

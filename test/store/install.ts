@@ -5,10 +5,6 @@ import * as apple from './app-store';
 import * as google from './play';
 import { store } from './simulator';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 // Stands in for expo-iap's native module only: the library's own JavaScript still runs.
 globalThis.expo.modules.ExpoIap = Platform.OS === 'ios' ? apple.appStore : google.play;
 store.toPurchase = Platform.OS === 'ios' ? apple.toPurchase : google.toPurchase;

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { pricePerMonth } from '@/services/subscription/pricing';
+import type { Plan } from '@/services/subscription/types';
+
+interface Props {
+  plan: Plan;
+  tag?: string;
+  selected: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** The amount billed is the largest figure, as both stores require. */
+export function PlanOption({ plan, tag, selected, disabled, onPress }: Props) {
+  const { t } = useTranslation();
+  const { id, price, freeTrial } = plan;
+  const name = t(`premium.plan.${id}`);
+  const per = t(`paywall.per.${id}`);
+  const monthlyShare = pricePerMonth(plan);
+  const billing = monthlyShare ? t('paywall.perMonth', { price: monthlyShare }) : t(`paywall.billed.${id}`);
+  const note = freeTrial ? t(`paywall.trial.${freeTrial.unit}`, { count: freeTrial.count }) : billing;
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={selected}
+      aria-label={[name, `${price} ${per}`, note, tag].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-[72px] flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2.5 active:opacity-70 ${selected ? 'border-action' : 'border-line'}`}
+    >
+      <View
+        className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-action bg-action' : disabled ? 'border-line' : 'border-muted'}`}
+      >
+        {selected && <Icon name="check" size={14} color="on-action" />}
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong">{name}</Text>
+          {tag ? (
+            <View className="rounded-full bg-accent-soft px-2 py-0.5">
+              <Text variant="noteStrong" color="accent-ink">
+                {tag}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+        <Text variant="note" color="muted">
+          {note}
+        </Text>
+      </View>
+      <View className="max-w-[50%] items-end">
+        <Text variant="heading" className="text-right">
+          {price}
+        </Text>
+        <Text variant="note" color="muted">
+          {per}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

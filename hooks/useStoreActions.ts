@@ -1,0 +1,73 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/context/ServicesProvider';
+import { useShowToast } from '@/context/ToastProvider';
+import type { PurchaseOutcome, RestoreOutcome, StoreName } from '@/services/subscription/types';
+
+const PURCHASE_KEY = ['purchase'];
+const RESTORE_KEY = ['restore'];
+const SUCCESSES = ['purchased', 'scheduled', 'alreadyOwned', 'restored'] as const;
+
+export function isSuccess(outcome?: PurchaseOutcome | RestoreOutcome): outcome is (typeof SUCCESSES)[number] {
+  return SUCCESSES.some((success) => success === outcome);
+}
+
+export function useStoreName(): StoreName {
+  return useServices().subscription.store;
+}
+
+/** A purchase outlives its screen: it shows as under way on the next Paywall, and ends in a toast. */
+export function usePurchase() {
+  const { subscription } = useServices();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const isOnScreen = useRef(false);
+
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => void (isOnScreen.current = false);
+  }, []);
+
+  const { mutate, data, reset } = useMutation({
+    mutationKey: PURCHASE_KEY,
+    mutationFn: subscription.purchase,
+    onSuccess(outcome) {
+      if (isSuccess(outcome)) showToast({ kind: 'success', message: t(`premium.done.${outcome}`) });
+      else if (outcome !== 'cancelled' && !isOnScreen.current) {
+        showToast({ kind: 'error', message: t(`premium.problem.${outcome}.title`) });
+      }
+    },
+  });
+  const isPurchasing = useIsMutating({ mutationKey: PURCHASE_KEY }) > 0;
+  return { purchase: mutate, outcome: data, forgetOutcome: reset, isPurchasing };
+}
+
+export function useRestore() {
+  const { subscription } = useServices();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutate } = useMutation({
+    mutationKey: RESTORE_KEY,
+    mutationFn: subscription.restore,
+    onSuccess(outcome) {
+      if (outcome === 'cancelled') return;
+      if (outcome === 'restored') return showToast({ kind: 'success', message: t('premium.done.restored') });
+      const isOwn = outcome === 'offline' || outcome === 'nothingToRestore';
+      const message = isOwn ? t(`premium.restore.${outcome}`) : t(`premium.problem.${outcome}.title`);
+      showToast({ kind: 'error', message });
+    },
+  });
+  return { restore: () => mutate(), isRestoring: useIsMutating({ mutationKey: RESTORE_KEY }) > 0 };
+}
+
+export function useManageSubscription() {
+  const { subscription } = useServices();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutate } = useMutation({
+    mutationFn: subscription.manage,
+    onError: () => showToast({ kind: 'error', message: t('premium.problem.unavailable.title') }),
+  });
+  return () => mutate();
+}
