@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootNavigator } from '@/components/RootNavigator';
 import { EntitlementProvider } from '@/context/EntitlementProvider';
 import { QueryProvider } from '@/context/QueryProvider';
+import { ScanSessionProvider } from '@/context/ScanSessionProvider';
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { ToastProvider } from '@/context/ToastProvider';
 import { i18n } from '@/i18n';
@@ -19,7 +20,9 @@ export default function RootLayout() {
           <QueryProvider>
             <ToastProvider>
               <EntitlementProvider>
-                <RootNavigator />
+                <ScanSessionProvider>
+                  <RootNavigator />
+                </ScanSessionProvider>
               </EntitlementProvider>
             </ToastProvider>
           </QueryProvider>

@@ -4,6 +4,7 @@ const OVER_PHOTO = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   glass: 'rgba(17, 24, 39, 0.8)',
   'on-photo': '#FFFFFF',
+  'grey-on-photo': '#6B7280',
 };
 
 const MARKS = { accent: '#10B981', green: '#22C55E', orange: '#F97316', red: '#EF4444', grey: '#9CA3AF' };

@@ -1,13 +1,12 @@
 import { createContext, useContext, useState, type PropsWithChildren } from 'react';
 import { createPhotoStore } from '@/services/photos';
 import { createRecogniser } from '@/services/recognition';
+import type { ScanErrorCode } from '@/services/scanning';
 import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
 import { createSubscriptionService } from '@/services/subscription';
 
-export type ErrorCode = 'recognition_failed' | 'matching_failed' | 'save_failed';
-
-function reportError(code: ErrorCode, error: unknown) {
+function reportError(code: ScanErrorCode, error: unknown) {
   console.warn(code, error);
 }
 

@@ -7,7 +7,7 @@ import { whenStale } from './stale.mjs';
 
 const SOURCES = [
   ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
-  ...['dictionary/bundled', 'dictionary/fold.ts', 'public', 'global.css', 'package-lock.json'],
+  ...['dictionary', 'patches', 'public', 'global.css', 'package-lock.json'],
   ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
 ];
 

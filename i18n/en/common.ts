@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   loading: 'Loading',
+  retake: 'Retake',
   retry: 'Try again',
   save: 'Save',
   saveFailed: "Couldn't save that. Free up some storage and try again.",

@@ -20,6 +20,7 @@ export function createPhotoStore(): PhotoStore {
     async names() {
       return folder.exists ? folder.list().map((file) => file.name) : [];
     },
+    toDataUri: async (uri) => `data:image/jpeg;base64,${await new File(uri).base64()}`,
     discard(uri) {
       // Only the cache holds our copies. Any other address could be the user's own photo.
       if (!uri.startsWith(Paths.cache.uri)) return;

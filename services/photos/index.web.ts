@@ -1,4 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { readBlob } from './read-blob';
 import type { PhotoStore } from './types';
 
 export function createPhotoStore(): PhotoStore {
@@ -7,7 +8,7 @@ export function createPhotoStore(): PhotoStore {
 
   return {
     async keep(uri, name) {
-      await set(name, await (await fetch(uri)).blob(), store);
+      await set(name, await readBlob(uri), store);
     },
     async uriOf(name) {
       const blob = await get<Blob>(name, store);
@@ -23,6 +24,15 @@ export function createPhotoStore(): PhotoStore {
       objectUrls.delete(name);
     },
     names: () => keys<string>(store),
+    async toDataUri(uri) {
+      const blob = await readBlob(uri);
+      return new Promise((resolve, reject) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve(String(reader.result));
+        reader.onerror = () => reject(reader.error);
+        reader.readAsDataURL(blob);
+      });
+    },
     discard: (uri) => URL.revokeObjectURL(uri),
   };
 }

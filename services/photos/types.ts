@@ -1,3 +1,5 @@
+import type { Box } from '@/label/types';
+
 export interface PhotoStore {
   /** Copies a temporary photo into the store. */
   keep(uri: string, name: string): Promise<void>;
@@ -6,6 +8,25 @@ export interface PhotoStore {
   /** Does nothing when the photo is already gone. */
   remove(name: string): Promise<void>;
   names(): Promise<string[]>;
+  /** Reads a temporary photo into a data address, which can be shown after the file is gone. */
+  toDataUri(uri: string): Promise<string>;
   /** Deletes a temporary copy made by the camera, the picker or `preparePhoto`. Never throws. */
   discard(uri: string): void;
+}
+
+/** A temporary file from the camera or the picker. */
+export interface PhotoSource extends Size {
+  uri: string;
+  /** The part to keep, as fractions of the upright photo. */
+  region?: Box;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The file is too large, or is no image that this device can decode. */
+export class UnusableImageError extends Error {
+  name = 'UnusableImageError';
 }

@@ -23,11 +23,12 @@ export function createScanRepository() {
 
   return {
     /** Stores the scan and its items and, if `counted`, adds one to its day's usage: all or nothing. */
-    save: (scan: Scan, { counted }: { counted: boolean }) =>
+    save: (scan: Scan, { counted, signal }: { counted: boolean; signal?: AbortSignal }) =>
       withDatabase((db) =>
         db.transaction(async (tx) => {
           await tx.insert(scans).values(toScanRow(scan));
           await insertItems(tx, scan.id, scan.reading.items);
+          if (signal?.aborted) tx.rollback();
           if (!counted) return;
           await tx
             .insert(usage)

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProgressNote } from '@/components/processing/ProgressNote';
+import { FailureSheet } from '@/components/scan/FailureSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useProcessing } from '@/hooks/useProcessing';
+
+export default function ProcessingRoute() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const { progress, photoUri } = useProcessing();
+
+  return (
+    <View className="flex-1 items-center justify-center bg-backdrop px-6">
+      <StatusBar style="light" />
+      {photoUri && (
+        <Image
+          source={photoUri}
+          alt=""
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {progress.status === 'failed' && <FailureSheet failure={progress.failure} onClose={goBack} />}
+      {(progress.status === 'working' || progress.status === 'slow') && (
+        <>
+          <View className="absolute inset-0 bg-scrim" />
+          <View className="absolute left-4" style={{ top: top + 12 }}>
+            <IconButton variant="overPhoto" icon="chevron-left" label={t('common.back')} onPress={goBack} />
+          </View>
+          <ProgressNote slow={progress.status === 'slow'} onCancel={goBack} />
+        </>
+      )}
+    </View>
+  );
+}

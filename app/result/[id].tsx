@@ -1,0 +1,54 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { IncompleteCard } from '@/components/result/IncompleteCard';
+import { IngredientGroups } from '@/components/result/IngredientGroups';
+import { NoteCards } from '@/components/result/NoteCards';
+import { PhotoCard } from '@/components/result/PhotoCard';
+import { RatingBanner } from '@/components/result/RatingBanner';
+import { ScanUnavailable } from '@/components/result/ScanUnavailable';
+import { Entrance } from '@/components/ui/Entrance';
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { Screen } from '@/components/ui/Screen';
+import { useForgetOnClose, useShownScan } from '@/hooks/useShownScan';
+
+export default function ResultRoute() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const shown = useShownScan(id);
+  useForgetOnClose(id);
+  if (shown.status !== 'ready') return <ScanUnavailable state={shown} />;
+
+  const { scan, saved, photoUri } = shown;
+  const { reading } = scan;
+  // Unlike push, navigate opens the screen once however fast the taps come.
+  const openItem = (item: number) => router.navigate({ pathname: '/ingredient', params: { scan: id, item } });
+
+  return (
+    <Screen
+      leave="back"
+      title={scan.name ?? t('result.title')}
+      subtitle={t('result.date', { date: new Date(scan.createdAt) })}
+    >
+      <Entrance>
+        <RatingBanner reading={reading} />
+      </Entrance>
+      {!saved && (
+        <NoticeCard
+          icon="hard-drive"
+          tint="red"
+          title={t('result.unsaved.title')}
+          message={t('result.unsaved.message')}
+        />
+      )}
+      <IncompleteCard reading={reading} />
+      {photoUri && (
+        <Entrance order={1}>
+          <PhotoCard scan={scan} uri={photoUri} onOpenItem={openItem} />
+        </Entrance>
+      )}
+      <NoteCards notes={reading.notes} />
+      <IngredientGroups scan={scan} onOpenItem={openItem} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '@/context/ToastProvider';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useReinterpret } from '@/hooks/useReinterpret';
+import type { LabelItem } from '@/label/types';
+import {
+  correctedText,
+  isValidCorrection,
+  MAX_CORRECTION_LENGTH,
+  withCorrection,
+} from '@/services/scanning/corrections';
+import type { Scan } from '@/services/storage/types';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { TextField } from '../ui/TextField';
+
+/** Lets the user type what the pack says, then rates the scan again. Closing the sheet keeps the draft. */
+export function CorrectWord({ scan, item }: { scan: Scan; item: LabelItem }) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const goBack = useGoBack();
+  const { mutateAsync, isPending } = useReinterpret(scan);
+  const [open, setOpen] = useState(false);
+  const [draft, setDraft] = useState(() => correctedText(scan, item));
+  const [error, setError] = useState<string>();
+
+  async function apply(text: string | null) {
+    if (isPending) return;
+    if (text !== null && !isValidCorrection(text)) {
+      return setError(t('ingredient.correct.invalid', { most: MAX_CORRECTION_LENGTH }));
+    }
+    const reading = await mutateAsync(withCorrection(scan, item, text)).catch(() => undefined);
+    if (!reading) return setError(t(reading === null ? 'ingredient.correct.noList' : 'common.saveFailed'));
+    setOpen(false);
+    const rating = t(`common.rating.${reading.rating}`);
+    showToast({ kind: 'success', message: t('ingredient.correct.done', { rating }) });
+    goBack();
+  }
+
+  return (
+    <>
+      <ListRow icon="edit-2" label={t('ingredient.correct.title')} onPress={() => setOpen(true)} />
+      {open && (
+        <BottomSheet
+          title={t('ingredient.correct.title')}
+          message={t('ingredient.correct.message')}
+          onClose={() => setOpen(false)}
+        >
+          <TextField
+            label={t('ingredient.correct.field')}
+            value={draft}
+            error={error}
+            onChangeText={(text) => {
+              setDraft(text);
+              setError(undefined);
+            }}
+            onSubmitEditing={() => apply(draft)}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+          <Button label={t('ingredient.correct.save')} busy={isPending} onPress={() => apply(draft)} />
+          {item.reasons.some(({ kind }) => kind === 'corrected') && (
+            <Button variant="secondary" label={t('ingredient.correct.undo')} onPress={() => apply(null)} />
+          )}
+          <Button variant="quiet" label={t('common.cancel')} onPress={() => setOpen(false)} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

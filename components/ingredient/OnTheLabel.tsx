@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ShownScan } from '@/hooks/useShownScan';
+import type { LabelItem } from '@/label/types';
+import { oneLine } from '../result/wording';
+import { RowGroup } from '../ui/RowGroup';
+import { SectionLabel } from '../ui/SectionLabel';
+import { ListRow } from '../ui/ListRow';
+import { CorrectWord } from './CorrectWord';
+import { LabelExcerpt } from './LabelExcerpt';
+
+export function OnTheLabel({ scan, saved, photoUri, item }: ShownScan & { item: LabelItem }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <SectionLabel>{t('ingredient.onTheLabel')}</SectionLabel>
+      <RowGroup>
+        {photoUri && <LabelExcerpt uri={photoUri} photo={scan.label.photo} item={item} />}
+        <ListRow label={t('ingredient.recognisedAs')} value={oneLine(item.rawText)} />
+        {saved && <CorrectWord scan={scan} item={item} />}
+      </RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { Rect } from 'react-native-svg';
+import { useTheme } from '@/hooks/useTheme';
+import type { Box, Status } from '@/label/types';
+import { STATUS_LOOK } from '../ui/statusLook';
+
+const STROKES: Record<Status, { width: number; dashes?: number[]; fill: number }> = {
+  red: { width: 2.6, fill: 0.2 },
+  orange: { width: 2, dashes: [5, 2.5], fill: 0.18 },
+  green: { width: 1.2, fill: 0.1 },
+  unknown: { width: 1.7, dashes: [1.7, 1.9], fill: 0.16 },
+};
+
+interface Props {
+  box: Box;
+  status: Status;
+  /** Scales the stroke to the size of the print. */
+  weight: number;
+  /** A pale edge under the stroke keeps it visible on a pack of the same colour. */
+  edged?: boolean;
+  testID?: string;
+}
+
+export function Mark({ box: { x, y, w, h }, status, weight, edged = true, testID }: Props) {
+  const { colors } = useTheme();
+  const { width, dashes, fill } = STROKES[status];
+  const color = colors[STATUS_LOOK[status].tint];
+  const shape = { x, y, width: w, height: h, rx: 2.5 * weight };
+  return (
+    <>
+      {edged && (
+        <Rect
+          {...shape}
+          fill="none"
+          stroke={colors['on-photo']}
+          strokeOpacity={0.8}
+          strokeWidth={(width + 1) * weight}
+        />
+      )}
+      <Rect
+        {...shape}
+        testID={testID}
+        fill={color}
+        fillOpacity={fill}
+        stroke={status === 'unknown' ? colors['grey-on-photo'] : color}
+        strokeWidth={width * weight}
+        strokeDasharray={dashes?.map((length) => length * weight)}
+      />
+    </>
+  );
+}

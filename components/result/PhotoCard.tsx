@@ -1,0 +1,74 @@
+import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Scan } from '@/services/storage/types';
+import { frameAround, itemNear, wholeOf } from '../photo/framing';
+import { MarkedPhoto } from '../photo/MarkedPhoto';
+import { useFramedPhoto } from '../photo/useFramedPhoto';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+/** Half a thumb: a tap this far from a rectangle still opens it. */
+const REACH = 22;
+
+interface Props {
+  scan: Scan;
+  uri: string;
+  onOpenItem(index: number): void;
+}
+
+/** The marked photo, framed on the list. Screen readers and keyboards reach the same items through the rows. */
+export function PhotoCard({ scan, uri, onOpenItem }: Props) {
+  const { t } = useTranslation();
+  const { items } = scan.reading;
+  const { photo } = scan.label;
+  const [whole, setWhole] = useState(false);
+  const zoomable = useRef<ZoomableRef>(null);
+  const frame = whole ? wholeOf(photo) : frameAround(items, photo);
+  const heights = { min: 190, max: useWindowDimensions().height * 0.52 };
+  const { view, placement, onLayout } = useFramedPhoto(photo, frame, heights);
+
+  function openItemAt(point: { x: number; y: number }) {
+    const zoom = zoomable.current?.getInfo().transformations.scale ?? 1;
+    const index = itemNear(items, placement, point, REACH / zoom);
+    if (index !== null) onOpenItem(index);
+  }
+
+  return (
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={t('result.photo.label')}
+        className="overflow-hidden"
+        style={{ height: view.height }}
+        onLayout={onLayout}
+      >
+        <Zoomable
+          // A new frame or size starts unzoomed.
+          key={`${whole} ${view.width} ${view.height}`}
+          ref={zoomable}
+          maxScale={6}
+          doubleTapScale={2.5}
+          isDoubleTapEnabled
+          isSingleTapEnabled
+          onSingleTap={openItemAt}
+        >
+          <MarkedPhoto uri={uri} items={items} view={view} placement={placement} />
+        </Zoomable>
+      </View>
+      <View className="flex-row items-center pl-4 pr-1">
+        <Text variant="note" color="muted" className="flex-1 py-2">
+          {t('result.photo.hint')}
+        </Text>
+        <IconButton
+          icon={whole ? 'minimize' : 'maximize'}
+          label={t(whole ? 'result.photo.showList' : 'result.photo.showWhole')}
+          onPress={() => setWhole(!whole)}
+        />
+      </View>
+    </Card>
+  );
+}

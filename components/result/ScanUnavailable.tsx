@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { ShownScanState } from '@/hooks/useShownScan';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { Spinner } from '../ui/Spinner';
+
+/** The screen for a scan that is loading, gone or unreadable. */
+export function ScanUnavailable({ state }: { state: Exclude<ShownScanState, { status: 'ready' }> }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { status } = state;
+  return (
+    <Screen leave="back">
+      {status === 'loading' ? (
+        <Spinner />
+      ) : (
+        <EmptyState
+          icon="file-text"
+          tint="grey"
+          title={t(`result.${status}.title`)}
+          message={t(`result.${status}.message`)}
+        >
+          {state.status === 'failed' ? (
+            <Button label={t('common.retry')} onPress={state.retry} />
+          ) : (
+            <Button label={t('common.goToScan')} onPress={() => router.dismissTo('/')} />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { TFunction } from 'i18next';
+import { findIngredient } from '@/dictionary';
+import { fold } from '@/dictionary/fold';
+import type { LabelItem, Reading, Reason, Status } from '@/label/types';
+import { correctedText } from '@/services/scanning/corrections';
+import type { Scan } from '@/services/storage/types';
+
+const MOST_CAUSES_NAMED = 4;
+
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** `Whey` becomes `whey` inside a sentence, while `E120` and `L-cysteine` stay. */
+const inSentence = (name: string) => name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+
+/** The English names of dictionary entries, each once, as they stand inside a sentence. */
+export function namesOf(ids: string[]): string[] {
+  return [...new Set(ids)].flatMap((id) => findIngredient(id)?.name ?? []).map(inSentence);
+}
+
+/** What the items of one colour are called, each once. */
+export function namesWithStatus({ items }: Reading, status: Status): string[] {
+  const names = items
+    .filter((item) => item.status === status)
+    .map(({ ingredientId, rawText }) => namesOf(ingredientId ? [ingredientId] : [])[0] ?? oneLine(rawText));
+  return [...new Set(names)];
+}
+
+/** The item as printed, or as the user corrected it. Print in capitals is calmed, E-numbers aside. */
+export function printedName(scan: Scan, item: LabelItem): string {
+  const text = correctedText(scan, item);
+  const calm = /\p{Ll}/u.test(text) ? text : text.replace(/\p{Lu}{2,}/gu, (word) => word.toLowerCase());
+  return capitalised(calm);
+}
+
+/** The English name, unless the printed words or the repair already say it. */
+export function englishName(printed: string, item: LabelItem): string | null {
+  if (!item.ingredientId) return null;
+  const names = namesOf([item.ingredientId, ...(item.language === 'en' ? [] : item.mentionedIds)]);
+  const said = fold(
+    [printed, ...item.reasons.map((reason) => ('word' in reason ? reason.word : ''))].join(' '),
+  );
+  // Without its last letter, `berry` is also found in `berries`.
+  const isSaid = (name: string) =>
+    said.includes(item.language === 'en' ? fold(name).slice(0, -1) : fold(name));
+  return names.every(isSaid) ? null : capitalised(names.join(', '));
+}
+
+export function reasonText(t: TFunction, reason: Reason, item: LabelItem): string {
+  const word = 'word' in reason ? reason.word : '';
+  const source = 'source' in reason ? reason.source : '';
+  return t(`result.reason.${reason.kind}`, { word, source, printed: oneLine(item.rawText) });
+}
+
+/** Why the product has its rating, in one line. */
+export function causeText(t: TFunction, reading: Reading): string {
+  const { rating, counts, incomplete } = reading;
+  if (rating === 'vegan') return t(counts.unknown > 0 ? 'result.cause.mostlyPlant' : 'result.cause.allPlant');
+  if (rating === 'unknown') return t(incomplete ? 'result.cause.incomplete' : 'result.cause.unread');
+
+  const names = namesWithStatus(reading, rating === 'not_vegan' ? 'red' : 'orange');
+  const more = names.length - MOST_CAUSES_NAMED;
+  const named = names.slice(0, MOST_CAUSES_NAMED).join(', ');
+  return t(`result.cause.${rating}`, {
+    names: more > 0 ? t('result.cause.andMore', { names: named, more }) : named,
+  });
+}

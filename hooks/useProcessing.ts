@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useScanSession } from '@/context/ScanSessionProvider';
+import { useServices } from '@/context/ServicesProvider';
+import { scanPhoto, type ScanFailure } from '@/services/scanning';
+import { SCANS_KEY } from './useScan';
+
+const SLOW_AFTER_MS = 10_000;
+
+type Progress = { status: 'working' | 'slow' | 'left' } | { status: 'failed'; failure: ScanFailure };
+
+/** Scans the photo that Scan handed over, then opens its Result. Leaving the screen in any way cancels it. */
+export function useProcessing() {
+  const services = useServices();
+  const router = useRouter();
+  const client = useQueryClient();
+  const { handOver, setLatest } = useScanSession();
+  const [progress, setProgress] = useState<Progress>({ status: 'working' });
+  const [photoUri, setPhotoUri] = useState<string>();
+
+  useFocusEffect(
+    useCallback(() => {
+      const source = handOver.take();
+      if (!source) return router.dismissTo('/');
+
+      const controller = new AbortController();
+      const { signal } = controller;
+      const slowTimer = setTimeout(() => setProgress({ status: 'slow' }), SLOW_AFTER_MS);
+
+      void scanPhoto(services, source, { signal, onPrepared: ({ uri }) => setPhotoUri(uri) }).then(
+        (outcome) => {
+          clearTimeout(slowTimer);
+          if (outcome.status === 'done') void client.invalidateQueries({ queryKey: SCANS_KEY });
+          if (signal.aborted || outcome.status === 'cancelled') return;
+          if (outcome.status === 'failed') return setProgress(outcome);
+          setLatest(() => outcome);
+          router.replace({ pathname: '/result/[id]', params: { id: outcome.scan.id } });
+        },
+      );
+
+      return () => {
+        controller.abort();
+        clearTimeout(slowTimer);
+        setProgress({ status: 'left' });
+      };
+    }, [client, handOver, router, services, setLatest]),
+  );
+
+  return { progress, photoUri };
+}

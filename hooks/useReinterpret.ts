@@ -1,0 +1,23 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '@/context/ServicesProvider';
+import type { Correction } from '@/label/types';
+import { interpret } from '@/services/scanning/interpret';
+import type { Scan } from '@/services/storage/types';
+import { SCANS_KEY } from './useScan';
+
+/**
+ * Rates a scan again from its stored text, with today's dictionary and the given corrections. It costs no
+ * scan. Gives the new reading, or null, changing nothing, when no list would be left.
+ */
+export function useReinterpret(scan: Scan) {
+  const { scans } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: async (corrections: Correction[]) => {
+      const interpretation = interpret(scan.label, corrections);
+      if (interpretation) await scans.replaceReading(scan.id, interpretation);
+      return interpretation?.reading ?? null;
+    },
+    onSuccess: () => void client.invalidateQueries({ queryKey: SCANS_KEY }),
+  });
+}

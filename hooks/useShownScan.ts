@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useScanSession } from '@/context/ScanSessionProvider';
+import type { Scan } from '@/services/storage/types';
+import { usePhotoUri } from './usePhotoUri';
+import { useScan } from './useScan';
+
+export interface ShownScan {
+  scan: Scan;
+  /** False when storage refused it: it then lasts only while its Result is open. */
+  saved: boolean;
+  photoUri: string | null;
+}
+
+export type ShownScanState =
+  { status: 'loading' | 'missing' } | { status: 'failed'; retry(): void } | ({ status: 'ready' } & ShownScan);
+
+/** A scan with its photo, whether they come from storage or, just after scanning, from memory. */
+export function useShownScan(id: string): ShownScanState {
+  const { latest } = useScanSession();
+  const fresh = latest?.scan.id === id ? latest : null;
+  const { data: stored, isError, refetch } = useScan(id);
+  const storedPhoto = usePhotoUri(stored?.photoUri ?? null);
+
+  if (fresh && !fresh.saved)
+    return { status: 'ready', scan: fresh.scan, saved: false, photoUri: fresh.unstoredPhoto };
+  if (isError) return { status: 'failed', retry: () => void refetch() };
+  if (stored === null) return { status: 'missing' };
+  if (stored === undefined || storedPhoto === undefined) return { status: 'loading' };
+  return {
+    status: 'ready',
+    scan: stored,
+    saved: true,
+    photoUri: storedPhoto ?? fresh?.unstoredPhoto ?? null,
+  };
+}
+
+/** Lets go of what was not stored, such as the photo when photos are not kept, once its Result closes. */
+export function useForgetOnClose(id: string) {
+  const { setLatest } = useScanSession();
+  useEffect(() => () => setLatest((latest) => (latest?.scan.id === id ? null : latest)), [id, setLatest]);
+}

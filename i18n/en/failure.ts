@@ -1,0 +1,31 @@
+export const failure = {
+  no_list: {
+    title: 'No ingredient list found',
+    message: 'Find the list on the pack, hold it flat in good light and fill the frame with it.',
+  },
+  unusable_image: {
+    title: "Image can't be used",
+    message:
+      'The file is damaged, too large or not a photo. Choose one of up to {{megabytes}} MB, or take a new one.',
+  },
+  gallery_denied: {
+    title: 'Photo access is off',
+    message: 'Allow access to your photos to scan a label from the gallery.',
+  },
+  camera_failed: {
+    title: "Couldn't take the photo",
+    message: 'The camera gave no picture. If it happens again, check that there is free storage.',
+  },
+  preparation_failed: {
+    title: "Couldn't prepare the photo",
+    message: 'Storage may be full. Free up some space and try again. No scan was used.',
+  },
+  recognition_failed: {
+    title: "Couldn't read the photo",
+    message: 'Text recognition stopped unexpectedly. No scan was used.',
+  },
+  matching_failed: {
+    title: "Couldn't check the ingredients",
+    message: 'Try again with only the ingredient list in the frame. No scan was used.',
+  },
+} as const;

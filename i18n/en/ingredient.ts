@@ -1,0 +1,36 @@
+export const ingredient = {
+  meaning: {
+    red: 'Marked red: it comes from an animal.',
+    orange: "Marked orange: it can come from plants or animals, and the label doesn't settle which.",
+    green: 'Marked green: nothing in it points to an animal.',
+    unknown:
+      "Marked grey: this was not recognised, so it doesn't count as vegan. If it was misread, correct it below.",
+  },
+  about: 'About {{name}}',
+  origin: { label: 'Origin', plant: 'Plant or mineral', animal: 'Animal', either: 'Plant or animal' },
+  kind: {
+    label: 'Comes from',
+    dairy: 'Milk',
+    egg: 'Eggs',
+    bee: 'Bees',
+    meat: 'Meat or slaughter',
+    fish: 'Fish',
+    shellfish: 'Shellfish',
+    insect: 'Insects',
+  },
+  eNumber: 'E-number',
+  aliases: 'Also called',
+  onTheLabel: 'On the label',
+  recognisedAs: 'Text found',
+  excerpt: 'Close-up of this ingredient on your photo',
+  correct: {
+    title: 'Correct this word',
+    message: 'Type what the pack says, and the product is rated again. It uses no scan.',
+    field: 'Word on the pack',
+    save: 'Save and rate again',
+    undo: 'Undo my correction',
+    invalid: 'Type the ingredient, in at most {{most}} characters.',
+    noList: 'That would leave no ingredient list. Check the spelling.',
+    done: 'Rated again: {{rating}}',
+  },
+} as const;

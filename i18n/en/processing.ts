@@ -1,0 +1,4 @@
+export const processing = {
+  working: { title: 'Reading the label', message: 'The photo stays on this device.' },
+  slow: { title: 'Taking longer than usual', message: 'Keep waiting, or cancel without using a scan.' },
+} as const;

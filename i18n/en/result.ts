@@ -1,0 +1,61 @@
+export const result = {
+  title: 'Scan result',
+  date: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
+  cause: {
+    not_vegan: 'Contains {{names}}',
+    possibly: 'Can be plant or animal: {{names}}',
+    andMore: '{{names}} and {{more}} more',
+    allPlant: 'Every ingredient is plant or mineral',
+    mostlyPlant: 'No animal ingredient found',
+    unread: 'Too little was recognised to be sure',
+    incomplete: 'Part of the list is missing',
+  },
+  unrecognised_one: '{{count}} word not recognised',
+  unrecognised_other: '{{count}} words not recognised',
+  spokenCounts: '{{red}} animal, {{orange}} either, {{green}} plant',
+  legend: { red: 'Animal', orange: 'Either', green: 'Plant', unknown: 'Unrecognised' },
+  photo: {
+    label: 'Your photo, with a rectangle around each ingredient listed below',
+    hint: 'Tap a box for details. Pinch to zoom.',
+    showWhole: 'Show the whole photo',
+    showList: 'Frame the list',
+  },
+  incomplete: {
+    cut_off: {
+      title: 'The list runs off the photo',
+      message: 'The missing part could hold an animal ingredient. Step back until all of it fits.',
+    },
+    missing_lines: {
+      title: "Some lines couldn't be read",
+      message: 'They could hold an animal ingredient. Flatten the pack and avoid glare.',
+    },
+    free: 'This photo used no scan.',
+  },
+  unsaved: {
+    title: "This scan couldn't be saved",
+    message: 'Storage is full or unavailable, so it will be gone when you leave. No scan was used.',
+  },
+  mayContain: {
+    title: 'May contain traces',
+    named: 'May contain {{names}}',
+    message: "The pack says “{{text}}”. Traces aren't ingredients, so they don't change the rating.",
+  },
+  veganClaim: {
+    title: 'The pack calls itself vegan',
+    message: 'It says “{{text}}”. The rating comes from the ingredient list alone.',
+  },
+  reason: {
+    read_as: 'Read as “{{word}}”',
+    might_be: 'Might be “{{word}}”',
+    source_given: 'Source given: {{source}}',
+    imitation: 'Named as a plant version',
+    allergen_statement: 'From the allergen statement',
+    parts_listed: 'Its parts are listed',
+    partly_known: 'Only partly recognised',
+    line_break: 'Read across a line break: “{{word}}” alone is not vegan',
+    corrected: 'You corrected “{{printed}}”',
+  },
+  correctHint: 'Check these on the pack. Tap one to correct it.',
+  missing: { title: 'Scan not found', message: 'It may have been deleted.' },
+  failed: { title: "Couldn't open this scan", message: 'Storage is unavailable. Nothing has been deleted.' },
+} as const;

@@ -1,0 +1,19 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { PhotoSource } from './types';
+
+export type GalleryFailure = 'gallery_denied' | 'unusable_image';
+
+const isRefusedPermission = (error: unknown) =>
+  error instanceof Error && 'code' in error && /PERMISSION/.test(String(error.code));
+
+/** Null when the user cancels. The system's picker normally needs no permission, so none is asked for first. */
+export async function pickFromGallery(): Promise<PhotoSource | GalleryFailure | null> {
+  try {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
+    if (!assets) return null;
+    const [{ uri, width, height }] = assets;
+    return { uri, width, height };
+  } catch (error) {
+    return isRefusedPermission(error) ? 'gallery_denied' : 'unusable_image';
+  }
+}

@@ -1,0 +1,37 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { PreparedPhoto } from '../recognition/types';
+import { checkPhotoSize, JPEG_QUALITY, planPhoto, refuseUndecodable } from './plan';
+import { UnusableImageError, type PhotoSource } from './types';
+
+/** Turns a photo upright, crops and scales it, and always encodes it anew, which drops its GPS data. */
+export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> {
+  checkPhotoSize(source, new File(source.uri).size);
+
+  // Bitmaps live outside the JavaScript heap, where the collector would be slow to free them.
+  const held: { release(): void }[] = [];
+  const hold = <T extends { release(): void }>(object: T) => {
+    held.push(object);
+    return object;
+  };
+
+  try {
+    // Decoding applies the EXIF rotation, so only the decoded size can be trusted for the crop.
+    const decoding = hold(ImageManipulator.manipulate(source.uri));
+    const upright = hold(await decoding.renderAsync().catch(refuseUndecodable));
+    const { crop, size } = planPhoto(upright, source.region);
+    const editing = hold(ImageManipulator.manipulate(upright));
+    editing.crop({ originX: crop.x, originY: crop.y, width: crop.w, height: crop.h }).resize(size);
+    const edited = hold(await editing.renderAsync());
+    const { uri, width, height } = await edited.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
+    return { uri, width, height };
+  } catch (error) {
+    // A native error may quote the photo's path.
+    throw error instanceof UnusableImageError ? error : new Error('The photo could not be written');
+  } finally {
+    held.forEach((object) => object.release());
+  }
+}
