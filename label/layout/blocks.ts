@@ -1,14 +1,17 @@
 import type { BoxedText } from './directions';
-import { last, ratio } from './maths';
+import { last, median, ratio } from './maths';
 import { dropBetween, type Line } from './line';
 import { endsOpen, endsSentence, hasSeparator } from './wording';
 
-/** The line spacing round a gap: the least of the drops near it, or one that suits the letters. */
-export function spacingNear(drops: number[], index: number, size: number): number {
-  const near = [drops[index - 2], drops[index - 1], drops[index + 1], drops[index + 2]].filter(
-    (drop) => drop > size * 0.7 && drop < size * 2.6,
-  );
-  return near.length ? near.sort((a, b) => a - b)[near.length > 2 ? 1 : 0] : size * 1.35;
+/** In line heights. */
+export const USUAL_SPACING = 1.35;
+
+export const isSpacing = (drop: number, size: number) => drop > size * 0.7 && drop < size * 2.6;
+
+/** The line spacing round a gap: one of the smaller drops near it, or one that suits the letters. */
+function spacingNear(drops: number[], index: number, size: number): number {
+  const near = [-2, -1, 1, 2].map((step) => drops[index + step]).filter((drop) => isSpacing(drop, size));
+  return near.length ? median(near) : size * USUAL_SPACING;
 }
 
 export const dropsIn = (lines: Line[]) =>

@@ -1,46 +1,70 @@
-import type { PhotoGeometry } from '@/label/types';
+import { fold } from '@/dictionary/fold';
+import { languagesOfWord, lexiconOf } from '@/dictionary/lexicon';
+import { LANGUAGES } from '@/dictionary/types';
 import type { ListShape } from './list-shape';
-import { last, rotate } from './maths';
+import { marginAcross, marginBeside } from './margins';
+import { last } from './maths';
 import type { PrintedLine } from './printed-lines';
-import { middleOf, type Word } from './line';
-import { endsOpen, endsSentence } from './wording';
+import { hasSeparator } from './wording';
 
-const [FORWARDS, DOWN, BACKWARDS, UP] = [0, 1, 2, 3].map((quarters) => (quarters * Math.PI) / 2);
+/** Margins, in letters. Recognisers drop a half-hidden letter, and the space before it. */
+const TOUCHING = 0.3;
+const HIDDEN_LETTER = 1.5;
+const HIDDEN_WORD = 3;
 
-/** How far it is from a point of a word to the photo's edge, heading one way as the reader sees it. */
-function roomFrom(x: number, word: Word, line: PrintedLine, way: number, photo: PhotoGeometry): number {
-  const from = rotate({ x, y: word.y + word.slope * (x - middleOf(word)) }, line.angle);
-  const [dx, dy] = [Math.cos(line.angle + way), Math.sin(line.angle + way)];
-  return Math.min(
-    (dx > 0 ? photo.width - from.x : from.x) / (Math.abs(dx) + 1e-9),
-    (dy > 0 ? photo.height - from.y : from.y) / (Math.abs(dy) + 1e-9),
-  );
+type Side = 'left' | 'right';
+
+const isWord = (word: string) =>
+  languagesOfWord().has(word) || LANGUAGES.some((language) => lexiconOf(language).word(word));
+
+/** A tight crop leaves whole words along the edge, and a cut leaves parts of them. */
+function showsPartOfWord({ text }: PrintedLine, side: Side, previous?: PrintedLine): boolean {
+  if (side === 'left' && previous?.text.endsWith('-')) return false;
+  const letters = (side === 'left' ? /^[a-z]+(?![a-z\d'’])/ : /[a-z]+$/).exec(fold(text))?.[0];
+  if (!letters) return side === 'left' && /^[,.)\]]/.test(text);
+  return letters.length === 1 || !isWord(letters);
 }
 
-/** From the middle of the line, at its nearest word. */
-const roomAcross = (line: PrintedLine, way: number, photo: PhotoGeometry) =>
-  Math.min(...line.words.map((word) => roomFrom(middleOf(word), word, line, way, photo)));
+function runsOffSide(list: ListShape, side: Side): boolean {
+  const { lines, photo, headed, startsAbruptly, ending, endsFull } = list;
+  const margins = lines.map((line) => marginBeside(line, side, photo));
+  const within = (letters: number) => margins.filter((margin) => margin < letters).length;
+  const broken = lines.filter(
+    (line, index) => margins[index] < HIDDEN_LETTER && showsPartOfWord(line, side, lines[index - 1]),
+  ).length;
+  const mostAreNear = within(HIDDEN_WORD) >= lines.length * 0.7;
+  if (broken > 0 && within(TOUCHING) > 0) return true;
+  if (broken > 0 && mostAreNear && broken >= lines.length / 3) return true;
+  if (!mostAreNear) return false;
 
-function lettersOfRoom(line: PrintedLine, way: number, photo: PhotoGeometry): number {
-  const word = way === FORWARDS ? last(line.words) : line.words[0];
-  return roomFrom(way === FORWARDS ? word.right : word.left, word, line, way, photo) / line.letter;
+  if (side === 'left') return !headed && (startsAbruptly || within(TOUCHING) >= lines.length / 2);
+  if (last(margins) >= HIDDEN_WORD || !endsFull) return within(TOUCHING) > lines.length / 2 && within(TOUCHING) > 2;
+  return ending === 'open' || (ending === 'bare' && (lines.length > 1 || last(margins) < TOUCHING));
 }
 
-function runsOffSide({ lines, photo }: ListShape, way: number): boolean {
-  const touching = lines.filter((line) => lettersOfRoom(line, way, photo) < 0.5);
-  return touching.length >= lines.length / 2;
+/** Whether a further line would have been seen whole, had there been one. */
+const hasRoomForLine = (line: PrintedLine, way: 'above' | 'below', { photo, spacing }: ListShape) =>
+  marginAcross(line, way, photo) > spacing + line.size * 0.6;
+
+function runsOffBottom(list: ListShape): boolean {
+  const { lines, photo, above, ending, endsFull, endedByStatement, end } = list;
+  const final = last(lines);
+  if (ending === 'stop' || hasRoomForLine(final, 'below', list)) return false;
+  // A sliced line reads as nonsense, which passes for other text.
+  const isSliced = (line?: PrintedLine) => !!line && marginAcross(line, 'below', photo) < line.size * 0.5;
+  if (isSliced(final)) return true;
+  if (endedByStatement && (final.end > end + 3 || !isSliced(list.below))) return false;
+  if (ending === 'open') return true;
+  return endsFull && (lines.length > 1 || (!!above && hasSeparator(final.text)));
 }
 
-function runsOffBottom({ lines, photo, spacing, ending, endedByStatement }: ListShape): boolean {
-  const line = last(lines);
-  if (endedByStatement || endsSentence(ending) || roomAcross(line, DOWN, photo) > spacing * 1.6) return false;
-  const widest = Math.max(...lines.map(({ right }) => right));
-  return endsOpen(ending) || widest - line.right < 10 * line.letter;
-}
-
-function runsOffTop({ lines, photo, spacing, headed }: ListShape): boolean {
-  return !headed && roomAcross(lines[0], UP, photo) < spacing * 1.6;
+function runsOffTop(list: ListShape): boolean {
+  const { lines, photo, above, spacing, headed, startsAbruptly } = list;
+  if (headed || hasRoomForLine(lines[0], 'above', list)) return false;
+  // Someone who crops to the list crops below it too.
+  const isCroppedToList = marginAcross(last(lines), 'below', photo) < 2.5 * spacing;
+  return startsAbruptly || !!above || !isCroppedToList;
 }
 
 export const isCutOff = (list: ListShape) =>
-  runsOffSide(list, FORWARDS) || runsOffSide(list, BACKWARDS) || runsOffBottom(list) || runsOffTop(list);
+  runsOffSide(list, 'right') || runsOffSide(list, 'left') || runsOffBottom(list) || runsOffTop(list);

@@ -1,8 +1,9 @@
 import type { LabelText, PhotoGeometry, Range } from '@/label/types';
-import { dropsIn } from './blocks';
+import { dropsIn, isSpacing, USUAL_SPACING } from './blocks';
+import { dropBetween, overlapOf } from './line';
 import { last, median } from './maths';
 import { linesTouching, printedLines, type PrintedLine } from './printed-lines';
-import { dropBetween, overlapOf } from './line';
+import { bracketsLeftOpen, endsOpen, endsSentence } from './wording';
 
 export interface FoundList extends Range {
   /** It followed a heading, which lies just before `start`. */
@@ -13,21 +14,42 @@ export interface FoundList extends Range {
 
 /** A list as it lies on the photo. */
 export interface ListShape extends FoundList {
-  label: LabelText;
   photo: PhotoGeometry;
-  text: string;
-  /** With any full stop or comma that follows the list's range. */
-  ending: string;
   lines: PrintedLine[];
   /** The lines before and after it in the same column. */
   above?: PrintedLine;
   below?: PrintedLine;
   /** From one line to the next, in pixels. */
   spacing: number;
+  /** It begins as no list does: in lower case, or inside a bracket. */
+  startsAbruptly: boolean;
+  /** `open`: after a comma or inside a bracket. `stop`: with a full stop that is no misread comma. */
+  ending: 'open' | 'stop' | 'bare';
+  /** Its last line is about as long as the rest, so more could follow. */
+  endsFull: boolean;
 }
+
+/** In letters: the room that a long word leaves at the end of a line when it moves to the next. */
+export const LONG_WORD = 11;
+
+export const widthOf = ({ left, right }: PrintedLine) => right - left;
 
 export const isBeneath = (upper: PrintedLine, lower: PrintedLine) =>
   upper.angle === lower.angle && overlapOf(upper, lower) > 0 && dropBetween(upper, lower) > 0;
+
+function spacingOf(lines: PrintedLine[], surroundings: PrintedLine[]): number {
+  const size = median(lines.map((line) => line.size));
+  const spacingsIn = (some: PrintedLine[]) => dropsIn(some).filter((drop) => isSpacing(drop, size));
+  const spacings = [lines, surroundings].map(spacingsIn).find((found) => found.length > 1);
+  return spacings ? median(spacings) : size * USUAL_SPACING;
+}
+
+function endingOf(text: string, endsFull: boolean): ListShape['ending'] {
+  const inBracket = bracketsLeftOpen(text.slice(text.search(/[^)\]}]*$/))) > 0;
+  if (!endsSentence(text)) return endsOpen(text) || inBracket ? 'open' : 'bare';
+  const hasStopsForCommas = /[a-z)]\.\s?[a-z]/i.test(text);
+  return endsFull && (inBracket || hasStopsForCommas) ? 'bare' : 'stop';
+}
 
 export function shapeOf(list: FoundList, label: LabelText): ListShape | undefined {
   const all = printedLines(label);
@@ -36,26 +58,20 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
 
   const first = all.indexOf(lines[0]);
   const [before, after] = [all[first - 1], all[first + lines.length]];
-  const size = median(lines.map((line) => line.size));
-  const isSpacing = (drop: number) => drop > size * 0.7 && drop < size * 2.6;
-  const own = dropsIn(lines).filter(isSpacing);
-  const nearby = dropsIn(all.slice(Math.max(0, first - 2), first + lines.length + 2)).filter(isSpacing);
-  const drops = own.length > 1 ? own : nearby;
-  const text = label.text.slice(list.start, list.end).trim();
+  const final = last(lines);
+  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*.,;:]))*/.exec(label.text.slice(list.end, final.end))![0];
+  const text = label.text.slice(list.start, list.end).trim() + punctuation;
+  const fillsLine = final.end - list.end - punctuation.length < 3;
+  const endsFull = fillsLine && Math.max(...lines.slice(-3).map(widthOf)) - widthOf(final) < LONG_WORD * final.letter;
   return {
     ...list,
-    label,
     photo: label.photo,
-    text,
-    ending:
-      text.slice(-4) +
-      label.text
-        .slice(list.end, list.end + 4)
-        .match(/^ ?[)\]*.,;:]*/)![0]
-        .trim(),
     lines,
     above: before && isBeneath(before, lines[0]) ? before : undefined,
-    below: after && isBeneath(last(lines), after) ? after : undefined,
-    spacing: drops.length > 1 ? median(drops) : size * 1.35,
+    below: after && isBeneath(final, after) ? after : undefined,
+    spacing: spacingOf(lines, all.slice(Math.max(0, first - 2), first + lines.length + 2)),
+    startsAbruptly: /^[a-zà-ÿ]|^[^([{]*[)\]]/.test(text),
+    ending: endingOf(text, endsFull),
+    endsFull,
   };
 }
