@@ -13,6 +13,7 @@ module.exports = defineConfig([
       'public/ocr/',
       'dictionary/bundled/',
       '.expo/',
+      '.cache/',
       'ios/',
       'android/',
       'test-results/',

@@ -38,7 +38,8 @@ function runsOffSide(list: ListShape, side: Side): boolean {
   if (!mostAreNear) return false;
 
   if (side === 'left') return !headed && (startsAbruptly || within(TOUCHING) >= lines.length / 2);
-  if (last(margins) >= HIDDEN_WORD || !endsFull) return within(TOUCHING) > lines.length / 2 && within(TOUCHING) > 2;
+  if (last(margins) >= HIDDEN_WORD || !endsFull)
+    return within(TOUCHING) > lines.length / 2 && within(TOUCHING) > 2;
   return ending === 'open' || (ending === 'bare' && (lines.length > 1 || last(margins) < TOUCHING));
 }
 

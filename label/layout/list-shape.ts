@@ -59,10 +59,13 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
   const first = all.indexOf(lines[0]);
   const [before, after] = [all[first - 1], all[first + lines.length]];
   const final = last(lines);
-  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*.,;:]))*/.exec(label.text.slice(list.end, final.end))![0];
+  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*.,;:]))*/.exec(
+    label.text.slice(list.end, final.end),
+  )![0];
   const text = label.text.slice(list.start, list.end).trim() + punctuation;
   const fillsLine = final.end - list.end - punctuation.length < 3;
-  const endsFull = fillsLine && Math.max(...lines.slice(-3).map(widthOf)) - widthOf(final) < LONG_WORD * final.letter;
+  const endsFull =
+    fillsLine && Math.max(...lines.slice(-3).map(widthOf)) - widthOf(final) < LONG_WORD * final.letter;
   return {
     ...list,
     photo: label.photo,
