@@ -150,3 +150,7 @@ test.each([0, 90, 180, 270])('reads a list of one word a line, turned by %i°', 
   );
   expect(arrangePage(turn(pageOf(lines), degrees)).text).toBe(textOf(lines));
 });
+
+test("puts a table's amounts after their names", () => {
+  expect(read(nutritionTable(100, 100))).toMatch(/^Energy 2010kJ\nTotal Fat 21g\nSaturates 9.8g\n/);
+});

@@ -5,6 +5,7 @@ import { attachSideHeadings } from './headings';
 import { findLines } from './rows';
 import { clamp } from './maths';
 import { orderBlocks } from './order';
+import { rejoinTableRows } from './tables';
 import { uprightWords } from './upright';
 import { isRuling } from './wording';
 import { rejoinWrappedText } from './wrapping';
@@ -54,7 +55,7 @@ export function arrangePage(page: RecognisedPage): LabelText {
   const { runs, unplacedBlocks } = collectRuns(page);
   const blocks = findDirections(runs).flatMap((direction) => {
     const columns = findColumns(findLines(uprightWords(direction)));
-    return orderBlocks(attachSideHeadings(rejoinWrappedText(columns)));
+    return orderBlocks(rejoinTableRows(attachSideHeadings(rejoinWrappedText(columns))));
   });
 
   let text = '';

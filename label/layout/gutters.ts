@@ -107,7 +107,8 @@ export function gutterTest(runs: Word[][]): (gap: Gap) => boolean {
     const besideTable =
       isTabular(before.text) !== isTabular(after.text) && hasSeparator(before.text + after.text);
     if (width > COLUMN_GAP * letter && !closed) return true;
-    const signs = [!closed && rows > 0, stepped, besideTable, !gap.readAsOne];
+    const isFar = width > 3 * COLUMN_GAP * letter;
+    const signs = [isFar, !closed && rows > 0, stepped, besideTable, !gap.readAsOne];
     return aligned + Math.max(0, rows - 2) + signs.filter(Boolean).length >= SIGNS_NEEDED;
   };
 }

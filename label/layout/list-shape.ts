@@ -23,8 +23,8 @@ export interface ListShape extends FoundList {
   spacing: number;
   /** It begins as no list does: in lower case, or inside a bracket. */
   startsAbruptly: boolean;
-  /** `open`: after a comma or inside a bracket. `stop`: with a full stop that is no misread comma. */
-  ending: 'open' | 'stop' | 'bare';
+  /** `open`: after a comma, or inside a bracket on a full line. `doubtful`: with a stop that may be a misread comma. */
+  ending: 'open' | 'bare' | 'doubtful' | 'stop';
   /** Its last line is about as long as the rest, so more could follow. */
   endsFull: boolean;
 }
@@ -46,9 +46,14 @@ function spacingOf(lines: PrintedLine[], surroundings: PrintedLine[]): number {
 
 function endingOf(text: string, endsFull: boolean): ListShape['ending'] {
   const inBracket = bracketsLeftOpen(text.slice(text.search(/[^)\]}]*$/))) > 0;
-  if (!endsSentence(text)) return endsOpen(text) || inBracket ? 'open' : 'bare';
-  const hasStopsForCommas = /[a-z)]\.\s?[a-z]/i.test(text);
-  return endsFull && (inBracket || hasStopsForCommas) ? 'bare' : 'stop';
+  if (!endsSentence(text)) return endsOpen(text) || (inBracket && endsFull) ? 'open' : 'bare';
+  const hasStopsForCommas = /[a-z)]\.\s?[a-z]|,\.$/i.test(text);
+  return endsFull && (inBracket || hasStopsForCommas) ? 'doubtful' : 'stop';
+}
+
+function closesUnopenedBracket(text: string): boolean {
+  let depth = 0;
+  return [...text].some((letter) => (depth += bracketsLeftOpen(letter)) < 0);
 }
 
 export function shapeOf(list: FoundList, label: LabelText): ListShape | undefined {
@@ -59,13 +64,13 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
   const first = all.indexOf(lines[0]);
   const [before, after] = [all[first - 1], all[first + lines.length]];
   const final = last(lines);
-  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*.,;:]))*/.exec(
+  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*%.,;:]))*/.exec(
     label.text.slice(list.end, final.end),
   )![0];
   const text = label.text.slice(list.start, list.end).trim() + punctuation;
   const fillsLine = final.end - list.end - punctuation.length < 3;
-  const endsFull =
-    fillsLine && Math.max(...lines.slice(-3).map(widthOf)) - widthOf(final) < LONG_WORD * final.letter;
+  const widest = Math.max(...lines.slice(-3).map(widthOf));
+  const endsFull = fillsLine && widest - widthOf(final) < Math.min(LONG_WORD * final.letter, widest * 0.3);
   return {
     ...list,
     photo: label.photo,
@@ -73,7 +78,7 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
     above: before && isBeneath(before, lines[0]) ? before : undefined,
     below: after && isBeneath(final, after) ? after : undefined,
     spacing: spacingOf(lines, all.slice(Math.max(0, first - 2), first + lines.length + 2)),
-    startsAbruptly: /^[a-zà-ÿ]|^[^([{]*[)\]]/.test(text),
+    startsAbruptly: /^[a-zà-ÿ]/.test(text) || closesUnopenedBracket(text.split('\n')[0]),
     ending: endingOf(text, endsFull),
     endsFull,
   };

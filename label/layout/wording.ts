@@ -19,6 +19,10 @@ export const endsOpen = (text: string) => /[,;:([&-]$/.test(text);
 
 export const hasSeparator = (text: string) => /[^\d][,;·•]|[,;·•](?!\d)/.test(text);
 
+/** Figures with their units, and the letter O that recognisers read for a zero. */
+export const isAmount = (text: string) =>
+  /\d|^o ?m?g$/i.test(text) && !/[a-z]/i.test(text.replace(/k?cal|kj|mcg|[mµk]?g|ml|o/gi, ''));
+
 /** A table's cell or row: an amount, perhaps after a short name. */
 export const isTabular = (text: string) =>
   !hasSeparator(text) && /\d\s*(?:[mµk]?g|k?cal|kj|ml|%)?\W?$/i.test(text) && !/[()]/.test(text);
