@@ -52,6 +52,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
   },
   {
+    // Metro never bundles it, and its own type check resolves its packages, which are installed apart.
+    files: ['backend/**'],
+    rules: { 'import/no-unresolved': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['*.js', '**/*.mjs', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
