@@ -154,3 +154,13 @@ test.each([0, 90, 180, 270])('reads a list of one word a line, turned by %i°', 
 test("puts a table's amounts after their names", () => {
   expect(read(nutritionTable(100, 100))).toMatch(/^Energy 2010kJ\nTotal Fat 21g\nSaturates 9.8g\n/);
 });
+
+test('gives a lone short word the direction of the text round it', () => {
+  const short = [
+    line('Ingredients: wheat flour, sugar,', 100, 100),
+    line('palm oil, salt, dried', 100, 126),
+    line('egg', 100, 152),
+  ];
+  const sideways = warp(short, (x, y) => [y + 600, 620 - x]);
+  expect(read([...paragraph(STORAGE), ...sideways])).toContain(textOf(short));
+});

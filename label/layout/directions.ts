@@ -16,6 +16,9 @@ export interface Direction<T> {
 const QUARTER = Math.PI / 2;
 const SAME_WAY = Math.PI / 4;
 
+/** A direction with fewer is more likely specks than text. */
+const FEWEST_WORDS = 5;
+
 const lettersIn = (run: BoxedText[]) => sum(run, ({ text }) => text.length);
 
 function angleBetween(from: Box, to: Box): number {
@@ -65,6 +68,22 @@ function guessAngle(runs: BoxedText[][]): number {
   return downwards < -runs.length / 2 ? axis + Math.PI : axis;
 }
 
+/** Returns a look-up of the direction that a lone word takes: of those that suit its shape, the nearest text's. */
+function homeFinder<T extends BoxedText>(directions: Direction<T>[]) {
+  const centresIn = ({ runs }: Direction<T>) => runs.flat().map(({ box }) => centreOf(box));
+  const homes = directions.map((direction) => ({ direction, centres: centresIn(direction) }));
+  return (run: T[]): Direction<T> | undefined => {
+    const suited = homes.filter(({ direction }) => liesAlong(run, direction.angle));
+    const rivals = suited.filter(({ centres }) => centres.length >= FEWEST_WORDS);
+    if (rivals.length < 2) return (rivals[0] ?? suited[0])?.direction;
+    const { x, y } = centreOf(run[0].box);
+    const distances = rivals.map(({ centres }) =>
+      centres.reduce((least, centre) => Math.min(least, (centre.x - x) ** 2 + (centre.y - y) ** 2), Infinity),
+    );
+    return rivals[distances.indexOf(Math.min(...distances))].direction;
+  };
+}
+
 /** Groups a page's lines by the way that they run, the direction with the most text first. */
 export function findDirections<T extends BoxedText>(runs: T[][]): Direction<T>[] {
   let votes: Vote<T>[] = [];
@@ -83,14 +102,14 @@ export function findDirections<T extends BoxedText>(runs: T[][]): Direction<T>[]
     votes = votes.filter((vote) => !agrees(vote));
   }
 
-  let strays = undecided;
-  for (let index = 0; strays.length; index++) {
-    const isNew = index === directions.length;
-    if (isNew) directions.push({ angle: guessAngle(strays), runs: [] });
-    const { angle, runs: members } = directions[index];
-    const fitting = new Set(strays.filter((run) => liesAlong(run, angle)));
-    for (const run of fitting) members.push(run);
-    strays = strays.filter((run) => !fitting.has(run));
+  const homeOf = homeFinder(directions);
+  let strays: T[][] = [];
+  for (const run of undecided) (homeOf(run)?.runs ?? strays).push(run);
+  while (strays.length) {
+    const angle = guessAngle(strays);
+    const fitting = strays.filter((run) => liesAlong(run, angle));
+    directions.push({ angle, runs: fitting });
+    strays = strays.filter((run) => !liesAlong(run, angle));
   }
   return directions;
 }

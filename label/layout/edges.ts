@@ -1,6 +1,7 @@
 import { bundledLexicon } from '@/dictionary';
 import { fold } from '@/dictionary/fold';
 import { headingWords, languagesOfWord, lexiconOf } from '@/dictionary/lexicon';
+import { once } from '@/dictionary/once';
 import { LANGUAGES } from '@/dictionary/types';
 import { widthOf, type ListShape } from './list-shape';
 import { marginAcross, marginBeside } from './margins';
@@ -16,8 +17,7 @@ const SHORT_WORD = 5;
 
 type Side = 'left' | 'right';
 
-const isWord = (word: string) =>
-  languagesOfWord().has(word) || LANGUAGES.some((language) => lexiconOf(language).word(word));
+const spacedWords = once(() => ` ${headingWords().join(' ')} ${bundledLexicon().words.keys} `);
 
 /** A tight crop leaves whole words along the edge, or misread ones. A cut leaves the start or the end of a word. */
 function showsPartOfWord({ text }: PrintedLine, side: Side, margin: number, previous?: PrintedLine): boolean {
@@ -25,9 +25,9 @@ function showsPartOfWord({ text }: PrintedLine, side: Side, margin: number, prev
   const letters = (side === 'left' ? /^[a-z]+(?![a-z\d'’])/ : /[a-z]+$/).exec(fold(text))?.[0];
   if (!letters) return side === 'left' && /^[,.)\]]/.test(text);
   if (letters.length <= 2 && margin < TOUCHING) return true;
-  if (isWord(letters)) return false;
-  const spacedWords = ` ${headingWords().join(' ')} ${bundledLexicon().words.keys} `;
-  return margin < TOUCHING / 2 || spacedWords.includes(side === 'left' ? `${letters} ` : ` ${letters}`);
+  if (languagesOfWord().has(letters)) return false;
+  if (spacedWords().includes(side === 'left' ? `${letters} ` : ` ${letters}`)) return true;
+  return margin < TOUCHING / 2 && !LANGUAGES.some((language) => lexiconOf(language).word(letters));
 }
 
 function runsOffSide(list: ListShape, side: Side): boolean {
@@ -58,7 +58,7 @@ const hasRoomForLine = (line: PrintedLine, way: 'above' | 'below', { photo, spac
 function isCroppedToList(list: ListShape): boolean {
   const { lines, above, headed, photo } = list;
   const top = headed && above && isHeading(above.text) ? above : lines[0];
-  const isClose = (side: Side) => lines.some((line) => marginBeside(line, side, photo) < HIDDEN_WORD);
+  const isClose = (side: Side) => lines.some((line) => marginBeside(line, side, photo) < SHORT_WORD);
   return (
     isClose('left') &&
     isClose('right') &&
@@ -67,8 +67,8 @@ function isCroppedToList(list: ListShape): boolean {
   );
 }
 
-const isSliced = (line: PrintedLine | undefined, way: 'above' | 'below', { photo }: ListShape) =>
-  !!line && marginAcross(line, way, photo) < line.size * 0.6;
+const isSliced = (line: PrintedLine | undefined, way: 'above' | 'below', { photo, size }: ListShape) =>
+  !!line && marginAcross(line, way, photo) < size * 0.6;
 
 function runsOffBottom(list: ListShape): boolean {
   const { lines, below, ending, endsFull, endedByStatement, end } = list;
@@ -79,10 +79,10 @@ function runsOffBottom(list: ListShape): boolean {
   const belowIsSliced = isSliced(below, 'below', list);
   if (endedByStatement && (final.end > end + 3 || !belowIsSliced)) return false;
   if (ending === 'open') return true;
-  if (!endsFull || (lines.length === 1 && !hasSeparator(final.text))) return false;
+  if (lines.length === 1 && !hasSeparator(final.text)) return false;
   if (belowIsSliced || !isCroppedToList(list)) return true;
   const shortfall = Math.max(...lines.map(widthOf)) - widthOf(final);
-  return ending === 'bare' && lines.length > 1 && shortfall < SHORT_WORD * final.letter;
+  return ending === 'bare' && endsFull && lines.length > 1 && shortfall < SHORT_WORD * final.letter;
 }
 
 function runsOffTop(list: ListShape): boolean {

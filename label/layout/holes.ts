@@ -1,13 +1,14 @@
 import { dropBetween } from './line';
 import { isBeneath, LONG_WORD, widthOf, type ListShape } from './list-shape';
-import { last, median } from './maths';
+import { last, median, ratio } from './maths';
 import type { PrintedLine } from './printed-lines';
 import { endsOpen, endsSentence, hasSeparator, isHeading } from './wording';
 
 /** In line spacings. One lost line makes two. */
 const LOST_LINE = 1.7;
-/** The share of a line that must be gone, besides a long word's worth. */
-const LARGE_PART = 0.3;
+/** What must be gone from a line, beyond the room for the next word: as a share of it, and in letters. */
+const LARGE_PART = 0.2;
+const FEWEST_LETTERS = 8;
 
 const opensPart = ({ text }: PrintedLine) => /^[A-ZÀ-Þ*][^,(]{2,25}:/.test(text);
 
@@ -47,14 +48,19 @@ function lostPartOfLine({ lines }: ListShape): boolean {
     if (!around.every(({ text }) => hasSeparator(text))) return false;
     const usual = Math.min(...around.map(widthRead));
     const wrapped = next.words[0].right - next.words[0].left;
-    return usual - widthRead(line) - wrapped > Math.max(LONG_WORD * line.letter, usual * LARGE_PART);
+    return usual - widthRead(line) - wrapped > Math.max(FEWEST_LETTERS * line.letter, usual * LARGE_PART);
   });
 }
 
-export function hasHoles(list: ListShape): boolean {
-  const { lines, above, below, spacing, headed, startsAbruptly, ending, endsFull } = list;
-  const sharesHeadingsLine = headed && list.start > lines[0].start + 3;
-  const lostStart = startsAbruptly && !sharesHeadingsLine && isGap(above, lines[0], spacing * 1.1);
-  const lostEnd = ending === 'open' && endsFull && isGap(last(lines), below, spacing);
-  return lostStart || lostEnd || lostWholeLine(list) || lostPartOfLine(list);
+/** The first line may go, and the heading with it. */
+function lostStart({ lines: [first], above, spacing, start, headed, startsAbruptly }: ListShape): boolean {
+  if (!above || !isGap(above, first, spacing) || (headed && start > first.start + 3)) return false;
+  const fitsOneLine = dropBetween(above, first) < spacing * 2.4 && ratio(above.size, first.size) < 1.2;
+  return headed ? startsAbruptly && fitsOneLine : startsAbruptly || (fitsOneLine && !isHeading(above.text));
 }
+
+const lostEnd = ({ lines, below, spacing, ending, endsFull }: ListShape) =>
+  ending === 'open' && endsFull && isGap(last(lines), below, spacing);
+
+export const hasHoles = (list: ListShape) =>
+  lostStart(list) || lostEnd(list) || lostWholeLine(list) || lostPartOfLine(list);

@@ -19,6 +19,8 @@ export interface ListShape extends FoundList {
   /** The lines before and after it in the same column. */
   above?: PrintedLine;
   below?: PrintedLine;
+  /** The height of a line, in pixels. */
+  size: number;
   /** From one line to the next, in pixels. */
   spacing: number;
   /** It begins as no list does: in lower case, or inside a bracket. */
@@ -37,8 +39,7 @@ export const widthOf = ({ left, right }: PrintedLine) => right - left;
 export const isBeneath = (upper: PrintedLine, lower: PrintedLine) =>
   upper.angle === lower.angle && overlapOf(upper, lower) > 0 && dropBetween(upper, lower) > 0;
 
-function spacingOf(lines: PrintedLine[], surroundings: PrintedLine[]): number {
-  const size = median(lines.map((line) => line.size));
+function spacingOf(lines: PrintedLine[], surroundings: PrintedLine[], size: number): number {
   const spacingsIn = (some: PrintedLine[]) => dropsIn(some).filter((drop) => isSpacing(drop, size));
   const spacings = [lines, surroundings].map(spacingsIn).find((found) => found.length > 1);
   return spacings ? median(spacings) : size * USUAL_SPACING;
@@ -64,6 +65,7 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
   const first = all.indexOf(lines[0]);
   const [before, after] = [all[first - 1], all[first + lines.length]];
   const final = last(lines);
+  const size = median(lines.map((line) => line.size));
   const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*%.,;:]))*/.exec(
     label.text.slice(list.end, final.end),
   )![0];
@@ -77,7 +79,8 @@ export function shapeOf(list: FoundList, label: LabelText): ListShape | undefine
     lines,
     above: before && isBeneath(before, lines[0]) ? before : undefined,
     below: after && isBeneath(final, after) ? after : undefined,
-    spacing: spacingOf(lines, all.slice(Math.max(0, first - 2), first + lines.length + 2)),
+    size,
+    spacing: spacingOf(lines, all.slice(Math.max(0, first - 2), first + lines.length + 2), size),
     startsAbruptly: /^[a-zà-ÿ]/.test(text) || closesUnopenedBracket(text.split('\n')[0]),
     ending: endingOf(text, endsFull),
     endsFull,

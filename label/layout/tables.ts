@@ -1,7 +1,7 @@
 import type { BoxedText } from './directions';
 import { lineOf, sharesRow, type Line } from './line';
 import { indexByHeight } from './maths';
-import { hasSeparator, isAmount } from './wording';
+import { hasSeparator, isAmount, opensWithHeading } from './wording';
 
 /** In letters: from the end of a row's name to its amount. */
 const FURTHEST_AMOUNT = 30;
@@ -33,5 +33,7 @@ export function rejoinTableRows<T extends BoxedText>(columns: Line<T>[][]): Line
 }
 
 function isInProse(column: Line[], row: number): boolean {
-  return column.slice(Math.max(0, row - 1), row + 1).some(({ text }) => hasSeparator(text));
+  return column
+    .slice(Math.max(0, row - 1), row + 1)
+    .some(({ text }) => hasSeparator(text) || opensWithHeading(text));
 }

@@ -1,14 +1,16 @@
-/** What a line's own text says about its place in a paragraph. */
+import { wordsOf } from '@/dictionary/fold';
+import { headingWords } from '@/dictionary/lexicon';
 
-/** The stems of "ingredients" that survive a damaged first or last letter. */
-const HEADING = '^\\W*(?:[a-z]+\\W{1,2})?(?:\\w{0,2}gr[eé]d[il1]\\S*|z?utaten|sk[lł]adniki|composi\\S+)';
-const HEADING_ALONE = new RegExp(`${HEADING}\\W*$`, 'i');
-const HEADING_FIRST = new RegExp(HEADING, 'i');
+/** The middle of "ingredients" in most languages, which survives damage at either end. */
+const DAMAGED_HEADING = /^.{0,3}gr[eo]d[il1]/;
+
+export const opensWithHeading = (text: string) =>
+  wordsOf(text.slice(0, 30))
+    .slice(0, 2)
+    .some((word) => DAMAGED_HEADING.test(word) || headingWords().includes(word));
 
 export const isHeading = (text: string) =>
-  text.length < 30 && HEADING_ALONE.test(text) && !text.includes(',');
-
-export const opensWithHeading = (text: string) => HEADING_FIRST.test(text);
+  text.length < 30 && /^[^\s,:]+(?: [^\s,:]+)? ?:?$/.test(text) && opensWithHeading(text);
 
 export const endsSentence = (text: string) => /[.!?][)\]*"']*$/.test(text);
 
