@@ -8,6 +8,14 @@ AppState.addEventListener = (event, listener) => {
   return { remove: () => listeners.delete(listener) };
 };
 
+function moveTo(state: string) {
+  AppState.currentState = state;
+  [...listeners].forEach((listener) => listener(state));
+}
+
+export const sendToBackground = () => moveTo('background');
+
 export function returnToForeground() {
-  for (const state of ['background', 'active']) [...listeners].forEach((listener) => listener(state));
+  sendToBackground();
+  moveTo('active');
 }

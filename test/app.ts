@@ -1,6 +1,9 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 import { createSettingsStore } from '@/services/settings';
 
+// The router's testing library swaps Reanimated for a partial mock. The real one runs under Jest.
+jest.dontMock('react-native-reanimated');
+
 /** Lets pending promises and timers run for a while on Jest's clock. */
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
