@@ -164,3 +164,8 @@ test('gives a lone short word the direction of the text round it', () => {
   const sideways = warp(short, (x, y) => [y + 600, 620 - x]);
   expect(read([...paragraph(STORAGE), ...sideways])).toContain(textOf(short));
 });
+
+test('takes in a fragment that lies askew inside a list', () => {
+  const whey = line('whey,', list[1].at(-1).box.x - 12, 139);
+  expect(read([...list, whey]).split('\n\n')).toEqual([expect.stringContaining('whey,')]);
+});

@@ -5,10 +5,13 @@ import { attachSideHeadings } from './headings';
 import { findLines } from './rows';
 import { clamp } from './maths';
 import { orderBlocks } from './order';
+import { adoptStrays } from './strays';
 import { rejoinTableRows } from './tables';
 import { uprightWords } from './upright';
 import { isRuling } from './wording';
 import { rejoinWrappedText } from './wrapping';
+
+const REPAIRS = [rejoinWrappedText, adoptStrays, attachSideHeadings, rejoinTableRows];
 
 /** Words without a box cannot be placed, so they travel with the nearest word that has one. */
 interface Carrier extends BoxedText {
@@ -55,7 +58,7 @@ export function arrangePage(page: RecognisedPage): LabelText {
   const { runs, unplacedBlocks } = collectRuns(page);
   const blocks = findDirections(runs).flatMap((direction) => {
     const columns = findColumns(findLines(uprightWords(direction)));
-    return orderBlocks(rejoinTableRows(attachSideHeadings(rejoinWrappedText(columns))));
+    return orderBlocks(REPAIRS.reduce((repaired, repair) => repair(repaired), columns));
   });
 
   let text = '';

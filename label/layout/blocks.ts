@@ -1,7 +1,7 @@
 import type { BoxedText } from './directions';
 import { last, median, ratio } from './maths';
 import { dropBetween, type Line } from './line';
-import { endsOpen, endsSentence, hasSeparator } from './wording';
+import { bracketsLeftOpen, endsOpen, endsSentence, hasSeparator } from './wording';
 
 /** In line heights. */
 export const USUAL_SPACING = 1.35;
@@ -20,6 +20,7 @@ export const dropsIn = (lines: Line[]) =>
 function startsBlock(upper: Line, lower: Line, spacings: number): boolean {
   const resized = ratio(upper.size, lower.size) > 1.4 && ratio(upper.letter, lower.letter) > 1.4;
   if (endsSentence(upper.text)) return resized || spacings > 1.45;
+  if ((endsOpen(upper.text) || bracketsLeftOpen(upper.text) > 0) && spacings < 1.6) return false;
   // A list carries on over lines that the recogniser lost.
   if (hasSeparator(upper.text) && hasSeparator(lower.text) && !resized) {
     return spacings > (endsOpen(upper.text) ? 4.5 : 3.3);
@@ -33,7 +34,7 @@ export function splitIntoBlocks<T extends BoxedText>(column: Line<T>[]): Line<T>
   const blocks = [[column[0]]];
   drops.forEach((drop, index) => {
     const [upper, lower] = [column[index], column[index + 1]];
-    const spacing = spacingNear(drops, index, Math.min(upper.size, lower.size));
+    const spacing = spacingNear(drops, index, (upper.size + lower.size) / 2);
     if (lower.heading || startsBlock(upper, lower, drop / spacing)) blocks.push([lower]);
     else last(blocks).push(lower);
   });

@@ -96,19 +96,23 @@ export function gutterTest(runs: Word[][]): (gap: Gap) => boolean {
     const up = followChannel(gap, wordsBetween(y - REACH * size, y).reverse());
     const down = followChannel(gap, wordsBetween(y, y + REACH * size));
     const starts = [...up.starts, ...down.starts];
+    const step = Math.abs(dropBetween(before, after)) / size;
     // Columns that all but touch show only in where the recogniser began its lines.
-    if (width < space) return starts.filter((word) => openers.has(word)).length >= 2;
+    if (width < space) {
+      const isOffset = !gap.readAsOne && step > 0.35 && Math.min(before.words.length, after.words.length) > 1;
+      return isOffset || starts.filter((word) => openers.has(word)).length >= 2;
+    }
 
     if (ratio(before.size, after.size) > 1.5 && ratio(before.letter, after.letter) > 1.3) return true;
     const rows = up.rows + down.rows;
     const aligned = Math.max(starts.length, up.ends + down.ends - 1);
     const closed = up.closed || down.closed;
-    const stepped = Math.abs(dropBetween(before, after)) > size * 0.25;
+
     const besideTable =
       isTabular(before.text) !== isTabular(after.text) && hasSeparator(before.text + after.text);
     if (width > COLUMN_GAP * letter && !closed) return true;
     const isFar = width > 3 * COLUMN_GAP * letter;
-    const signs = [isFar, !closed && rows > 0, stepped, besideTable, !gap.readAsOne];
+    const signs = [isFar, !closed && rows > 0, step > 0.25, besideTable, !gap.readAsOne];
     return aligned + Math.max(0, rows - 2) + signs.filter(Boolean).length >= SIGNS_NEEDED;
   };
 }

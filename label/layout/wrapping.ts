@@ -6,7 +6,7 @@ import { endsSentence, hasSeparator, isHeading, isScrap, isTabular, opensSentenc
 
 const isProse = (lines: Line[]) => lines.filter(({ text }) => hasSeparator(text)).length >= lines.length / 2;
 
-const spans = (line: Line | undefined, inner: Line) =>
+export const spans = (line: Line | undefined, inner: Line) =>
   !!line &&
   overlapOf(line, inner) > (inner.right - inner.left) * 0.6 &&
   Math.abs(dropBetween(line, inner)) < 2.4 * line.size;
@@ -47,11 +47,12 @@ function isOtherHalf(host: Line[], side: Line[], row: number): boolean {
   return runsOut || ends || (!!below && !opensSentence(below.text));
 }
 
+export const proseColumns = <T extends BoxedText>(columns: Line<T>[][]) =>
+  columns.filter((column) => column.length > 1 && column.some(({ text }) => hasSeparator(text)));
+
 /** Where a paragraph parts round a logo, a table or a glare, gives each line back its other half. */
 export function rejoinWrappedText<T extends BoxedText>(columns: Line<T>[][]): Line<T>[][] {
-  const hosts = columns.filter(
-    (column) => column.length > 1 && column.some(({ text }) => hasSeparator(text)),
-  );
+  const hosts = proseColumns(columns);
   const absorbed = new Set<Line[]>();
   for (const side of [...columns].sort((a, b) => b[0].y - a[0].y || b[0].left - a[0].left)) {
     const { text, y, size } = side[0];
