@@ -1,20 +1,28 @@
 import type { ExpoConfig } from 'expo/config';
+import { firebase } from './config/firebase';
 import { version } from './package.json';
 
 const APP_ID = 'app.veganscanner';
 const EMERALD = '#10B981';
 
+/** Firebase comes as pods, since its Swift package cannot be linked statically as this app's frameworks are. */
+const CRASH_REPORT_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
 const config: ExpoConfig = {
   name: 'Vegan Scanner',
   slug: 'vegan-scanner',
-  scheme: 'veganscanner',
+  scheme: APP_ID,
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_ID, googleServicesFile: firebase?.ios, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    googleServicesFile: firebase?.android,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -57,6 +65,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ...(firebase ? CRASH_REPORT_PLUGINS : []),
   ],
   experiments: { typedRoutes: true },
 };

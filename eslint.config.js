@@ -57,7 +57,7 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
-    files: ['*.js', '**/*.mjs', ...TESTS],
+    files: ['*.js', 'config/*.js', '**/*.mjs', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);

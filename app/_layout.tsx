@@ -2,6 +2,8 @@ import '@/global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SessionUpkeep } from '@/components/account/SessionUpkeep';
+import { ErrorBoundary } from '@/components/crash/ErrorBoundary';
 import { RootNavigator } from '@/components/RootNavigator';
 import { EntitlementProvider } from '@/context/EntitlementProvider';
 import { QueryProvider } from '@/context/QueryProvider';
@@ -20,9 +22,9 @@ export default function RootLayout() {
           <QueryProvider>
             <ToastProvider>
               <EntitlementProvider>
-                <ScanSessionProvider>
+                <SessionUpkeep /><ErrorBoundary><ScanSessionProvider>
                   <RootNavigator />
-                </ScanSessionProvider>
+                </ScanSessionProvider></ErrorBoundary>
               </EntitlementProvider>
             </ToastProvider>
           </QueryProvider>

@@ -1,20 +1,19 @@
 import { createContext, useContext, useState, type PropsWithChildren } from 'react';
+import { reportError } from '@/services/crash-reports';
 import { createPhotoStore } from '@/services/photos';
 import { createRecogniser } from '@/services/recognition';
-import type { ScanErrorCode } from '@/services/scanning';
+import { createSessionService } from '@/services/session';
 import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
 import { createSubscriptionService } from '@/services/subscription';
 
-function reportError(code: ScanErrorCode, error: unknown) {
-  console.warn(code, error);
-}
-
 function createServices() {
+  const settings = createSettingsStore();
   return {
     scans: createScanRepository(),
     photos: createPhotoStore(),
-    settings: createSettingsStore(),
+    settings,
+    session: createSessionService(settings),
     subscription: createSubscriptionService(),
     recogniser: createRecogniser(),
     reportError,

@@ -1,4 +1,6 @@
+import { account } from './account';
 import { common } from './common';
+import { crash } from './crash';
 import { failure } from './failure';
 import { ingredient } from './ingredient';
 import { paywall } from './paywall';
@@ -9,7 +11,9 @@ import { scan } from './scan';
 import { terms } from './terms';
 
 export const en = {
+  account,
   common,
+  crash,
   failure,
   ingredient,
   paywall,

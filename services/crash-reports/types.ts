@@ -1,0 +1,6 @@
+import type { ScanErrorCode } from '../scanning';
+
+export type ErrorCode = ScanErrorCode | 'render_failed' | 'uncaught_error' | 'unhandled_rejection';
+
+/** Never throws. */
+export type ReportError = (code: ErrorCode, error: unknown) => void;

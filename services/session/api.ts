@@ -1,0 +1,33 @@
+import { create, isAxiosError } from 'axios';
+import { z } from 'zod';
+import { BACKEND_TIMEOUT_MS } from '@/config/sign-in';
+import { authorize } from './authorize';
+import { tokenStore } from './token-store';
+import { RefusedError, type Backend } from './types';
+
+// Checked, since a captive portal answers 200 to anything.
+const providerSchema = z.object({ authorizationEndpoint: z.string().regex(/^https?:/), clientId: z.string() });
+const userSchema = z.object({ userId: z.string() });
+const sessionSchema = userSchema.extend({ token: z.string() });
+
+export function createApi(baseURL: string): Backend {
+  const http = create({ baseURL, timeout: BACKEND_TIMEOUT_MS });
+
+  http.interceptors.request.use(async (request) => {
+    const token = await tokenStore.read();
+    if (token) request.headers.setAuthorization(`Bearer ${token}`);
+    return request;
+  });
+  http.interceptors.response.use(undefined, (error: unknown) => {
+    throw isAxiosError(error) && error.status === 401 ? new RefusedError() : error;
+  });
+
+  const acknowledged = { validateStatus: (status: number) => status === 204 };
+  return {
+    authorize: async () => authorize(providerSchema.parse((await http.get('/auth/provider')).data)),
+    openSession: async (credential) => sessionSchema.parse((await http.post('/auth/session', credential)).data),
+    checkSession: async () => userSchema.parse((await http.get('/auth/session')).data).userId,
+    writeMirror: (mirror) => http.put('/entitlement', mirror, acknowledged),
+    deleteAccount: () => http.delete('/account', acknowledged),
+  };
+}
