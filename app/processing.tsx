@@ -21,7 +21,7 @@ export default function ProcessingRoute() {
       {photoUri && (
         <Image
           source={photoUri}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           cachePolicy="none"
           style={StyleSheet.absoluteFill}

@@ -24,7 +24,9 @@ export function Mark({ box: { x, y, w, h }, status, weight, edged = true, testID
   const { colors } = useTheme();
   const { width, dashes, fill } = STROKES[status];
   const color = colors[STATUS_LOOK[status].tint];
-  const shape = { x, y, width: w, height: h, rx: 2.5 * weight };
+  // The stroke lies outside the word, so that it hides no letter.
+  const out = (width * weight) / 2;
+  const shape = { x: x - out, y: y - out, width: w + 2 * out, height: h + 2 * out, rx: 2.5 * weight };
   return (
     <>
       {edged && (

@@ -32,7 +32,7 @@ export function MarkedPhoto({ uri, items, view, placement }: Props) {
       <Image
         testID="label-photo"
         source={uri}
-        alt=""
+        accessibilityLabel=""
         contentFit="fill"
         cachePolicy="none"
         allowDownscaling={false}

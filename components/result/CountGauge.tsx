@@ -25,7 +25,7 @@ export function CountGauge({ reading: { counts, items, rating } }: { reading: Re
   return (
     <View className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Circle cx={SIZE / 2} cy={SIZE / 2} r={RADIUS - STROKE} fill={colors.card} />
+        <Circle cx={SIZE / 2} cy={SIZE / 2} r={RADIUS - STROKE / 2 - 3} fill={colors.card} />
         {present.map((status, index) => (
           <Circle
             key={status}

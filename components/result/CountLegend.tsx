@@ -5,7 +5,7 @@ import { STATUSES, type Reading } from '@/label/types';
 import { Mark } from '../photo/Mark';
 import { Text } from '../ui/Text';
 
-const SWATCH = { x: 2, y: 2, w: 18, h: 12 };
+const SWATCH = { x: 3, y: 3, w: 16, h: 10 };
 
 /** The count of each colour, beside the stroke that it has on the photo. */
 export function CountLegend({ counts }: Pick<Reading, 'counts'>) {

@@ -3,6 +3,8 @@ import type { LabelNote } from '@/label/types';
 import { NoticeCard } from '../ui/NoticeCard';
 import { namesOf } from './wording';
 
+const quote = ({ text }: LabelNote) => text.replace(/[\s.,;:]+$/, '');
+
 /** What the pack says beside its list, one card a kind however many languages repeat it. */
 export function NoteCards({ notes }: { notes: LabelNote[] }) {
   const { t } = useTranslation();
@@ -16,7 +18,7 @@ export function NoteCards({ notes }: { notes: LabelNote[] }) {
           icon="info"
           tint="grey"
           title={names ? t('result.mayContain.named', { names }) : t('result.mayContain.title')}
-          message={t('result.mayContain.message', { text: traces[0].text })}
+          message={t('result.mayContain.message', { text: quote(traces[0]) })}
         />
       )}
       {claim && (
@@ -24,7 +26,7 @@ export function NoteCards({ notes }: { notes: LabelNote[] }) {
           icon="tag"
           tint="accent"
           title={t('result.veganClaim.title')}
-          message={t('result.veganClaim.message', { text: claim.text })}
+          message={t('result.veganClaim.message', { text: quote(claim) })}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Scan } from '@/services/storage/types';
@@ -30,6 +30,10 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
   const heights = { min: 190, max: useWindowDimensions().height * 0.52 };
   const { view, placement, onLayout } = useFramedPhoto(photo, frame, heights);
 
+  useEffect(() => {
+    zoomable.current?.reset();
+  }, [whole, view.width, view.height]);
+
   function openItemAt(point: { x: number; y: number }) {
     const zoom = zoomable.current?.getInfo().transformations.scale ?? 1;
     const index = itemNear(items, placement, point, REACH / zoom);
@@ -37,7 +41,7 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
   }
 
   return (
-    <Card>
+    <Card testID="photo-card">
       <View
         accessible
         role="img"
@@ -47,8 +51,6 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
         onLayout={onLayout}
       >
         <Zoomable
-          // A new frame or size starts unzoomed.
-          key={`${whole} ${view.width} ${view.height}`}
           ref={zoomable}
           maxScale={6}
           doubleTapScale={2.5}

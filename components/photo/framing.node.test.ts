@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+import { frameAround, itemNear, placeBox, placePhoto } from './framing';
+
+const fraction = (min, max) => fc.double({ min, max, noNaN: true });
+const box = fc.record({
+  x: fraction(0, 0.7),
+  y: fraction(0, 0.7),
+  w: fraction(0.01, 0.3),
+  h: fraction(0.01, 0.3),
+});
+const size = (min, max) => fc.record({ width: fc.integer({ min, max }), height: fc.integer({ min, max }) });
+
+test('every rectangle is in view when the photo is framed on the list', () => {
+  const property = fc.property(
+    fc.array(box, { minLength: 1 }),
+    size(64, 1600),
+    size(150, 700),
+    (boxes, photo, view) => {
+      const placement = placePhoto(photo, frameAround([{ boxes }], photo), view);
+      return boxes
+        .map((each) => placeBox(each, placement))
+        .every(
+          ({ x, y, w, h }) =>
+            x > -0.01 && y > -0.01 && x + w < view.width + 0.01 && y + h < view.height + 0.01,
+        );
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
+
+test('a tap goes to the rectangle under it, else to the nearest within reach', () => {
+  const photo = { x: 0, y: 0, w: 1000, h: 1000 };
+  const items = [0.1, 0.12].map((y) => ({ boxes: [{ x: 0.1, y, w: 0.05, h: 0.008 }] }));
+  const tapAt = (y) => itemNear(items, photo, { x: 120, y }, 22);
+  expect([77, 80, 104, 113, 116, 149, 151].map(tapAt)).toEqual([null, 0, 0, 0, 1, 1, null]);
+});

@@ -1,0 +1,27 @@
+import { guideIn, regionUnder } from './guide';
+
+const SCREEN = { width: 400, height: 800 };
+const GUIDE = { x: 100, y: 200, w: 200, h: 400 };
+
+const rounded = (box) => Object.values(box).map((value) => Number(value.toFixed(3)));
+
+test('the guide stays clear of the status bar and the controls', () => {
+  expect(guideIn({ width: 390, height: 844 }, { top: 47, bottom: 34 })).toEqual({
+    x: 24,
+    y: 119,
+    w: 342,
+    h: 495,
+  });
+});
+
+test('a preview that fills the screen hides the sides of the photo', () => {
+  expect(rounded(regionUnder(GUIDE, SCREEN, { width: 3000, height: 4000 }, 'cover'))).toEqual([
+    0.3, 0.225, 0.4, 0.55,
+  ]);
+});
+
+test('a guide taller than the preview stops at the edges of the photo', () => {
+  expect(rounded(regionUnder(GUIDE, SCREEN, { width: 1600, height: 1200 }, 'contain'))).toEqual([
+    0.2, 0, 0.6, 1,
+  ]);
+});

@@ -1,0 +1,166 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/app';
+import { markFits, marks, marksOnTheirWords } from './support/marks';
+
+const LIST = ['Ingredients: sugar, whey, lecithin,', 'rice, zorbulax, salt.'];
+const MARKS = ['green:rice', 'green:salt', 'green:sugar', 'orange:lecithin', 'red:whey', 'unknown:zorbulax'];
+
+const widthOf = async (locator) => (await locator.boundingBox()).width;
+
+async function centreOf(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2, height };
+}
+
+test('95% of rectangles overlap their word with an IoU of 0.6, in any typeface and size', async ({
+  app,
+  page,
+}) => {
+  const lines = [
+    'Ingredients: water, sugar, flour, whey, salt, yeast,',
+    'gelatine, lecithin, onion, garlic, honey, pepper, oats,',
+    'vinegar, paprika, butter, glycerol, almonds, rice, egg,',
+    'tomatoes, dextrose, casein, ginger, cream, pectin.',
+  ];
+  const prints = [
+    { font: 'Arial, sans-serif', fontSize: 44 },
+    { font: 'Times New Roman, serif', fontSize: 34, left: 380, top: 560 },
+    { font: 'Arial, sans-serif', fontSize: 20, left: 90, top: 120 },
+    { font: 'Courier New, monospace', fontSize: 30 },
+  ];
+  const fits = [];
+  for (const print of prints) {
+    await app.open();
+    const label = await app.scan(lines, print);
+    await expect(page.getByTestId('photo-card').locator('img')).toBeVisible();
+    fits.push(...(await markFits(page, label)));
+  }
+  const off = fits.filter(({ fit }) => fit < 0.6);
+  expect(fits.length).toBeGreaterThanOrEqual(100);
+  expect(off.length / fits.length, JSON.stringify(off)).toBeLessThanOrEqual(0.05);
+});
+
+test('rectangles stay on their words and tappable through zoom, pan, reframing and rotation', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const label = await app.scan(LIST);
+  const whey = marks(page, 'red').first();
+  const staysOnWords = () => expect.poll(() => marksOnTheirWords(page, label)).toEqual(MARKS);
+  const start = await centreOf(whey);
+  const framed = await widthOf(whey);
+
+  await page.mouse.dblclick(start.x, start.y);
+  await expect.poll(() => widthOf(whey)).toBeGreaterThan(2.4 * framed);
+  const zoomed = await centreOf(whey);
+  expect(Math.hypot(zoomed.x - start.x, zoomed.y - start.y)).toBeLessThan(4);
+  await staysOnWords();
+
+  await page.mouse.down();
+  await page.mouse.move(zoomed.x - 70, zoomed.y, { steps: 10 });
+  await expect.poll(async () => (await whey.boundingBox()).x).toBeLessThan(zoomed.x - 1.25 * framed - 30);
+  await page.mouse.move(zoomed.x - 70, zoomed.y, { steps: 10 });
+  await page.mouse.up();
+  await staysOnWords();
+
+  await whey.click();
+  await expect(page.getByRole('heading', { name: 'Whey', exact: true })).toBeVisible();
+  await page.goBack();
+
+  await page.getByRole('button', { name: 'Show the whole photo' }).click();
+  await expect.poll(() => widthOf(whey)).toBeLessThan(0.8 * framed);
+  await staysOnWords();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(() => widthOf(page.getByTestId('photo-card'))).toBeGreaterThan(600);
+  await staysOnWords();
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch zooms the photo, and a tap beside a small rectangle opens it', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.open();
+    const label = await app.scan(LIST);
+    const whey = marks(page, 'red').first();
+    const { x, y, height } = await centreOf(whey);
+    const framed = await widthOf(whey);
+
+    await page.touchscreen.tap(x, y - height / 2 - 12);
+    await expect(page.getByRole('heading', { name: 'Whey', exact: true })).toBeVisible();
+    await page.goBack();
+    await centreOf(whey);
+
+    const touch = await context.newCDPSession(page);
+    const fingers = (apart) => [-1, 1].map((side, id) => ({ id, x: 195 + side * apart, y }));
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(30) });
+    for (let apart = 35; apart <= 120; apart += 5) {
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(apart) });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect.poll(() => widthOf(whey)).toBeGreaterThan(1.8 * framed);
+    await expect.poll(() => marksOnTheirWords(page, label)).toEqual(MARKS);
+  });
+});
+
+test('each colour has a stroke of its own', async ({ app, page }) => {
+  await app.open();
+  await app.scan(LIST);
+  await expect(marks(page)).toHaveCount(MARKS.length);
+  const strokes = await marks(page).evaluateAll((all) =>
+    all.map((mark) => `${mark.getAttribute('stroke-width')} ${mark.getAttribute('stroke-dasharray')}`),
+  );
+  expect(new Set(strokes).size).toBe(4);
+});
+
+test('correcting a grey word by keyboard rates the scan again and keeps its rectangle', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const label = await app.scan(['Ingredients: rice, zorbulax, salt.']);
+  await expect(page.getByTestId('rating')).toHaveText('Unknown');
+  await page.getByRole('button', { name: 'Zorbulax, Not recognised' }).press('Enter');
+  await page.getByRole('button', { name: 'Correct this word' }).press('Enter');
+  await expect(page.getByLabel('Word on the pack')).toBeFocused();
+  await page.getByLabel('Word on the pack').fill('gelatine');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByTestId('rating')).toHaveText('Not vegan');
+  await page.reload();
+  await expect(page.getByTestId('photo-card').locator('img')).toBeVisible();
+  await expect
+    .poll(() => marksOnTheirWords(page, label))
+    .toEqual(['green:rice', 'green:salt', 'red:zorbulax']);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`Scan, Result and Ingredient Detail pass an accessibility audit in ${colorScheme}`, async ({
+    app,
+    page,
+  }) => {
+    const audit = async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
+        .analyze();
+      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+    };
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await app.open();
+    await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+    await audit();
+    await app.scan(LIST);
+    await audit();
+    await page.getByRole('button', { name: 'Whey, Not vegan' }).click();
+    await expect(page.getByText('Origin')).toBeVisible();
+    await audit();
+    await page.getByRole('button', { name: 'Correct this word' }).click();
+    await audit();
+  });
+}

@@ -1,0 +1,129 @@
+import { File } from 'expo-file-system';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+import { createScanRepository } from '@/services/storage';
+import { launchApp, wait } from '../app';
+import { printedPage } from '../mlkit';
+import { storedFiles } from '../native/files';
+import { gallery } from '../native/gallery';
+import { sqlite } from '../native/sqlite';
+import { marksOver, pick, press, storedTotals } from '../scanning';
+
+async function scan(choice) {
+  await launchApp();
+  await pick(choice);
+  return within(await screen.findByTestId('rating-banner'));
+}
+
+async function correctTo(text) {
+  fireEvent.changeText(screen.getByLabelText('Word on the pack'), text);
+  await press('Save and rate again');
+  await wait();
+}
+
+test('the banner names the cause and the counts, aloud too, above the groups in order', async () => {
+  const banner = await scan(['Ingredients: zorbulax, sugar, lecithin, whey, salt, gelatine.']);
+  expect(banner.getByText('Contains whey, gelatine')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Not vegan: Contains whey, gelatine. 1 word not recognised. 2 animal, 1 either, 2 plant',
+  );
+  expect(screen.getAllByTestId(/^group:/).map(({ props }) => props.testID)).toEqual(
+    ['red', 'orange', 'green', 'unknown'].map((status) => `group:${status}`),
+  );
+});
+
+test('a Vegan result still says what was not recognised, and shows traces and the claim apart', async () => {
+  const banner = await scan([
+    'Ingredients: water, rice, onion, garlic, salt, zorbulax.',
+    'May contain milk. Suitable for vegans.',
+  ]);
+  expect(banner.getByText('Vegan')).toBeOnTheScreen();
+  expect(banner.getByText('1 word not recognised')).toBeOnTheScreen();
+  expect(screen.getByText('May contain milk')).toBeOnTheScreen();
+  expect(screen.getByText('The pack calls itself vegan')).toBeOnTheScreen();
+});
+
+test('a foreign word shows its English name', async () => {
+  await scan(['Zutaten: Zucker, Honig, Salz.']);
+  expect(screen.getByRole('button', { name: 'Honig, Not vegan, Honey' })).toBeOnTheScreen();
+});
+
+test('a repaired word says how it was read', async () => {
+  await scan(['Ingredients: sugar, rnilk, salt.']);
+  expect(screen.getByRole('button', { name: 'Rnilk, Not vegan, Read as “milk”' })).toBeOnTheScreen();
+});
+
+test('a list cut by the edge is Unknown, offers Retake and costs no scan', async () => {
+  const lines = [
+    'Ingredients: water, sugar, rice, onion, garl',
+    'salt, pepper, oats, vinegar, paprika, almond',
+    'tomatoes, ginger, pectin, flour, yeast, carr',
+    'basil, potatoes, lentils, barley, celery, le',
+  ];
+  const banner = await scan(printedPage(lines, 100 + 16 * lines[0].length));
+  expect(banner.getByText('Unknown')).toBeOnTheScreen();
+  expect(screen.getByText('The list runs off the photo')).toBeOnTheScreen();
+  await press('Retake');
+  expect(screen).toHavePathname('/');
+  expect(await storedTotals()).toEqual({ scans: 1, used: 0 });
+});
+
+test('a result whose photo file is gone is complete without it', async () => {
+  await scan(['Ingredients: sugar, whey.']);
+  const [{ id }] = await createScanRepository().list({ limit: 1 });
+  screen.unmount();
+  new File(storedFiles()[0]).delete();
+  await launchApp({ url: `/result/${id}` });
+  expect(await screen.findByRole('button', { name: 'Whey, Not vegan' })).toBeOnTheScreen();
+  expect(screen.queryByTestId('photo-card')).toBeNull();
+});
+
+test.each(['/result/gone', '/ingredient?scan=gone&item=0', '/ingredient'])(
+  '%s says that there is no such scan',
+  async (url) => {
+    await launchApp({ url });
+    expect(await screen.findByText('Scan not found')).toBeOnTheScreen();
+  },
+);
+
+describe('Ingredient Detail', () => {
+  test("shows the item's own colour and reason beside the entry's facts", async () => {
+    await scan(['Ingredients: sugar, lecithin (soya).']);
+    await press(/^Lecithin/);
+    for (const text of ['Vegan', /Source given: soya/, 'Plant or animal', 'E322', 'Also called']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('a grey word can be corrected and the correction undone, at no cost', async () => {
+    await scan(['Ingredients: rice, zorbulax, salt.']);
+    await press('Zorbulax, Not recognised');
+    expect(screen.getByText(/was not recognised/)).toBeOnTheScreen();
+    await press('Correct this word');
+    await correctTo('gelatine');
+    expect(screen.getByTestId('rating')).toHaveTextContent('Not vegan');
+    expect(marksOver(gallery.choice)).toEqual(['green:rice', 'green:salt', 'red:zorbulax']);
+
+    await press('Gelatine, Not vegan, You corrected “zorbulax”');
+    await press('Correct this word');
+    await press('Undo my correction');
+    await wait();
+    expect(screen.getByTestId('rating')).toHaveTextContent('Unknown');
+    expect(await storedTotals()).toEqual({ scans: 1, used: 1 });
+  });
+
+  test('an empty correction and a failed save are explained, and the draft stays', async () => {
+    await scan(['Ingredients: rice, zorbulax, salt.']);
+    await press(/^Zorbulax/);
+    await press('Correct this word');
+    await correctTo(' , ');
+    expect(screen.getByText(/^Type the ingredient/)).toBeOnTheScreen();
+
+    sqlite.failOn(/^update/);
+    await correctTo('oats');
+    expect(screen.getByText(/^Couldn't save that/)).toBeOnTheScreen();
+    await press('Cancel');
+    await press('Correct this word');
+    expect(screen.getByDisplayValue('oats')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,239 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createScanRepository } from '@/services/storage';
+import { launchApp, wait } from '../app';
+import { returnToForeground, sendToBackground } from '../app-state';
+import { mlKit, mlKitResult, printedPage } from '../mlkit';
+import { camera } from '../native/camera';
+import { cachedFiles, readPhoto, storedFiles } from '../native/files';
+import { gallery } from '../native/gallery';
+import { sqlite } from '../native/sqlite';
+import { marksOver, pick, press, storedTotals } from '../scanning';
+
+const WHEY = ['Ingredients: sugar, whey, salt.'];
+const NOTHING = { scans: 0, used: 0 };
+
+const expectRating = async (rating) => expect(await screen.findByTestId('rating')).toHaveTextContent(rating);
+
+/** A portrait photo of 12 megapixels, with each line of print at the given height. */
+function scene(linesAt) {
+  const blocks = Object.entries(linesAt).map(([y, line]) => ({
+    lines: printedPage([line]).blocks[0].lines.map(({ words }) => ({
+      words: words.map(({ text, box }) => ({
+        text,
+        box: { x: 400 + 3 * box.x, y: Number(y), w: 3 * box.w, h: 90 },
+      })),
+    })),
+  }));
+  return { width: 3000, height: 4000, blocks };
+}
+
+afterEach(() => expect(cachedFiles()).toEqual([]));
+
+describe('the camera', () => {
+  test('acceptance 2: a photographed list with whey is Not vegan, with whey boxed in red', async () => {
+    camera.scene = scene({ 1800: WHEY[0] });
+    await launchApp();
+    await press('Take photo');
+    await expectRating('Not vegan');
+    expect(marksOver(readPhoto(storedFiles()[0]))).toEqual(['green:salt', 'green:sugar', 'red:whey']);
+    expect(await storedTotals()).toEqual({ scans: 1, used: 1 });
+  });
+
+  test('crops to the guide before scaling, which leaves the next pack out', async () => {
+    camera.scene = scene({ 1800: 'Ingredients: rice, salt.', 3850: 'Ingredients: pork, milk.' });
+    await launchApp();
+    await press('Take photo');
+    await expectRating('Vegan');
+    const photo = readPhoto(storedFiles()[0]);
+    expect(Math.max(photo.width, photo.height)).toBe(1600);
+    expect(photo.blocks[0].lines[0].words[0].box.h).toBeGreaterThan((90 * 1600) / 4000);
+  });
+
+  test('takes one photo for a double tap', async () => {
+    camera.scene = scene({ 1800: WHEY[0] });
+    await launchApp();
+    const shutter = await screen.findByRole('button', { name: 'Take photo' });
+    fireEvent.press(shutter);
+    fireEvent.press(shutter);
+    await expectRating('Not vegan');
+    expect(camera.shots).toBe(1);
+  });
+
+  test('is released under another screen and in the background', async () => {
+    const isOpen = () => screen.queryByTestId('native-camera', { includeHiddenElements: true }) !== null;
+    await launchApp();
+    act(sendToBackground);
+    expect(isOpen()).toBe(false);
+    act(returnToForeground);
+    expect(isOpen()).toBe(true);
+    await pick(WHEY);
+    expect(isOpen()).toBe(false);
+    await press('Back');
+    expect(isOpen()).toBe(true);
+  });
+
+  test('has a torch and zooms with a pinch', async () => {
+    await launchApp();
+    await press('Turn torch on');
+    act(() =>
+      fireGestureHandler(getByGestureTestId('camera-pinch'), [{ scale: 1 }, { scale: 1 }, { scale: 2 }]),
+    );
+    expect(screen.getByTestId('native-camera').props).toMatchObject({ enableTorch: true, zoom: 0.15 });
+  });
+
+  test('says when it gave no picture, and can be tried again', async () => {
+    await launchApp();
+    await press('Take photo');
+    expect(screen.getByText("Couldn't take the photo")).toBeOnTheScreen();
+    await press('Retake');
+    camera.scene = scene({ 1800: WHEY[0] });
+    await press('Take photo');
+    await expectRating('Not vegan');
+  });
+
+  test('acceptance 7: when denied, Scan explains itself and a gallery scan succeeds', async () => {
+    Object.assign(camera, { permission: 'undetermined', answer: 'denied' });
+    await launchApp();
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    await press('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await pick(WHEY);
+    await expectRating('Not vegan');
+    expect(marksOver(gallery.choice)).toEqual(['green:salt', 'green:sugar', 'red:whey']);
+  });
+
+  test('opens when the user comes back from allowing it in the settings', async () => {
+    camera.permission = 'denied';
+    await launchApp();
+    act(sendToBackground);
+    camera.permission = 'granted';
+    act(returnToForeground);
+    expect(await screen.findByTestId('native-camera')).toBeOnTheScreen();
+  });
+});
+
+describe('the gallery', () => {
+  test('acceptance 3: a list with lecithin is Possibly vegan, with lecithin in orange', async () => {
+    await launchApp();
+    await pick(['Ingredients: flour, lecithin.']);
+    await expectRating('Possibly vegan');
+    expect(marksOver(gallery.choice)).toEqual(['green:flour', 'orange:lecithin']);
+  });
+
+  test('acceptance 4: a list of plants is Vegan, with no red or orange', async () => {
+    await launchApp();
+    await pick(['Ingredients: water, onion, salt.']);
+    await expectRating('Vegan');
+    expect(marksOver(gallery.choice)).toEqual(['green:onion', 'green:salt', 'green:water']);
+  });
+
+  test('acceptance 5: a photo with no text finds no list and costs no scan', async () => {
+    await launchApp();
+    await pick([]);
+    expect(screen.getByText('No ingredient list found')).toBeOnTheScreen();
+    await press('Retake');
+    expect(screen).toHavePathname('/');
+    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
+  });
+
+  test.each([
+    ['a corrupt file', () => 'not a picture'],
+    ['a file over 20 MB', () => JSON.stringify(printedPage(WHEY)).padEnd(20 * 1024 * 1024 + 1)],
+    ['a photo of 200 megapixels', () => printedPage(WHEY, 16000, 12500)],
+  ])('%s cannot be used', async (_, file) => {
+    await launchApp();
+    await pick(file());
+    expect(screen.getByText("Image can't be used")).toBeOnTheScreen();
+    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
+  });
+
+  test('when denied, explains itself and offers the settings', async () => {
+    gallery.denied = true;
+    await launchApp();
+    await pick(WHEY);
+    expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('can be opened again after it was cancelled', async () => {
+    await launchApp();
+    await pick(null);
+    await pick(WHEY);
+    await expectRating('Not vegan');
+  });
+});
+
+describe('processing', () => {
+  async function startSlowScan() {
+    const answer = mlKitResult(printedPage(WHEY));
+    mlKit.recognizeText.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 15_000, answer)),
+    );
+    await launchApp();
+    await pick(WHEY);
+  }
+
+  test('says after ten seconds that it is slow, and still finishes', async () => {
+    await startSlowScan();
+    await wait(9_000);
+    expect(screen.queryByText('Taking longer than usual')).toBeNull();
+    await wait(1_000);
+    expect(screen.getByText('Taking longer than usual')).toBeOnTheScreen();
+    await wait(5_000);
+    await expectRating('Not vegan');
+  });
+
+  test.each([
+    ['Cancel', () => press('Cancel')],
+    ["the system's Back", () => act(() => router.back())],
+  ])('%s saves nothing, though the recogniser answers later', async (_, leave) => {
+    await startSlowScan();
+    await wait(10_000);
+    await leave();
+    await wait(10_000);
+    expect(screen).toHavePathname('/');
+    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
+  });
+
+  test('a recogniser failure offers Retake and costs no scan', async () => {
+    mlKit.recognizeText.mockImplementation((uri) => Promise.reject(new Error(`Cannot read ${uri}`)));
+    await launchApp();
+    await pick(WHEY);
+    expect(screen.getByText("Couldn't read the photo")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+    expect(await storedTotals()).toEqual(NOTHING);
+  });
+
+  test('opened with no photo, it goes to Scan', async () => {
+    await launchApp({ url: '/processing' });
+    expect(screen).toHavePathname('/');
+  });
+
+  test('on a full disk the result is shown unsaved, and costs no scan', async () => {
+    await launchApp();
+    sqlite.failOn(/into "scanItems"/);
+    await pick(WHEY);
+    await expectRating('Not vegan');
+    expect(screen.getByText("This scan couldn't be saved")).toBeOnTheScreen();
+    expect(marksOver(gallery.choice)).toContain('red:whey');
+    await press('Whey, Not vegan');
+    expect(screen.getByRole('heading', { name: 'Whey' })).toBeOnTheScreen();
+    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
+  });
+
+  test('with photos not kept, the photo is shown once and no file holds it', async () => {
+    await launchApp({ settings: { keepPhotos: false } });
+    await pick(WHEY);
+    expect(await screen.findByTestId('photo-card')).toBeOnTheScreen();
+    expect(storedFiles()).toEqual([]);
+
+    await press('Back');
+    const [{ id, photoUri }] = await createScanRepository().list({ limit: 1 });
+    act(() => router.push(`/result/${id}`));
+    await expectRating('Not vegan');
+    expect([photoUri, screen.queryByTestId('photo-card')]).toEqual([null, null]);
+  });
+});
