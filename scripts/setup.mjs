@@ -27,6 +27,8 @@ await whenStale(
   () => run('npm', ['run', '-s', 'dictionary']),
 );
 
-await whenStale('public/ocr/.built', ['services/recognition', 'package-lock.json'], () =>
-  run('npm', ['run', '-s', 'recogniser']),
+await whenStale(
+  'public/ocr/.built',
+  ['services/recognition', 'dictionary/bundled/.built', 'package-lock.json'],
+  () => run('npm', ['run', '-s', 'recogniser']),
 );

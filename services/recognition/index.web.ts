@@ -1,31 +1,22 @@
-import { type Remote, wrap } from 'comlink';
+import type { Remote } from 'comlink';
 import { abortable } from './abortable';
-import { ASSET_FOLDER, WORKER_FILE } from './browser/assets';
-import type { RecognitionWorker } from './browser/worker';
+import { ASSET_FOLDER, PAGE_WORKER } from './browser/assets';
+import type { PageWorker } from './browser/page-worker';
+import { type RunningWorker, startWorker } from './browser/start-worker';
 import type { Recogniser } from './types';
 
-function startWorker() {
-  const url = `${process.env.EXPO_BASE_URL ?? ''}/${ASSET_FOLDER}/${WORKER_FILE}`;
-  const thread = new Worker(url, { type: 'module' });
-  const crash = new Promise<never>((_, reject) => {
-    thread.onerror = () => reject(new Error('The recogniser could not run'));
-  });
-  return { thread, crash, api: wrap<RecognitionWorker>(thread) };
-}
+const WORKER_PATH = `${process.env.EXPO_BASE_URL ?? ''}/${ASSET_FOLDER}/${PAGE_WORKER}`;
 
 export function createRecogniser(): Recogniser {
-  let current: ReturnType<typeof startWorker> | undefined;
+  let current: RunningWorker<PageWorker> | undefined;
 
   /** Any failure or abort ends the worker, so that its work stops and the next call starts afresh. */
-  async function call<Result>(
-    signal: AbortSignal,
-    task: (api: Remote<RecognitionWorker>) => Promise<Result>,
-  ) {
-    const worker = (current ??= startWorker());
+  async function call<Result>(signal: AbortSignal, task: (api: Remote<PageWorker>) => Promise<Result>) {
+    const worker = (current ??= startWorker<PageWorker>(WORKER_PATH));
     try {
-      return await abortable(signal, () => Promise.race([task(worker.api), worker.crash]));
+      return await abortable(signal, () => worker.call(task));
     } catch (error) {
-      worker.thread.terminate();
+      worker.stop();
       if (current === worker) current = undefined;
       throw error;
     }

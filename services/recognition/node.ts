@@ -3,13 +3,12 @@ import { availableParallelism } from 'node:os';
 import runtime from 'onnxruntime-web';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, MAX_PHOTO_PIXELS } from '@/config/photo';
+import { once } from '@/dictionary/once';
 import type { RecognisedPage } from '@/label/types';
-import { readModelFiles } from './model-files';
-import { loadNetworks, type Networks } from './ppocr/networks';
+import { prepareModels } from './models';
+import { loadNetworks, MAX_THREADS, type Networks, shareAmong } from './ppocr/networks';
 import { recognisePage } from './ppocr/page';
 import type { Raster } from './ppocr/raster';
-
-const MAX_THREADS = 4;
 
 export class UnusableImageError extends Error {
   override name = 'UnusableImageError';
@@ -40,12 +39,11 @@ async function decodePhoto(path: string): Promise<Raster> {
   return { data, width: info.width, height: info.height };
 }
 
-let networks: Promise<Networks> | undefined;
-
-function loadOnce(): Promise<Networks> {
+const loadOnce = once(async (): Promise<Networks> => {
   runtime.env.wasm.numThreads = Math.min(MAX_THREADS, availableParallelism());
-  return (networks ??= readModelFiles().then((files) => loadNetworks(runtime, files)));
-}
+  const { alphabet, words, ...files } = prepareModels();
+  return { alphabet, words, run: shareAmong([await loadNetworks(runtime, files)]) };
+});
 
 /** Loads the models, which the first photo would otherwise wait for. */
 export async function warmUpRecogniser(): Promise<void> {

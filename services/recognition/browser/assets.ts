@@ -1,8 +1,7 @@
 /** The recogniser's files, which the build writes into public/ and the site serves beside its pages. */
 export const ASSET_FOLDER = 'ocr';
-export const WORKER_FILE = 'worker.js';
-export const MODEL_FILES = {
-  detector: 'detector.onnx',
-  reader: 'reader.onnx',
-  characters: 'characters.txt',
-};
+export const PAGE_WORKER = 'page-worker';
+export const NETWORK_WORKER = 'network-worker';
+export const DETECTOR_FILE = 'detector.onnx';
+export const READER_FILE = 'reader.onnx';
+export const VOCABULARY_FILE = 'vocabulary.json';

@@ -1,9 +1,16 @@
-// Writes the worker, the runtime and the models into public/, from where the web build serves them.
+// Writes the workers, the runtime and the models into public/, from where the web build serves them.
 import { copyFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { readModelFiles } from '../model-files';
-import { ASSET_FOLDER, MODEL_FILES, WORKER_FILE } from './assets';
+import { prepareModels } from '../models';
+import {
+  ASSET_FOLDER,
+  DETECTOR_FILE,
+  NETWORK_WORKER,
+  PAGE_WORKER,
+  READER_FILE,
+  VOCABULARY_FILE,
+} from './assets';
 
 const RUNTIME_FILES = ['ort-wasm-simd-threaded.mjs', 'ort-wasm-simd-threaded.wasm'];
 const folder = join(__dirname, '../../../public', ASSET_FOLDER);
@@ -11,8 +18,8 @@ const folder = join(__dirname, '../../../public', ASSET_FOLDER);
 async function buildAssets() {
   await rm(folder, { recursive: true, force: true });
   await build({
-    entryPoints: [join(__dirname, 'worker.ts')],
-    outfile: join(folder, WORKER_FILE),
+    entryPoints: [PAGE_WORKER, NETWORK_WORKER].map((name) => join(__dirname, `${name}.ts`)),
+    outdir: folder,
     bundle: true,
     minify: true,
     format: 'esm',
@@ -20,9 +27,10 @@ async function buildAssets() {
   });
   for (const name of RUNTIME_FILES)
     await copyFile(require.resolve(`onnxruntime-web/${name}`), join(folder, name));
-  const models = await readModelFiles();
-  for (const part of Object.keys(MODEL_FILES) as (keyof typeof MODEL_FILES)[])
-    await writeFile(join(folder, MODEL_FILES[part]), models[part]);
+  const { detector, reader, ...vocabulary } = prepareModels();
+  await writeFile(join(folder, DETECTOR_FILE), detector);
+  await writeFile(join(folder, READER_FILE), reader);
+  await writeFile(join(folder, VOCABULARY_FILE), JSON.stringify(vocabulary));
 }
 
 void buildAssets();

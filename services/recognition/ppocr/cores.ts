@@ -53,15 +53,14 @@ function mean(values: Float32Array): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function measureCore(cells: number[], map: TextMap): Core {
-  const xs = Float32Array.from(cells, (cell) => ((cell % map.width) + 0.5) * map.cellWidth);
-  const ys = Float32Array.from(cells, (cell) => (Math.floor(cell / map.width) + 0.5) * map.cellHeight);
+/** Takes over `xs` and `ys`, which start as positions on the photo. */
+function measureCore(xs: Float32Array, ys: Float32Array, area: number): Core {
   const centreX = mean(xs);
   const centreY = mean(ys);
   let spreadX = 0;
   let spreadY = 0;
   let covariance = 0;
-  for (let index = 0; index < cells.length; index++) {
+  for (let index = 0; index < xs.length; index++) {
     const x = (xs[index] -= centreX);
     const y = (ys[index] -= centreY);
     spreadX += x * x;
@@ -75,7 +74,7 @@ function measureCore(cells: number[], map: TextMap): Core {
     ys,
     centreX,
     centreY,
-    area: cells.length * map.cellWidth * map.cellHeight,
+    area,
     angle: Math.atan2(2 * covariance, spreadX - spreadY) / 2,
     elongation: Math.sqrt((spread + imbalance) / Math.max(1, spread - imbalance)),
   };
@@ -87,5 +86,28 @@ export function findCores(map: TextMap): Core[] {
     cells.reduce((sum, cell) => sum + map.probabilities[cell], 0) >= MIN_MEAN_PROBABILITY * cells.length;
   return connectedCells(map)
     .filter(isText)
-    .map((cells) => measureCore(cells, map));
+    .map((cells) =>
+      measureCore(
+        new Float32Array(cells.map((cell) => ((cell % map.width) + 0.5) * map.cellWidth)),
+        new Float32Array(cells.map((cell) => (Math.floor(cell / map.width) + 0.5) * map.cellHeight)),
+        cells.length * map.cellWidth * map.cellHeight,
+      ),
+    );
+}
+
+export function mergeCores(...cores: Core[]): Core {
+  return measureCore(
+    new Float32Array(cores.flatMap(({ xs, centreX }) => Array.from(xs, (x) => x + centreX))),
+    new Float32Array(cores.flatMap(({ ys, centreY }) => Array.from(ys, (y) => y + centreY))),
+    cores.reduce((sum, core) => sum + core.area, 0),
+  );
+}
+
+/** Takes a core found on a photo turned clockwise back to the photo itself. */
+export function turnedBack({ xs, ys, centreX, centreY, area }: Core, photoHeight: number): Core {
+  return measureCore(
+    ys.map((y) => y + centreY),
+    xs.map((x) => photoHeight - x - centreX),
+    area,
+  );
 }

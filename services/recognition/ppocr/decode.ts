@@ -1,46 +1,76 @@
-export interface DecodedWord {
-  text: string;
-  firstStep: number;
-  lastStep: number;
+/** The reader's answer for a line: for each step along it, a score for each character of the alphabet. */
+export type Steps = Float32Array[];
+
+export interface Mark {
+  character: string;
+  step: number;
 }
 
-export interface DecodedLine {
-  words: DecodedWord[];
-  /** The mean probability of its characters. */
-  confidence: number;
-}
-
+export const BLANK = 0;
 /** The reader drops letters far more often than it invents them, so "nothing here" has to win clearly. */
-const BLANK_WEIGHT = 0.2;
-/** It was trained mostly on Chinese, and so is shy of spaces. */
-const SPACE_THRESHOLD = 0.05;
+const BLANK_WEIGHT = 0.15;
+/** A comma's tail is the first thing that blur takes. */
+const COMMA_WEIGHT = 5;
+/** The reader was trained mostly on Chinese, and so is shy of spaces. */
+const SPACE_THRESHOLD = 0.04;
+const SLIGHT_CHANCE = 0.02;
 
-/** Turns the reader's probabilities, one row for each step, into words (greedy CTC decoding). */
-export function decodeLine(probabilities: Float32Array, alphabet: string[]): DecodedLine {
-  const space = alphabet.length - 1;
-  const words: DecodedWord[] = [];
-  let inWord = false;
-  let previous = '';
-  let characters = 0;
+/** Splits probabilities into steps, pools those of a character that the alphabet has twice, and corrects their biases. */
+export function toSteps(probabilities: Float32Array, alphabet: string[]): Steps {
+  const firsts = alphabet.map((character) => alphabet.indexOf(character));
+  const weights = alphabet.map((character) => ({ '': BLANK_WEIGHT, ',': COMMA_WEIGHT })[character] ?? 1);
+  return Array.from({ length: probabilities.length / alphabet.length }, (_, step) => {
+    const scores = new Float32Array(alphabet.length);
+    for (let index = 0; index < alphabet.length; index++)
+      scores[firsts[index]] += probabilities[step * alphabet.length + index] * weights[index];
+    return scores;
+  });
+}
+
+export function bestOf(scores: Float32Array): number {
+  let best = 0;
+  for (let index = 1; index < scores.length; index++) if (scores[index] > scores[best]) best = index;
+  return best;
+}
+
+/** The likeliest character at each step, less blanks and repeats (greedy CTC decoding). */
+export function likeliestMarks(steps: Steps, alphabet: string[]): { marks: Mark[]; confidence: number } {
+  const space = alphabet.indexOf(' ');
+  const marks: Mark[] = [];
+  let previous = BLANK;
+  let printed = 0;
   let certainty = 0;
-  for (let step = 0; step * alphabet.length < probabilities.length; step++) {
-    const row = probabilities.subarray(step * alphabet.length, (step + 1) * alphabet.length);
-    let best = 0;
-    let bestScore = row[0] * BLANK_WEIGHT;
-    for (let index = 1; index < row.length; index++)
-      if (row[index] > bestScore) [best, bestScore] = [index, row[index]];
-    const character = alphabet[best];
-    if (best === space || (best === 0 && row[space] > SPACE_THRESHOLD)) inWord = false;
-    else if (best !== 0 && character !== previous) {
-      if (!inWord) words.push({ text: '', firstStep: step, lastStep: step });
-      const word = words[words.length - 1];
-      word.text += character;
-      word.lastStep = step;
-      inWord = true;
-      characters++;
-      certainty += bestScore;
+  steps.forEach((scores, step) => {
+    let best = bestOf(scores);
+    if (best === BLANK && scores[space] > SPACE_THRESHOLD) best = space;
+    if (best !== BLANK && best !== previous) {
+      marks.push({ character: alphabet[best], step });
+      if (best !== space) {
+        printed++;
+        certainty += Math.min(1, scores[best]);
+      }
     }
-    previous = character;
-  }
-  return { words, confidence: characters && certainty / characters };
+    previous = best;
+  });
+  return { marks, confidence: printed && certainty / printed };
+}
+
+export const textOf = (marks: Mark[]) => marks.map((mark) => mark.character).join('');
+
+/** A full stop seldom comes before a small letter, so there a slight chance of a comma is enough. */
+export function preferCommas(marks: Mark[], steps: Steps, alphabet: string[]): Mark[] {
+  const comma = alphabet.indexOf(',');
+  const text = textOf(marks);
+  return marks.map((mark, index) =>
+    /^\. ?\p{Ll}/u.test(text.slice(index, index + 3)) && steps[mark.step][comma] > SLIGHT_CHANCE
+      ? { ...mark, character: ',' }
+      : mark,
+  );
+}
+
+/** Words end at spaces, and where a letter follows a comma or colon, since that space is often lost. */
+export function splitWords(marks: Mark[]): Mark[][] {
+  return [...textOf(marks).matchAll(/\S+?(?:(?<=[,;:])(?=\p{L})|(?!\S))/gu)].map(({ 0: word, index }) =>
+    marks.slice(index, index + word.length),
+  );
 }

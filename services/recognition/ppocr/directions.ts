@@ -1,8 +1,13 @@
-import type { Core } from './cores';
-import { type Ribbon, ribbonAround } from './ribbon';
+import { type Core, mergeCores } from './cores';
+import { pointOn, type Ribbon, ribbonAround } from './ribbon';
 
 /** The axis of anything stubbier, such as a lone digit, says nothing about its text. */
 const MIN_ELONGATION = 2.5;
+/** Between the ends of two pieces of one line, in line heights. */
+const MAX_GAP = 0;
+const MAX_OVERLAP = 2;
+const MAX_OFFSET = 0.3;
+const MAX_HEIGHT_RATIO = 1.6;
 
 const hasAxis = (core: Core) => core.elongation > MIN_ELONGATION;
 
@@ -18,6 +23,29 @@ function ribbonAlong(core: Core, direction: number): Ribbon {
   return ribbonAround(core, Math.cos(core.angle - direction) < 0 ? core.angle + Math.PI : core.angle);
 }
 
+function continues(first: Ribbon, second: Ribbon): boolean {
+  const [shorter, taller] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
+  if (first === second || taller > MAX_HEIGHT_RATIO * shorter) return false;
+  const [end, start] = [pointOn(first, 1, 0), pointOn(second, 0, 0)];
+  const [x, y] = [start.x - end.x, start.y - end.y].map((distance) => distance / (first.height * taller));
+  const gap = x * first.down.y - y * first.down.x;
+  const offset = x * first.down.x + y * first.down.y;
+  return gap < MAX_GAP && gap > -MAX_OVERLAP && Math.abs(offset) < MAX_OFFSET;
+}
+
+/** The detector may break a line in the middle of a word, so pieces that touch are read as one. */
+function wholeLines(cores: Core[], direction: number): Ribbon[] {
+  const pieces = cores.map((core) => ({ core, ribbon: ribbonAlong(core, direction) }));
+  const lines = new Set(pieces);
+  for (const line of lines)
+    for (let next; (next = [...lines].find((other) => continues(line.ribbon, other.ribbon)));) {
+      lines.delete(next);
+      line.core = mergeCores(line.core, next.core);
+      line.ribbon = ribbonAlong(line.core, direction);
+    }
+  return [...lines].map((line) => line.ribbon);
+}
+
 /**
  * Packs mix directions, so the lines along the prevailing axis and those across it form a group each.
  * A group's ribbons all point the same way, which may still be backwards.
@@ -26,7 +54,10 @@ export function ribbonsByDirection(cores: Core[]): Ribbon[][] {
   const axis = prevailingAxis(cores);
   const isAcross = (core: Core) => hasAxis(core) && Math.abs(Math.cos(core.angle - axis)) < 0.6;
   return [
-    cores.filter((core) => !isAcross(core)).map((core) => ribbonAlong(core, axis)),
-    cores.filter(isAcross).map((core) => ribbonAlong(core, axis + Math.PI / 2)),
+    wholeLines(
+      cores.filter((core) => !isAcross(core)),
+      axis,
+    ),
+    wholeLines(cores.filter(isAcross), axis + Math.PI / 2),
   ].filter((group) => group.length > 0);
 }

@@ -12,10 +12,6 @@ export interface Planes {
   height: number;
 }
 
-const OUTLIER_SHARE = 0.005;
-const GOOD_CONTRAST = 150;
-const MAX_GAIN = 8;
-
 export const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
 
 export function emptyPlanes(width: number, height: number): Planes {
@@ -41,24 +37,12 @@ export function samplePixel(photo: Raster, x: number, y: number, target: Planes,
   }
 }
 
-function brightnessRange({ data }: Raster): [number, number] {
-  const levels = new Uint8Array(Math.ceil(data.length / 4 / 13));
-  for (let sample = 0; sample < levels.length; sample++) {
-    const at = sample * 13 * 4;
-    levels[sample] = (data[at] + 2 * data[at + 1] + data[at + 2]) / 4;
-  }
-  levels.sort();
-  const outliers = Math.floor(levels.length * OUTLIER_SHARE);
-  return [levels[outliers], levels[levels.length - 1 - outliers]];
-}
-
-/** The detector misses lines in a dim or washed-out photo, so such a photo is spread over the full range. */
-export function withFullContrast(photo: Raster): Raster {
-  const [darkest, brightest] = brightnessRange(photo);
-  if (brightest - darkest > GOOD_CONTRAST) return photo;
-  const gain = Math.min(MAX_GAIN, 255 / (brightest - darkest));
-  const middle = (darkest + brightest) / 2;
-  const data = new Uint8ClampedArray(photo.data.length);
-  for (let at = 0; at < data.length; at++) data[at] = 128 + (photo.data[at] - middle) * gain;
-  return { ...photo, data };
+export function turnedClockwise({ data, width, height }: Raster): Raster {
+  const turned = new Uint8Array(data.length);
+  for (let y = 0, from = 0; y < height; y++)
+    for (let x = 0; x < width; x++) {
+      const to = 4 * (x * height + height - 1 - y);
+      for (let channel = 0; channel < 4; channel++) turned[to + channel] = data[from++];
+    }
+  return { data: turned, width: height, height: width };
 }

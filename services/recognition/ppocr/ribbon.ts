@@ -20,7 +20,7 @@ export interface Ribbon {
 /** How far the print reaches past its core, as a multiple of the core's area over its perimeter. */
 const GROWTH = 1.8;
 /** Extra room at both ends, in heights, since the detector tends to leave out a final comma. */
-const END_ROOM = 0.15;
+const END_ROOM = 0.25;
 /** In core thicknesses. */
 const KNOT_SPACING = 4;
 const SMOOTHING_REACH = 16;
@@ -84,7 +84,7 @@ export function pointOn({ spine, down }: Ribbon, along: number, across: number):
 }
 
 /** The share of a ribbon's height that the print takes, from ascenders to descenders. */
-const PRINT_HEIGHT = 0.76;
+const PRINT_HEIGHT = 0.92;
 
 /** The upright box around the print on a stretch of the ribbon, kept inside the photo. */
 export function boxAround(

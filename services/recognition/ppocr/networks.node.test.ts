@@ -1,0 +1,18 @@
+import { shareAmong } from './networks';
+
+test('keeps every lane busy with one job at a time, and goes on after a failure', async () => {
+  const busy = new Set();
+  let mostAtOnce = 0;
+  const lanes = ['a', 'b'].map((name) => async (_, job) => {
+    expect(busy.has(name)).toBe(false);
+    mostAtOnce = Math.max(mostAtOnce, busy.add(name).size);
+    await new Promise(setImmediate);
+    busy.delete(name);
+    if (job < 2) throw new Error('failed');
+    return job;
+  });
+  const run = shareAmong(lanes);
+  const results = await Promise.all([0, 1, 2, 3, 4].map((job) => run('reader', job).catch(() => null)));
+  expect(results).toEqual([null, null, 2, 3, 4]);
+  expect(mostAtOnce).toBe(2);
+});

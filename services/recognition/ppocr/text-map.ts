@@ -1,0 +1,48 @@
+import { evenOut } from './contrast';
+import type { TextMap } from './cores';
+import type { Networks } from './networks';
+import { emptyPlanes, type Raster, samplePixel } from './raster';
+
+/** The detector takes only multiples of this. */
+const GRID = 32;
+const MIN_SIDE_TO_SPLIT = 512;
+const OVERLAP = 32;
+
+/** A side's halves: a tile covers `size` cells from `start`, and answers for those from `from` to `to`. */
+function halves(side: number) {
+  if (side < MIN_SIDE_TO_SPLIT) return [{ start: 0, size: side, from: 0, to: side }];
+  const size = GRID * Math.ceil((side / 2 + OVERLAP / 2) / GRID);
+  return [
+    { start: 0, size, from: 0, to: side / 2 },
+    { start: side - size, size, from: side / 2, to: side },
+  ];
+}
+
+/** Works in up to four tiles, which separate threads can take. */
+export async function mapText(photo: Raster, scale: number, networks: Networks): Promise<TextMap> {
+  const [width, height] = [photo.width, photo.height].map(
+    (side) => GRID * Math.max(1, Math.round((side * scale) / GRID)),
+  );
+  const cellWidth = photo.width / width;
+  const cellHeight = photo.height / height;
+  const probabilities = new Float32Array(width * height);
+  const tiles = halves(height).flatMap((rows) => halves(width).map((columns) => ({ rows, columns })));
+  await Promise.all(
+    tiles.map(async ({ rows, columns }) => {
+      const tile = emptyPlanes(columns.size, rows.size);
+      for (let y = rows.start, index = 0; y < rows.start + rows.size; y++)
+        for (let x = columns.start; x < columns.start + columns.size; x++)
+          samplePixel(photo, (x + 0.5) * cellWidth, (y + 0.5) * cellHeight, tile, index++);
+      evenOut(tile);
+      const answer = await networks.run('detector', tile);
+      for (let y = rows.from; y < rows.to; y++) {
+        const offset = (y - rows.start) * columns.size - columns.start;
+        probabilities.set(
+          answer.subarray(offset + columns.from, offset + columns.to),
+          y * width + columns.from,
+        );
+      }
+    }),
+  );
+  return { probabilities, width, height, cellWidth, cellHeight };
+}
