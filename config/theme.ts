@@ -25,7 +25,7 @@ const light = {
   'green-soft': '#DCFCE7',
   'green-ink': '#166534',
   'orange-soft': '#FFEDD5',
-  'orange-ink': '#9A3412',
+  'orange-ink': '#A35200',
   'red-soft': '#FEE2E2',
   'red-ink': '#B91C1C',
   'grey-soft': '#F3F4F6',

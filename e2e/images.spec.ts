@@ -41,6 +41,15 @@ for (const [name, [format, convert]] of Object.entries(USABLE)) {
   });
 }
 
+test('a sideways label is shown upright, with its rectangles on its words', async ({ app, page }) => {
+  await app.open();
+  const label = await app.print([...LIST, 'Store in a cool and dry place.']);
+  await app.chooseFile(await sharp(label.image).rotate(90).toBuffer());
+  await app.finishScan();
+  await expect(page.getByTestId('label-photo')).toHaveCSS('transform', 'matrix(0, -1, 1, 0, 0, 0)');
+  await expect.poll(() => marksOnTheirWords(page, label)).toEqual(['green:salt', 'green:sugar', 'red:whey']);
+});
+
 test('a tiny crop of one line is read', async ({ app, page }) => {
   await app.open();
   await app.scan(LIST, { width: 240, height: 28, fontSize: 15 });

@@ -26,11 +26,14 @@ await whenStale('dist/.built', SOURCES, () =>
 // Imported late, since a fresh clone has no packages until the set-up has run.
 const { default: sirv } = await import('sirv');
 const serveFile = sirv(join(ROOT, 'dist'), { single: true, etag: true, dev: true });
+const backend = JSON.stringify({ url: process.env.EXPO_PUBLIC_BACKEND_URL });
 
 const server = createServer((request, response) => {
   // Cross-origin isolation lets the recogniser use several threads.
   response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
   response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
+  if (request.url === '/backend.json')
+    return response.setHeader('Content-Type', 'application/json').end(backend);
   serveFile(request, response);
 });
 server.on('error', (error) => {

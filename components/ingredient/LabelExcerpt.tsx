@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LabelItem } from '@/label/types';
-import type { Size } from '@/services/photos/types';
+import type { Scan } from '@/services/storage/types';
 import { frameAround } from '../photo/framing';
 import { MarkedPhoto } from '../photo/MarkedPhoto';
+import { uprightView } from '../photo/upright';
 import { useFramedPhoto } from '../photo/useFramedPhoto';
 
 /** A close-up of the item on the pack, for checking what was read against what is printed. */
-export function LabelExcerpt({ uri, photo, item }: { uri: string; photo: Size; item: LabelItem }) {
+export function LabelExcerpt({ uri, scan, item }: { uri: string; scan: Scan; item: LabelItem }) {
   const { t } = useTranslation();
-  const { view, placement, onLayout } = useFramedPhoto(photo, frameAround([item], photo), {
+  const { turns, photo, items } = uprightView(scan.label, scan.reading.items);
+  const shown = [items[scan.reading.items.indexOf(item)]];
+  const { view, placement, onLayout } = useFramedPhoto(photo, frameAround(shown, photo), {
     min: 96,
     max: 160,
   });
   return (
     <View accessible role="img" aria-label={t('ingredient.excerpt')} onLayout={onLayout}>
-      <MarkedPhoto uri={uri} items={[item]} view={view} placement={placement} />
+      <MarkedPhoto uri={uri} items={shown} turns={turns} view={view} placement={placement} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function OnTheLabel({ scan, saved, photoUri, item }: ShownScan & { item: 
     <View>
       <SectionLabel>{t('ingredient.onTheLabel')}</SectionLabel>
       <RowGroup>
-        {photoUri && <LabelExcerpt uri={photoUri} photo={scan.label.photo} item={item} />}
+        {photoUri && <LabelExcerpt uri={photoUri} scan={scan} item={item} />}
         <ListRow label={t('ingredient.recognisedAs')} value={oneLine(item.rawText)} />
         {saved && <CorrectWord scan={scan} item={item} />}
       </RowGroup>

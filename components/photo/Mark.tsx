@@ -6,7 +6,7 @@ import { STATUS_LOOK } from '../ui/statusLook';
 const STROKES: Record<Status, { width: number; dashes?: number[]; fill: number }> = {
   red: { width: 2.6, fill: 0.2 },
   orange: { width: 2, dashes: [5, 2.5], fill: 0.18 },
-  green: { width: 1.2, fill: 0.1 },
+  green: { width: 1.3, fill: 0.1 },
   unknown: { width: 1.7, dashes: [1.7, 1.9], fill: 0.16 },
 };
 

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { clamp } from '@/label/layout/maths';
+import { centreOf, clamp } from '@/label/layout/maths';
 import { STATUSES, type Box, type LabelItem } from '@/label/types';
 import type { Size } from '@/services/photos/types';
 import { placeBox, printHeight } from './framing';
 import { Mark } from './Mark';
+import type { Turns } from './upright';
 
 /** Strokes have their plain weight on print of this height. */
 const PLAIN_PRINT_HEIGHT = 16;
@@ -16,16 +17,20 @@ interface Props {
   view: Size;
   /** Where the whole photo lies in the view: see `placePhoto`. */
   placement: Box;
+  /** How the photo must turn to match the items and the placement: see `uprightView`. */
+  turns?: Turns;
 }
 
 /** The photo with a rectangle for each line that an item touches. Red is drawn last, on top. */
-export function MarkedPhoto({ uri, items, view, placement }: Props) {
+export function MarkedPhoto({ uri, items, view, placement, turns = 0 }: Props) {
   const marks = items
     .flatMap(({ boxes, status, rawText }) =>
       boxes.map((box) => ({ box: placeBox(box, placement), status, rawText })),
     )
     .sort((a, b) => STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status));
-  const weight = clamp(printHeight(marks.map(({ box }) => box)) / PLAIN_PRINT_HEIGHT, 0.5, 1.2);
+  const weight = clamp(printHeight(marks.map(({ box }) => box)) / PLAIN_PRINT_HEIGHT, 0.6, 1.2);
+  const [width, height] = turns % 2 === 0 ? [placement.w, placement.h] : [placement.h, placement.w];
+  const centre = centreOf(placement);
 
   return (
     <View className="overflow-hidden bg-backdrop" style={view}>
@@ -38,10 +43,11 @@ export function MarkedPhoto({ uri, items, view, placement }: Props) {
         allowDownscaling={false}
         style={{
           position: 'absolute',
-          left: placement.x,
-          top: placement.y,
-          width: placement.w,
-          height: placement.h,
+          left: centre.x - width / 2,
+          top: centre.y - height / 2,
+          width,
+          height,
+          transform: [{ rotate: `${90 * turns}deg` }],
         }}
       />
       <Svg {...view} style={StyleSheet.absoluteFill}>

@@ -16,7 +16,7 @@ test('every rectangle is in view when the photo is framed on the list', () => {
     size(64, 1600),
     size(150, 700),
     (boxes, photo, view) => {
-      const placement = placePhoto(photo, frameAround([{ boxes }], photo), view);
+      const placement = placePhoto(photo, frameAround([{ boxes }], { ...photo, words: [] }), view);
       return boxes
         .map((each) => placeBox(each, placement))
         .every(

@@ -1,6 +1,6 @@
 import { boxAround } from '@/label/layout/boxes';
-import { clamp, median } from '@/label/layout/maths';
-import type { Box, LabelItem } from '@/label/types';
+import { centreOf, clamp, median, type Point } from '@/label/layout/maths';
+import type { Box, LabelItem, PhotoGeometry } from '@/label/types';
 import type { Size } from '@/services/photos/types';
 
 /** A few short words are not blown up to fill the screen. In lines of print. */
@@ -13,17 +13,29 @@ export function placeBox({ x, y, w, h }: Box, photo: Box): Box {
   return { x: photo.x + x * photo.w, y: photo.y + y * photo.h, w: w * photo.w, h: h * photo.h };
 }
 
+function gapBetween(a: Box, b: Box): number {
+  const along = (start: 'x' | 'y', length: 'w' | 'h') =>
+    Math.max(0, a[start] - b[start] - b[length], b[start] - a[start] - a[length]);
+  return Math.hypot(along('x', 'w'), along('y', 'h'));
+}
+
 /** The usual height of a line of print, whichever way it runs. */
 export function printHeight(boxes: Box[]): number {
   return median(boxes.map(({ w, h }) => Math.min(w, h)));
 }
 
 /** The part of the photo, in its pixels, that holds the items with some room around them. */
-export function frameAround(items: LabelItem[], photo: Size): Box {
+export function frameAround(items: LabelItem[], photo: PhotoGeometry): Box {
   const boxes = items.flatMap((item) => item.boxes).map((box) => placeBox(box, wholeOf(photo)));
   if (boxes.length === 0) return wholeOf(photo);
   const line = printHeight(boxes);
-  const { x, y, w, h } = boxAround(boxes);
+  // The word just before the first item is usually the heading, which looks wrong cut in half.
+  const heading = photo.words
+    .filter(({ end }) => end <= items[0].start)
+    .slice(-1)
+    .map(({ box }) => placeBox(box, wholeOf(photo)))
+    .filter((box) => gapBetween(box, boxes[0]) < 2 * line);
+  const { x, y, w, h } = boxAround([...heading, ...boxes]);
   const across = Math.max(0.8 * line, (MIN_FRAME_WIDTH * line - w) / 2);
   const down = 1.2 * line;
   const [left, top] = [Math.max(0, x - across), Math.max(0, y - down)];
@@ -46,13 +58,13 @@ export function placePhoto(photo: Size, frame: Box, view: Size): Box {
 }
 
 /** The index of the item nearest to a point of the view and within `reach` of it, or null. */
-export function itemNear(items: LabelItem[], photo: Box, point: { x: number; y: number }, reach: number) {
+export function itemNear(items: LabelItem[], photo: Box, point: Point, reach: number) {
   const hits = items.flatMap(({ boxes }, index) =>
     boxes.map((box) => {
-      const { x, y, w, h } = placeBox(box, photo);
-      const [dx, dy] = [Math.abs(point.x - x - w / 2), Math.abs(point.y - y - h / 2)];
-      const gap = Math.hypot(Math.max(0, dx - w / 2), Math.max(0, dy - h / 2));
-      return { index, gap, offCentre: Math.hypot(dx / w, dy / h) };
+      const placed = placeBox(box, photo);
+      const { x, y } = centreOf(placed);
+      const offCentre = Math.hypot((point.x - x) / placed.w, (point.y - y) / placed.h);
+      return { index, gap: gapBetween(placed, { x: point.x, y: point.y, w: 0, h: 0 }), offCentre };
     }),
   );
   const [nearest] = hits

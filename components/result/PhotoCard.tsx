@@ -1,10 +1,11 @@
 import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Scan } from '@/services/storage/types';
 import { frameAround, itemNear, wholeOf } from '../photo/framing';
 import { MarkedPhoto } from '../photo/MarkedPhoto';
+import { uprightView } from '../photo/upright';
 import { useFramedPhoto } from '../photo/useFramedPhoto';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -22,8 +23,7 @@ interface Props {
 /** The marked photo, framed on the list. Screen readers and keyboards reach the same items through the rows. */
 export function PhotoCard({ scan, uri, onOpenItem }: Props) {
   const { t } = useTranslation();
-  const { items } = scan.reading;
-  const { photo } = scan.label;
+  const { turns, photo, items } = useMemo(() => uprightView(scan.label, scan.reading.items), [scan]);
   const [whole, setWhole] = useState(false);
   const zoomable = useRef<ZoomableRef>(null);
   const frame = whole ? wholeOf(photo) : frameAround(items, photo);
@@ -58,7 +58,7 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
           isSingleTapEnabled
           onSingleTap={openItemAt}
         >
-          <MarkedPhoto uri={uri} items={items} view={view} placement={placement} />
+          <MarkedPhoto uri={uri} items={items} view={view} placement={placement} turns={turns} />
         </Zoomable>
       </View>
       <View className="flex-row items-center pl-4 pr-1">

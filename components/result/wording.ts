@@ -10,8 +10,9 @@ const MOST_CAUSES_NAMED = 4;
 export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** `Whey` becomes `whey` inside a sentence, while `E120` and `L-cysteine` stay. */
-const inSentence = (name: string) => name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+/** `Whey` becomes `whey` in a list of names, while `E120` stays. A remark after a comma would read as another name. */
+const inSentence = (name: string) =>
+  name.split(', ')[0].replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
 
 /** The English names of dictionary entries, each once, as they stand inside a sentence. */
 export function namesOf(ids: string[]): string[] {
@@ -59,9 +60,8 @@ export function causeText(t: TFunction, reading: Reading): string {
   if (rating === 'unknown') return t(incomplete ? 'result.cause.incomplete' : 'result.cause.unread');
 
   const names = namesWithStatus(reading, rating === 'not_vegan' ? 'red' : 'orange');
+  // "And 1 more" would take as much room as the name.
   const more = names.length - MOST_CAUSES_NAMED;
-  const named = names.slice(0, MOST_CAUSES_NAMED).join(', ');
-  return t(`result.cause.${rating}`, {
-    names: more > 0 ? t('result.cause.andMore', { names: named, more }) : named,
-  });
+  const shortened = t('result.cause.andMore', { names: names.slice(0, MOST_CAUSES_NAMED).join(', '), more });
+  return t(`result.cause.${rating}`, { names: more > 1 ? shortened : names.join(', ') });
 }

@@ -20,7 +20,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <View className={`flex-row items-center gap-1 ${leave ? 'min-h-[56px] px-2 py-1' : 'px-4 pb-4 pt-6'}`}>
+    <View className={`flex-row items-center gap-1 ${leave ? 'min-h-[60px] px-2 py-2' : 'px-4 pb-4 pt-6'}`}>
       {leave && <IconButton icon={LEAVE_ICONS[leave]} label={t(`common.${leave}`)} onPress={goBack} />}
       <View className="flex-1">
         {title ? (

@@ -38,7 +38,7 @@ export const result = {
   mayContain: {
     title: 'May contain traces',
     named: 'May contain {{names}}',
-    message: "The pack says “{{text}}”. Traces aren't ingredients, so they don't change the rating.",
+    message: "“{{text}}”. Traces don't change the rating.",
   },
   veganClaim: {
     title: 'The pack calls itself vegan',
