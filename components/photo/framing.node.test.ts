@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { frameAround, itemNear, placeBox, placePhoto } from './framing';
 
 const fraction = (min, max) => fc.double({ min, max, noNaN: true });
