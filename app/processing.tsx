@@ -6,17 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressNote } from '@/components/processing/ProgressNote';
 import { FailureSheet } from '@/components/scan/FailureSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProcessing } from '@/hooks/useProcessing';
 
 export default function ProcessingRoute() {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
   const { progress, photoUri } = useProcessing();
 
   return (
-    <View className="flex-1 items-center justify-center bg-backdrop px-6">
+    <View className="flex-1 items-center bg-backdrop px-6" style={{ paddingBottom: bottom + 32 }}>
       <StatusBar style="light" />
       {photoUri && (
         <Image
@@ -31,6 +32,11 @@ export default function ProcessingRoute() {
       {(progress.status === 'working' || progress.status === 'slow') && (
         <>
           <View className="absolute inset-0 bg-scrim" />
+          <View className="flex-1 justify-center">
+            <View className="h-20 w-20 rounded-full bg-glass">
+              <Spinner />
+            </View>
+          </View>
           <View className="absolute left-4" style={{ top: top + 12 }}>
             <IconButton variant="overPhoto" icon="chevron-left" label={t('common.back')} onPress={goBack} />
           </View>

@@ -10,11 +10,11 @@ const CORNER = '<path d="M-290-150v-70a70 70 0 0 1 70-70h70" />';
 const MARK = `
   <mask id="vein">
     <rect x="-300" y="-300" width="600" height="600" fill="#fff" />
-    <path d="M-130 130Q-50 10 62-58" fill="none" stroke="#000" stroke-width="26" stroke-linecap="round" />
+    <path d="M-88 72Q-28 0 62-58" fill="none" stroke="#000" stroke-width="26" stroke-linecap="round" />
   </mask>
   <path d="M165-165C180 40 80 165-50 148-150 134-178 30-135-50-85-140 40-140 165-165Z" fill="#fff" mask="url(#vein)" />
   <g fill="none" stroke="#fff" stroke-linecap="round">
-    <path d="M-170 188Q-152 156-130 130" stroke-width="26" />
+    <path d="M-168 186Q-142 140-112 102" stroke-width="26" />
     <g stroke-width="46">${[0, 90, 180, 270].map((turn) => `<g transform="rotate(${turn})">${CORNER}</g>`).join('')}</g>
   </g>`;
 

@@ -35,7 +35,7 @@ export function Mark({ box: { x, y, w, h }, status, weight, edged = true, testID
           fill="none"
           stroke={colors['on-photo']}
           strokeOpacity={0.8}
-          strokeWidth={(width + 1) * weight}
+          strokeWidth={(1.5 * width + 0.4) * weight}
         />
       )}
       <Rect

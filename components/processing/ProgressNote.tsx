@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button } from '../ui/Button';
-import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 export function ProgressNote({ slow, onCancel }: { slow: boolean; onCancel: () => void }) {
@@ -11,8 +10,7 @@ export function ProgressNote({ slow, onCancel }: { slow: boolean; onCancel: () =
   const title = t(`processing.${stage}.title`);
   useAnnouncement(title);
   return (
-    <View className="w-full max-w-xs gap-4 rounded-3xl bg-card px-6 pb-6 pt-4">
-      <Spinner />
+    <View className="w-full max-w-sm gap-4 rounded-3xl bg-card p-5">
       <View role="status" className="gap-1">
         <Text variant="heading" className="text-center">
           {title}

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { createCanvas, encodeJpeg } from '@/services/photos/blobs';
 import { regionUnder } from './guide';
 import type { CameraPreviewProps } from './preview-types';
 
@@ -48,11 +49,10 @@ export function CameraPreview({ ref, torch, zoom, onReady, onError }: CameraPrev
     async takePhoto(guide, screen) {
       if (!video.current) throw new Error('The camera has closed');
       const size = { width: video.current.videoWidth, height: video.current.videoHeight };
-      const canvas = new OffscreenCanvas(size.width, size.height);
-      canvas.getContext('2d')?.drawImage(video.current, 0, 0);
-      const frame = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.98 });
+      const { canvas, context } = createCanvas(size);
+      context.drawImage(video.current, 0, 0);
       return {
-        uri: URL.createObjectURL(frame),
+        uri: await encodeJpeg(canvas, 0.98),
         ...size,
         region: regionUnder(guide, screen, size, 'contain'),
       };

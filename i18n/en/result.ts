@@ -16,7 +16,7 @@ export const result = {
   legend: { red: 'Animal', orange: 'Either', green: 'Plant', unknown: 'Unrecognised' },
   photo: {
     label: 'Your photo, with a rectangle around each ingredient listed below',
-    hint: 'Tap a box for details. Pinch to zoom.',
+    hint: 'Tap a box, or pinch to zoom',
     showWhole: 'Show the whole photo',
     showList: 'Frame the list',
   },

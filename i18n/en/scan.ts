@@ -1,5 +1,5 @@
 export const scan = {
-  hint: 'Fit the whole ingredient list in the frame',
+  hint: 'Frame the whole ingredient list',
   shutter: 'Take photo',
   gallery: 'Choose from gallery',
   torchOn: 'Turn torch on',

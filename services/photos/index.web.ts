@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import { readBlob } from './read-blob';
+import { readBlob } from './blobs';
 import type { PhotoStore } from './types';
 
 export function createPhotoStore(): PhotoStore {

@@ -1,3 +1,0 @@
-export async function readBlob(objectUrl: string): Promise<Blob> {
-  return (await fetch(objectUrl)).blob();
-}
