@@ -1,10 +1,11 @@
-/** The detector's answer for a photo. A cell covers `cellWidth` by `cellHeight` of the photo's pixels. */
+import type { Box } from '@/label/types';
+
+/** The detector's answer: a grid of cells laid over a region of the photo. */
 export interface TextMap {
   probabilities: Float32Array;
   width: number;
   height: number;
-  cellWidth: number;
-  cellHeight: number;
+  region: Box;
 }
 
 /** The thin band that the detector draws along the middle of a line of text, in the photo's pixels. */
@@ -81,6 +82,8 @@ function measureCore(xs: Float32Array, ys: Float32Array, area: number): Core {
 }
 
 export function findCores(map: TextMap): Core[] {
+  const cellWidth = map.region.w / map.width;
+  const cellHeight = map.region.h / map.height;
   const isText = (cells: number[]) =>
     cells.length >= MIN_CELLS &&
     cells.reduce((sum, cell) => sum + map.probabilities[cell], 0) >= MIN_MEAN_PROBABILITY * cells.length;
@@ -88,9 +91,11 @@ export function findCores(map: TextMap): Core[] {
     .filter(isText)
     .map((cells) =>
       measureCore(
-        new Float32Array(cells.map((cell) => ((cell % map.width) + 0.5) * map.cellWidth)),
-        new Float32Array(cells.map((cell) => (Math.floor(cell / map.width) + 0.5) * map.cellHeight)),
-        cells.length * map.cellWidth * map.cellHeight,
+        new Float32Array(cells.map((cell) => map.region.x + ((cell % map.width) + 0.5) * cellWidth)),
+        new Float32Array(
+          cells.map((cell) => map.region.y + (Math.floor(cell / map.width) + 0.5) * cellHeight),
+        ),
+        cells.length * cellWidth * cellHeight,
       ),
     );
 }

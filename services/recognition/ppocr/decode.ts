@@ -12,7 +12,7 @@ const BLANK_WEIGHT = 0.15;
 /** A comma's tail is the first thing that blur takes. */
 const COMMA_WEIGHT = 5;
 /** The reader was trained mostly on Chinese, and so is shy of spaces. */
-const SPACE_THRESHOLD = 0.04;
+const SPACE_THRESHOLD = 0.025;
 const SLIGHT_CHANCE = 0.02;
 
 /** Splits probabilities into steps, pools those of a character that the alphabet has twice, and corrects their biases. */

@@ -1,3 +1,4 @@
+import type { Box } from '@/label/types';
 import { type Core, findCores, turnedBack } from './cores';
 import type { Networks } from './networks';
 import { type Raster, turnedClockwise } from './raster';
@@ -7,8 +8,14 @@ import { mapText } from './text-map';
 const FIRST_LOOK_PIXELS = 800_000;
 const MAX_ENLARGEMENT = 2.5;
 /** In the detector's cells. Lines with thinner cores than this start to merge or vanish. */
-const THIN_CORE = 5.5;
-const CLOSER = 1.5;
+const THIN_CORE = 7;
+const CLOSER = 1.6;
+const CLOSER_LOOK_PIXELS = 1_300_000;
+const MAX_CLOSER_ENLARGEMENT = 3;
+const MARGIN = 0.08;
+/** A closer look that finds less of the first one's text than this has gone wrong. */
+const MIN_KEPT_SHARE = 0.9;
+const WORD_ELONGATION = 5;
 const LINE_ELONGATION = 12;
 const FEW_LINES = 3;
 /** Of the length of the level lines. */
@@ -20,13 +27,37 @@ const isLevel = (core: Core) => isLine(core) && !isStanding(core);
 const lengthOf = (cores: Core[]) =>
   cores.reduce((sum, core) => sum + Math.sqrt(core.area * core.elongation), 0);
 
+/** The part of the photo that holds these cores, and a margin for lines that went unseen. */
+function regionAround(cores: Core[], photo: Raster): Box {
+  const extent = (centre: 'centreX' | 'centreY', offsets: 'xs' | 'ys', side: number) => {
+    const reach = (pick: typeof Math.min) =>
+      pick(...cores.map((core) => core[centre] + core[offsets].reduce((a, b) => pick(a, b))));
+    const start = Math.max(0, reach(Math.min) - MARGIN * side);
+    return [start, Math.min(side, reach(Math.max) + MARGIN * side) - start];
+  };
+  const [[x, w], [y, h]] = [extent('centreX', 'xs', photo.width), extent('centreY', 'ys', photo.height)];
+  return { x, y, w, h };
+}
+
+/** Small print gets a second look, enlarged and without the background, which misleads the detector. */
 async function lookAt(photo: Raster, networks: Networks): Promise<Core[]> {
-  const scale = Math.min(MAX_ENLARGEMENT, Math.sqrt(FIRST_LOOK_PIXELS / (photo.width * photo.height)));
-  const cores = findCores(await mapText(photo, scale, networks));
+  const whole = { x: 0, y: 0, w: photo.width, h: photo.height };
+  const scale = Math.min(MAX_ENLARGEMENT, Math.sqrt(FIRST_LOOK_PIXELS / (whole.w * whole.h)));
+  const cores = findCores(await mapText(photo, whole, scale, networks));
   const isSmallPrint = (core: Core) =>
     isLevel(core) && Math.sqrt(core.area / core.elongation) * scale < THIN_CORE;
-  if (scale > 1 || cores.filter(isSmallPrint).length < FEW_LINES) return cores;
-  return findCores(await mapText(photo, CLOSER * scale, networks));
+  if (cores.filter(isSmallPrint).length < FEW_LINES) return cores;
+  const region = regionAround(
+    cores.filter((core) => core.elongation > WORD_ELONGATION),
+    photo,
+  );
+  const closerScale = Math.min(
+    CLOSER * scale,
+    MAX_CLOSER_ENLARGEMENT,
+    Math.sqrt(CLOSER_LOOK_PIXELS / (region.w * region.h)),
+  );
+  const closer = findCores(await mapText(photo, region, closerScale, networks));
+  return lengthOf(closer) > MIN_KEPT_SHARE * lengthOf(cores) ? closer : cores;
 }
 
 /** The detector loses small print that stands on end, so a photo that may hold some is also looked at turned. */

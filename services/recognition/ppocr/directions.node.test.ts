@@ -8,7 +8,9 @@ function ribbonsOf(...shapes) {
   const probabilities = Float32Array.from({ length: SIZE.width * SIZE.height }, (_, cell) =>
     Number(shapes.some((covers) => covers(cell % SIZE.width, Math.floor(cell / SIZE.width)))),
   );
-  return ribbonsByDirection(findCores({ probabilities, ...SIZE, cellWidth: 1, cellHeight: 1 }));
+  return ribbonsByDirection(
+    findCores({ probabilities, ...SIZE, region: { x: 0, y: 0, w: SIZE.width, h: SIZE.height } }),
+  );
 }
 
 const band = (left, right, middle) => (x, y) => x >= left && x < right && Math.abs(y + 0.5 - middle(x)) < 4;

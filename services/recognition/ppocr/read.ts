@@ -14,7 +14,7 @@ const WINDOW_STEPS = 60;
 const CONTEXT_STEPS = 4;
 const SAMPLE_STEPS = 32;
 /** Strips are cut this share of their height lower, to take in the tails of commas. */
-const DROP = 0.02;
+const DROP = 0.04;
 
 export interface ReadLine {
   ribbon: Ribbon;

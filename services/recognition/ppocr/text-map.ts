@@ -1,3 +1,4 @@
+import type { Box } from '@/label/types';
 import { evenOut } from './contrast';
 import type { TextMap } from './cores';
 import type { Networks } from './networks';
@@ -19,12 +20,17 @@ function halves(side: number) {
 }
 
 /** Works in up to four tiles, which separate threads can take. */
-export async function mapText(photo: Raster, scale: number, networks: Networks): Promise<TextMap> {
-  const [width, height] = [photo.width, photo.height].map(
+export async function mapText(
+  photo: Raster,
+  region: Box,
+  scale: number,
+  networks: Networks,
+): Promise<TextMap> {
+  const [width, height] = [region.w, region.h].map(
     (side) => GRID * Math.max(1, Math.round((side * scale) / GRID)),
   );
-  const cellWidth = photo.width / width;
-  const cellHeight = photo.height / height;
+  const cellWidth = region.w / width;
+  const cellHeight = region.h / height;
   const probabilities = new Float32Array(width * height);
   const tiles = halves(height).flatMap((rows) => halves(width).map((columns) => ({ rows, columns })));
   await Promise.all(
@@ -32,7 +38,13 @@ export async function mapText(photo: Raster, scale: number, networks: Networks):
       const tile = emptyPlanes(columns.size, rows.size);
       for (let y = rows.start, index = 0; y < rows.start + rows.size; y++)
         for (let x = columns.start; x < columns.start + columns.size; x++)
-          samplePixel(photo, (x + 0.5) * cellWidth, (y + 0.5) * cellHeight, tile, index++);
+          samplePixel(
+            photo,
+            region.x + (x + 0.5) * cellWidth,
+            region.y + (y + 0.5) * cellHeight,
+            tile,
+            index++,
+          );
       evenOut(tile);
       const answer = await networks.run('detector', tile);
       for (let y = rows.from; y < rows.to; y++) {
@@ -44,5 +56,5 @@ export async function mapText(photo: Raster, scale: number, networks: Networks):
       }
     }),
   );
-  return { probabilities, width, height, cellWidth, cellHeight };
+  return { probabilities, width, height, region };
 }
