@@ -11,7 +11,7 @@ export async function encodeJpeg(canvas: HTMLCanvasElement, quality: number): Pr
 
 export function createCanvas({ width, height }: Size) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No canvas to draw the photo on');
   return { canvas, context };
 }
