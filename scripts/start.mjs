@@ -29,7 +29,7 @@ const serveFile = sirv(join(ROOT, 'dist'), { single: true, etag: true, dev: true
 const backend = JSON.stringify({ url: process.env.EXPO_PUBLIC_BACKEND_URL });
 
 const server = createServer((request, response) => {
-  // Cross-origin isolation lets the recogniser use several threads.
+  // Cross-origin isolation keeps other sites away from the page that holds the photos.
   response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
   response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
   if (request.url === '/backend.json')
