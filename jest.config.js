@@ -21,4 +21,5 @@ const phone = (platform) => ({
   moduleNameMapper: { '\\.css$': '<rootDir>/test/stylesheet.js', ...alias },
 });
 
-module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };
+// With a cold cache, the first test of a flow waits for the whole app to compile.
+module.exports = { testTimeout: 240_000, projects: [node, phone('ios'), phone('android')] };

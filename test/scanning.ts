@@ -18,6 +18,10 @@ export async function pick(choice) {
   await wait();
 }
 
+export async function expectRating(rating) {
+  expect(await screen.findByTestId('rating')).toHaveTextContent(rating);
+}
+
 export async function storedTotals() {
   const scans = createScanRepository();
   return { scans: await scans.count(), used: await scans.usageOn(localDay(new Date())) };

@@ -44,6 +44,14 @@ test.each([/into "scans"/, /into "scanItems"/, /into "usage"/, /^commit/])(
   },
 );
 
+test('a save that is cancelled on its way leaves nothing', async () => {
+  const controller = new AbortController();
+  const saving = scans.save(sampleScan(), { counted: true, signal: controller.signal });
+  controller.abort();
+  await expect(saving).rejects.toThrow();
+  expect([await scans.count(), await scans.usageOn(today()), itemRows()]).toEqual([0, 0, []]);
+});
+
 test('saves at the same time stay apart when one fails', async () => {
   const first = sampleScan();
   const outcomes = await Promise.allSettled(

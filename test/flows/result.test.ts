@@ -55,10 +55,10 @@ test('a repaired word says how it was read', async () => {
 
 test('a list cut by the edge is Unknown, offers Retake and costs no scan', async () => {
   const lines = [
-    'Ingredients: water, sugar, rice, onion, garl',
-    'salt, pepper, oats, vinegar, paprika, almond',
-    'tomatoes, ginger, pectin, flour, yeast, carr',
-    'basil, potatoes, lentils, barley, celery, le',
+    'Ingredients: water, sugar, rice, onion, salt',
+    'garlic, pepper, oats, vinegar, paprika, mint',
+    'tomatoes, ginger, spinach, flour, yeast, rye',
+    'basil, potatoes, lentils, barley, kale, leek',
   ];
   const banner = await scan(printedPage(lines, 100 + 16 * lines[0].length));
   expect(banner.getByText('Unknown')).toBeOnTheScreen();

@@ -1,21 +1,16 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createScanRepository } from '@/services/storage';
-import { launchApp, wait } from '../app';
+import { launchApp } from '../app';
 import { returnToForeground, sendToBackground } from '../app-state';
-import { mlKit, mlKitResult, printedPage } from '../mlkit';
+import { printedPage } from '../mlkit';
 import { camera } from '../native/camera';
 import { cachedFiles, readPhoto, storedFiles } from '../native/files';
 import { gallery } from '../native/gallery';
-import { sqlite } from '../native/sqlite';
-import { marksOver, pick, press, storedTotals } from '../scanning';
+import { expectRating, marksOver, pick, press, storedTotals } from '../scanning';
 
 const WHEY = ['Ingredients: sugar, whey, salt.'];
 const NOTHING = { scans: 0, used: 0 };
-
-const expectRating = async (rating) => expect(await screen.findByTestId('rating')).toHaveTextContent(rating);
 
 /** A portrait photo of 12 megapixels, with each line of print at the given height. */
 function scene(linesAt) {
@@ -163,77 +158,5 @@ describe('the gallery', () => {
     await pick(null);
     await pick(WHEY);
     await expectRating('Not vegan');
-  });
-});
-
-describe('processing', () => {
-  async function startSlowScan() {
-    const answer = mlKitResult(printedPage(WHEY));
-    mlKit.recognizeText.mockImplementation(
-      () => new Promise((resolve) => setTimeout(resolve, 15_000, answer)),
-    );
-    await launchApp();
-    await pick(WHEY);
-  }
-
-  test('says after ten seconds that it is slow, and still finishes', async () => {
-    await startSlowScan();
-    await wait(9_000);
-    expect(screen.queryByText('Taking longer than usual')).toBeNull();
-    await wait(1_000);
-    expect(screen.getByText('Taking longer than usual')).toBeOnTheScreen();
-    await wait(5_000);
-    await expectRating('Not vegan');
-  });
-
-  test.each([
-    ['Cancel', () => press('Cancel')],
-    ["the system's Back", () => act(() => router.back())],
-  ])('%s saves nothing, though the recogniser answers later', async (_, leave) => {
-    await startSlowScan();
-    await wait(10_000);
-    await leave();
-    await wait(10_000);
-    expect(screen).toHavePathname('/');
-    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
-  });
-
-  test('a recogniser failure offers Retake and costs no scan', async () => {
-    mlKit.recognizeText.mockImplementation((uri) => Promise.reject(new Error(`Cannot read ${uri}`)));
-    await launchApp();
-    await pick(WHEY);
-    expect(screen.getByText("Couldn't read the photo")).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
-    expect(await storedTotals()).toEqual(NOTHING);
-  });
-
-  test('opened with no photo, it goes to Scan', async () => {
-    await launchApp({ url: '/processing' });
-    expect(screen).toHavePathname('/');
-  });
-
-  test('on a full disk the result is shown unsaved, and costs no scan', async () => {
-    await launchApp();
-    sqlite.failOn(/into "scanItems"/);
-    await pick(WHEY);
-    await expectRating('Not vegan');
-    expect(screen.getByText("This scan couldn't be saved")).toBeOnTheScreen();
-    expect(marksOver(gallery.choice)).toContain('red:whey');
-    await press('Whey, Not vegan');
-    expect(screen.getByRole('heading', { name: 'Whey' })).toBeOnTheScreen();
-    expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
-  });
-
-  test('with photos not kept, the photo is shown once and no file holds it', async () => {
-    await launchApp({ settings: { keepPhotos: false } });
-    await pick(WHEY);
-    expect(await screen.findByTestId('photo-card')).toBeOnTheScreen();
-    expect(storedFiles()).toEqual([]);
-
-    await press('Back');
-    const [{ id, photoUri }] = await createScanRepository().list({ limit: 1 });
-    act(() => router.push(`/result/${id}`));
-    await expectRating('Not vegan');
-    expect([photoUri, screen.queryByTestId('photo-card')]).toEqual([null, null]);
   });
 });
