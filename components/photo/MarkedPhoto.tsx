@@ -11,6 +11,9 @@ import type { Turns } from './upright';
 /** Strokes have their plain weight on print of this height. */
 const PLAIN_PRINT_HEIGHT = 16;
 
+/** A browser can still scroll what `hidden` hides, which would move the rectangles away from their taps. */
+export const CLIPPED = 'overflow-hidden web:overflow-clip';
+
 interface Props {
   uri: string;
   items: LabelItem[];
@@ -33,7 +36,7 @@ export function MarkedPhoto({ uri, items, view, placement, turns = 0 }: Props) {
   const centre = centreOf(placement);
 
   return (
-    <View className="overflow-hidden bg-backdrop" style={view}>
+    <View className={`${CLIPPED} bg-backdrop`} style={view}>
       <Image
         testID="label-photo"
         source={uri}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Scan } from '@/services/storage/types';
 import { frameAround, itemNear, wholeOf } from '../photo/framing';
-import { MarkedPhoto } from '../photo/MarkedPhoto';
+import { CLIPPED, MarkedPhoto } from '../photo/MarkedPhoto';
 import { uprightView } from '../photo/upright';
 import { useFramedPhoto } from '../photo/useFramedPhoto';
 import { Card } from '../ui/Card';
@@ -46,7 +46,7 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
         accessible
         role="img"
         aria-label={t('result.photo.label')}
-        className="overflow-hidden"
+        className={CLIPPED}
         style={{ height: view.height }}
         onLayout={onLayout}
       >
