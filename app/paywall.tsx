@@ -1,5 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Benefits } from '@/components/paywall/Benefits';
 import { Checkout } from '@/components/paywall/Checkout';
 import { Pitch } from '@/components/paywall/Pitch';
@@ -13,11 +14,17 @@ import { paywallReasonSchema } from '@/hooks/useOpenPaywall';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useRestore } from '@/hooks/useStoreActions';
 
+/** Screen heights below which the picture, and then the benefits, would push the prices out of view. */
+const ROOM_FOR_ART = 800;
+const ROOM_FOR_BENEFITS = 660;
+
 export default function PaywallRoute() {
   const { t } = useTranslation();
   const reason = paywallReasonSchema.parse(useLocalSearchParams().reason);
   const paywall = usePaywall();
   const { restore, isRestoring } = useRestore();
+  const { height, fontScale } = useWindowDimensions();
+  const room = height / fontScale;
 
   if (paywall.isShared) {
     return (
@@ -27,6 +34,12 @@ export default function PaywallRoute() {
     );
   }
 
+  const plansFirst = room < ROOM_FOR_BENEFITS;
+  const benefits = !paywall.isChange && (
+    <Entrance order={1}>
+      <Benefits reason={reason} coversFamily={paywall.selected?.familyShareable ?? false} />
+    </Entrance>
+  );
   const restoreButton = (
     <TextLink
       role="button"
@@ -44,14 +57,11 @@ export default function PaywallRoute() {
     >
       <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
       <Entrance>
-        <Pitch reason={paywall.isChange ? 'change' : reason} />
+        <Pitch reason={paywall.isChange ? 'change' : reason} withArt={room >= ROOM_FOR_ART} />
       </Entrance>
-      {!paywall.isChange && (
-        <Entrance order={1}>
-          <Benefits reason={reason} coversFamily={paywall.selected?.familyShareable ?? false} />
-        </Entrance>
-      )}
+      {!plansFirst && benefits}
       <PlanPicker {...paywall} />
+      {plansFirst && benefits}
       <SmallPrint />
     </Screen>
   );

@@ -24,6 +24,8 @@ test('acceptance 2: a photographed list with whey is Not vegan, with whey boxed 
     .toEqual(['green:salt', 'green:sugar', 'red:whey']);
   await expect(page.locator('video')).toHaveCount(0);
   expect(await storedPhotos(page)).toHaveLength(1);
+  await button(page, 'Back').click();
+  await expect(button(page, '4 scans left today')).toHaveText(/4 left/);
 });
 
 test('acceptance 3: a gallery image with lecithin is Possibly vegan, with lecithin in orange', async ({

@@ -5,6 +5,8 @@ import { useScanSession } from '@/context/ScanSessionProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { pickFromGallery, type GalleryFailure } from '@/services/photos/gallery';
 import type { PhotoSource } from '@/services/photos/types';
+import { useOpenPaywall } from './useOpenPaywall';
+import { useScansLeft } from './useScansLeft';
 
 export type CaptureFailure = GalleryFailure | 'camera_failed';
 
@@ -13,6 +15,8 @@ export function useCapture() {
   const router = useRouter();
   const { photos } = useServices();
   const { handOver } = useScanSession();
+  const scansLeft = useScansLeft();
+  const openPaywall = useOpenPaywall();
   const [failure, setFailure] = useState<CaptureFailure | null>(null);
   // A ref, since the second tap of a double tap can come before the next render.
   const phase = useRef<'ready' | 'capturing' | 'away'>('away');
@@ -28,6 +32,7 @@ export function useCapture() {
 
   async function capture(getPhoto: () => Promise<PhotoSource | CaptureFailure | null>) {
     if (phase.current !== 'ready') return;
+    if (scansLeft === 0) return openPaywall('scans');
     phase.current = 'capturing';
     const result = await getPhoto();
     const source = typeof result === 'object' ? result : null;

@@ -5,8 +5,10 @@ import { z } from 'zod';
 export const paywallReasonSchema = z.enum(['scans', 'history', 'description', 'general']).catch('general');
 export type PaywallReason = z.infer<typeof paywallReasonSchema>;
 
+export const paywallHref = (reason: PaywallReason) => ({ pathname: '/paywall', params: { reason } }) as const;
+
 export function useOpenPaywall() {
   const router = useRouter();
   // Unlike push, this opens one Paywall for a double tap.
-  return (reason: PaywallReason) => router.navigate({ pathname: '/paywall', params: { reason } });
+  return (reason: PaywallReason) => router.navigate(paywallHref(reason));
 }

@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { useScanSession } from '@/context/ScanSessionProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { scanPhoto, type ScanFailure } from '@/services/scanning';
+import { paywallHref } from './useOpenPaywall';
 import { SCANS_KEY } from './useScan';
 
 const SLOW_AFTER_MS = 10_000;
@@ -34,6 +35,7 @@ export function useProcessing() {
           if (outcome.status === 'done') void client.invalidateQueries({ queryKey: SCANS_KEY });
           if (signal.aborted || outcome.status === 'cancelled') return;
           if (outcome.status === 'failed') return setProgress(outcome);
+          if (outcome.status === 'over_limit') return router.replace(paywallHref('scans'));
           setLatest(() => outcome);
           router.replace({ pathname: '/result/[id]', params: { id: outcome.scan.id } });
         },

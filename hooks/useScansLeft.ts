@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEntitlement } from '@/context/EntitlementProvider';
 import { useServices } from '@/context/ServicesProvider';
-import { dailyScanLimit } from '@/services/limits';
+import { scansLeft } from '@/services/limits';
 import { SCANS_KEY } from './useScan';
 import { useToday } from './useToday';
 
@@ -14,5 +14,5 @@ export function useScansLeft(): number | undefined {
     queryKey: [...SCANS_KEY, 'usage', today],
     queryFn: () => scans.usageOn(today),
   });
-  return used === undefined ? undefined : Math.max(0, dailyScanLimit(isPremium) - used);
+  return used === undefined ? undefined : scansLeft(isPremium, used);
 }

@@ -3,6 +3,7 @@ import { useScanSession } from '@/context/ScanSessionProvider';
 import type { Scan } from '@/services/storage/types';
 import { usePhotoUri } from './usePhotoUri';
 import { useScan } from './useScan';
+import { useIsScanHidden } from './useVisibleScans';
 
 export interface ShownScan {
   scan: Scan;
@@ -12,19 +13,25 @@ export interface ShownScan {
 }
 
 export type ShownScanState =
-  { status: 'loading' | 'missing' } | { status: 'failed'; retry(): void } | ({ status: 'ready' } & ShownScan);
+  | { status: 'loading' | 'missing' | 'hidden' }
+  | { status: 'failed'; retry(): void }
+  | ({ status: 'ready' } & ShownScan);
 
 /** A scan with its photo, whether they come from storage or, just after scanning, from memory. */
 export function useShownScan(id: string): ShownScanState {
   const { latest } = useScanSession();
   const fresh = latest?.scan.id === id ? latest : null;
   const { data: stored, isError, refetch } = useScan(id);
+  const hidden = useIsScanHidden(id);
   const storedPhoto = usePhotoUri(stored?.photoUri ?? null);
 
   if (fresh && !fresh.saved)
     return { status: 'ready', scan: fresh.scan, saved: false, photoUri: fresh.unstoredPhoto };
-  if (isError) return { status: 'failed', retry: () => void refetch() };
+  if (isError || hidden.isError)
+    return { status: 'failed', retry: () => void Promise.all([refetch(), hidden.refetch()]) };
   if (stored === null) return { status: 'missing' };
+  // A scan just made always shows, even when a clock set back dates it before the others.
+  if (!fresh && hidden.data !== false) return { status: hidden.data ? 'hidden' : 'loading' };
   if (stored === undefined || storedPhoto === undefined) return { status: 'loading' };
   return {
     status: 'ready',

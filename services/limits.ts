@@ -2,8 +2,8 @@ import { FREE_HISTORY_SIZE, FREE_SCANS_PER_DAY } from '@/config/limits';
 import type { ScanRepository } from './storage';
 import type { ScanPage, ScanSummary } from './storage/types';
 
-export function dailyScanLimit(isPremium: boolean): number {
-  return isPremium ? Infinity : FREE_SCANS_PER_DAY;
+export function scansLeft(isPremium: boolean, usedToday: number): number {
+  return isPremium ? Infinity : Math.max(0, FREE_SCANS_PER_DAY - usedToday);
 }
 
 /** The stored scans as this user may see them. Nothing here deletes one. */

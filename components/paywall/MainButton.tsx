@@ -23,7 +23,7 @@ export function MainButton({ step, selected, isChange, buy, reload }: Paywall) {
     case 'reload':
       return <Button label={t('common.retry')} onPress={step === 'retry' ? buy : reload} />;
     case 'close':
-      return <Button variant="secondary" label={t('paywall.done')} onPress={goBack} />;
+      return <Button label={t('paywall.done')} onPress={goBack} />;
     case 'manage':
       return (
         <ManageSubscription>

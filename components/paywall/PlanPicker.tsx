@@ -7,7 +7,7 @@ import { PlanOption } from './PlanOption';
 
 export function PlanPicker({ offer, selected, currentPlan, step, choose }: Paywall) {
   const { t } = useTranslation();
-  if (offer.status === 'failed') return null;
+  if (offer.status === 'failed' || step === 'close' || step === 'manage') return null;
   if (offer.status === 'loading') {
     return (
       <View accessible role="progressbar" aria-label={t('paywall.loadingPlans')} className="gap-2">

@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ShownScanState } from '@/hooks/useShownScan';
+import { HiddenScan } from '../premium/HiddenScan';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { Spinner } from '../ui/Spinner';
 
-/** The screen for a scan that is loading, gone or unreadable. */
+/** The screen for a scan that is loading, hidden, gone or unreadable. */
 export function ScanUnavailable({ state }: { state: Exclude<ShownScanState, { status: 'ready' }> }) {
   const { t } = useTranslation();
   const router = useRouter();
@@ -15,6 +16,8 @@ export function ScanUnavailable({ state }: { state: Exclude<ShownScanState, { st
     <Screen leave="back">
       {status === 'loading' ? (
         <Spinner />
+      ) : status === 'hidden' ? (
+        <HiddenScan />
       ) : (
         <EmptyState
           icon="file-text"

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScansLeftBadge } from '../premium/ScansLeftBadge';
 import { IconButton } from '../ui/IconButton';
 
 export function ScanTopBar({ overCamera }: { overCamera: boolean }) {
@@ -17,6 +18,7 @@ export function ScanTopBar({ overCamera }: { overCamera: boolean }) {
         label={t('scan.history')}
         onPress={() => router.push('/history')}
       />
+      <ScansLeftBadge />
       <IconButton
         variant={variant}
         icon="settings"

@@ -13,7 +13,10 @@ export const paywall = {
       title: 'Get the full story',
       message: 'Learn where each ingredient comes from, and what to look for.',
     },
-    general: { title: 'Check every label', message: 'Scan the whole shop, and keep every answer.' },
+    general: {
+      title: 'Check every label',
+      message: 'Scan as much as you like on every shop, and keep all of your results.',
+    },
     change: {
       title: 'Change your plan',
       message: 'The new plan replaces your current one, so you never pay for both.',
@@ -52,7 +55,7 @@ export const paywall = {
   purchasing: 'Waiting for the store…',
   done: 'Done',
   summary: '{{price}} {{per}}. Renews until you cancel.',
-  trialSummary: '{{trial}}, then {{price}} {{per}}. Renews until you cancel.',
+  trialSummary: '{{trial}}, then {{price}} {{per}}.\nRenews until you cancel.',
   renewal: {
     appStore:
       'Charged to your Apple Account. Cancel in your App Store subscriptions at least 24 hours before a period or trial ends. Scanning works without Premium.',

@@ -13,8 +13,7 @@ export const premium = {
   hiddenScan: {
     title: 'This scan is hidden',
     message:
-      'The free plan shows your {{count}} newest scans. This one is still saved, and Premium brings it back.',
-    failed: "Couldn't open this scan",
+      'The free plan shows your {{history}} newest scans. This one is still saved, and Premium brings it back.',
   },
   restore: {
     label: 'Restore',

@@ -1,12 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { arrangePage } from '@/label/layout/arrange';
 import type { Reading, RecognisedPage } from '@/label/types';
+import { scansLeft } from '../limits';
 import { preparePhoto } from '../photos/prepare';
 import { UnusableImageError, type PhotoSource, type PhotoStore } from '../photos/types';
 import type { PreparedPhoto, Recogniser } from '../recognition/types';
 import type { SettingsStore } from '../settings';
 import type { ScanRepository } from '../storage';
+import { localDay } from '../storage/localDay';
 import type { Scan } from '../storage/types';
+import type { SubscriptionService } from '../subscription/types';
 import { interpret } from './interpret';
 
 export type ScanErrorCode = 'preparation_failed' | 'recognition_failed' | 'matching_failed' | 'save_failed';
@@ -20,13 +23,17 @@ export interface FinishedScan {
 }
 
 export type ScanOutcome =
-  ({ status: 'done' } & FinishedScan) | { status: 'failed'; failure: ScanFailure } | { status: 'cancelled' };
+  | ({ status: 'done' } & FinishedScan)
+  | { status: 'failed'; failure: ScanFailure }
+  | { status: 'cancelled' }
+  | { status: 'over_limit' };
 
 interface ScanServices {
   photos: PhotoStore;
   recogniser: Recogniser;
   scans: ScanRepository;
   settings: SettingsStore;
+  subscription: SubscriptionService;
   reportError(code: ScanErrorCode, error: unknown): void;
 }
 
@@ -42,6 +49,14 @@ function toScan(page: RecognisedPage): Scan | null {
   return (
     interpretation && { id: randomUUID(), createdAt, name: null, photoUri: null, label, ...interpretation }
   );
+}
+
+/** Scan checks this too, but premium can end between the shutter and the save. */
+async function isOverLimit({ scans, subscription }: ScanServices, scan: Scan) {
+  const { isPremium } = await subscription.lastEntitlement();
+  // A storage failure is the save's to report.
+  const used = await scans.usageOn(localDay(new Date(scan.createdAt))).catch(() => 0);
+  return scansLeft(isPremium, used) === 0;
 }
 
 /** The photo goes first: a crash in between leaves a stray file, never a scan without its photo. */
@@ -81,6 +96,7 @@ export async function scanPhoto(
     failure = 'matching_failed';
     const scan = toScan(page);
     if (!scan) return { status: 'failed', failure: 'no_list' };
+    if (await isOverLimit(services, scan)) return { status: 'over_limit' };
 
     const stored = await store(services, scan, photo, signal);
     const unstoredPhoto = stored?.photoUri ? null : await photos.toDataUri(photo.uri).catch(() => null);

@@ -35,6 +35,8 @@ describe('the camera', () => {
     await expectRating('Not vegan');
     expect(marksOver(readPhoto(storedFiles()[0]))).toEqual(['green:salt', 'green:sugar', 'red:whey']);
     expect(await storedTotals()).toEqual({ scans: 1, used: 1 });
+    await press('Back');
+    expect(screen.getByText('4 left')).toBeOnTheScreen();
   });
 
   test('crops to the guide before scaling, which leaves the next pack out', async () => {

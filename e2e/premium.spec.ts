@@ -1,0 +1,118 @@
+import { expect, test } from './support/app';
+
+const WHEY = ['Ingredients: sugar, whey, salt.'];
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const badge = (page) => page.getByRole('button', { name: /scans? left today/ });
+const setScenario = (page, scenario) => page.evaluate((name) => setStoreScenario(name), scenario);
+
+async function openPaywall(app, page) {
+  await app.open();
+  await badge(page).click();
+  await expect(page.getByRole('radio')).toHaveCount(2);
+}
+
+async function expectPremium(page) {
+  await expect(button(page, 'Take photo')).toBeVisible();
+  await expect(badge(page)).toHaveCount(0);
+}
+
+test.describe('on the day that the clocks go back', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test('acceptance 6: after 5 scans the shutter opens the Paywall, until local midnight', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.install({ time: new Date('2027-10-31T00:10:00+02:00') });
+    await app.open();
+    for (let left = 4; left >= 0; left--) {
+      await app.scan(WHEY);
+      await button(page, 'Back').click();
+      await expect(badge(page)).toContainText(`${left} left`);
+    }
+    // Over 24 hours later, and still the same day.
+    await page.clock.fastForward('24:20:00');
+    for (const name of ['Take photo', 'Choose from gallery']) {
+      await button(page, name).click();
+      await expect(page.getByRole('heading', { name: 'Keep scanning' })).toBeVisible();
+      await button(page, 'Close').click();
+    }
+    await page.clock.fastForward('31:00');
+    await expect(badge(page)).toContainText('5 left');
+    await app.scan(WHEY);
+    await expect(page.getByTestId('rating')).toHaveText('Not vegan');
+  });
+});
+
+test('acceptance 8: gelatine has one sentence and Unlock, and the full text after buying', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.scan(['Ingredients: sugar, gelatine.']);
+  await page.getByTestId('group:red').getByRole('button').click();
+  const short = await page.getByTestId('description').innerText();
+  await button(page, 'Unlock').dblclick();
+  await expect(page.getByText('nothing is charged')).toBeVisible();
+  await button(page, 'Subscribe').click();
+  await expect(page.getByTestId('description')).toBeVisible();
+  await expect(page.getByTestId('description')).toContainText(`${short} `);
+  await expect(button(page, 'Unlock')).toHaveCount(0);
+});
+
+test('acceptance 9: Restore brings premium back after the app’s data is wiped', async ({ app, page }) => {
+  await openPaywall(app, page);
+  await button(page, 'Subscribe').click();
+  await expectPremium(page);
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await badge(page).click();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('Premium restored')).toBeVisible();
+  await expectPremium(page);
+});
+
+test('a purchase survives a double tap and Back', async ({ app, page }) => {
+  await openPaywall(app, page);
+  await setScenario(page, 'slow');
+  await button(page, 'Subscribe').dblclick();
+  await expect(button(page, 'Waiting for the store…')).toBeDisabled();
+  await page.goBack();
+  await expect(page.getByText('Premium is active')).toBeVisible();
+  await expectPremium(page);
+});
+
+test('a reload in mid-purchase leaves a Paywall that works, and keeps a pending payment', async ({
+  app,
+  page,
+}) => {
+  await openPaywall(app, page);
+  await setScenario(page, 'slow');
+  await button(page, 'Subscribe').click();
+  await page.reload();
+  await expect(button(page, 'Subscribe')).toBeEnabled();
+  await setScenario(page, 'pending');
+  await button(page, 'Subscribe').click();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await setScenario(page, 'normal');
+  await expectPremium(page);
+});
+
+test('the Paywall follows the network, and can be retried after a refusal', async ({
+  app,
+  page,
+  context,
+}) => {
+  await openPaywall(app, page);
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to subscribe')).toBeVisible();
+  await context.setOffline(false);
+  await setScenario(page, 'refusal');
+  await button(page, 'Subscribe').click();
+  await expect(page.getByText("The payment didn't go through")).toBeVisible();
+  await setScenario(page, 'normal');
+  await button(page, 'Try again').click();
+  await expectPremium(page);
+});
