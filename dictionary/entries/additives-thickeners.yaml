@@ -34,7 +34,7 @@ entries:
     name: Locust bean gum
     origin: plant
     number: E410
-    en: locust bean gum | carob bean gum | carob gum | carob seed flour | locust bean
+    en: locust bean gum | carob bean gum | carob gum | carob seed flour
     fr: farine de graines de caroube | gomme de caroube | gomme caroube | gomme de graines de caroube
     de: Johannisbrotkernmehl | Carubin
     es: goma garrofín | goma de garrofín | garrofín | goma de algarrobo | goma de algarroba | harina de semillas de algarroba
@@ -425,7 +425,7 @@ entries:
     es: goma | gomas | goma vegetal
     it: gomma | gomme | gomma vegetale
     nl: gom | gommen
-    pt: goma | gomas
+    pt: goma
     pl: guma | gumy | guma roślinna
     short: A general word for thickeners from seeds, tree sap, seaweed or fermentation.
     more: Guar, acacia and xanthan are the usual ones, and none is animal. The "gum base" of chewing gum is a different thing and can hold animal fats.
