@@ -126,7 +126,7 @@ entries:
     number: E306
     en: tocopherol | tocopherols | mixed tocopherols | tocopherol-rich extract | vitamin E | vit E
     fr: tocophérol | tocophérols | extrait riche en tocophérols | extraits riches en tocophérols | vitamine E
-    de: Tocopherol | Tocopherole | stark tocopherolhaltige Extrakte | stark tocopherolhaltiger Extrakt | tocopherolhaltige Extrakte | Vitamin E
+    de: Tocopherol | Tocopherole | stark tocopherolhaltige Extrakte | stark tocopherolhaltiger Extrakt | tocopherolhaltige Extrakte | Vit E
     es: tocoferol | tocoferoles | extracto rico en tocoferoles | mezcla de tocoferoles | vitamina E
     it: tocoferolo | tocoferoli | estratto ricco di tocoferolo | estratto ricco di tocoferoli | estratto ricco in tocoferolo | vitamina E
     nl: tocoferol | tocoferolen | tocoferolrijk extract | tocoferolrijke extracten | vitamine E
@@ -521,7 +521,7 @@ entries:
     name: Calcium citrate
     origin: plant
     number: E333
-    en: calcium citrate | tricalcium citrate | calcium citrate malate
+    en: calcium citrate | tricalcium citrate
     fr: citrate de calcium | citrates de calcium | citrate tricalcique
     de: Calciumcitrat | Tricalciumcitrat | Kalziumcitrat
     es: citrato de calcio | citratos de calcio | citrato cálcico | citrato tricálcico
