@@ -324,7 +324,7 @@ entries:
     name: Green S
     origin: plant
     number: E142
-    en: green S
+    en: green S dye | acid brilliant green
     fr: vert S | vert acide brillant
     de: Grün S | Brillantsäuregrün
     es: verde S
@@ -506,7 +506,7 @@ entries:
     origin: plant
     number: E160a
     en: carotene | carotenes | beta-carotene | mixed carotenes | algal carotenes | b-carotene | provitamin A
-    fr: carotène | caroténes | bêta-carotène | carotènes mélangés | provitamine A
+    fr: carotène | carotènes | bêta-carotène | carotènes mélangés | provitamine A
     de: Carotin | Carotine | Karotin | Beta-Carotin | Betakarotin | Provitamin A
     es: caroteno | carotenos | betacaroteno | mezcla de carotenos | provitamina A
     it: carotene | caroteni | betacarotene | caroteni misti | provitamina A
