@@ -19,7 +19,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, googleServicesFile: firebase?.ios, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: firebase?.ios,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: firebase?.android,

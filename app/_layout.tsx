@@ -22,9 +22,12 @@ export default function RootLayout() {
           <QueryProvider>
             <ToastProvider>
               <EntitlementProvider>
-                <SessionUpkeep /><ErrorBoundary><ScanSessionProvider>
-                  <RootNavigator />
-                </ScanSessionProvider></ErrorBoundary>
+                <SessionUpkeep />
+                <ErrorBoundary>
+                  <ScanSessionProvider>
+                    <RootNavigator />
+                  </ScanSessionProvider>
+                </ErrorBoundary>
               </EntitlementProvider>
             </ToastProvider>
           </QueryProvider>

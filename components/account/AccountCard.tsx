@@ -34,9 +34,18 @@ export function AccountCard() {
       ) : (
         <RowGroup>
           {status === 'connecting' || signIn.isPending ? (
-            <ListRow icon="user" label={t('account.connecting')} trailing={<ActivityIndicator color={colors.muted} aria-hidden />} />
+            <ListRow
+              icon="user"
+              label={t('account.connecting')}
+              trailing={<ActivityIndicator color={colors.muted} aria-hidden />}
+            />
           ) : (
-            <ListRow icon="user" label={t('account.signIn')} note={t('account.optional')} onPress={() => signIn.mutate()} />
+            <ListRow
+              icon="user"
+              label={t('account.signIn')}
+              note={t('account.optional')}
+              onPress={() => signIn.mutate()}
+            />
           )}
         </RowGroup>
       )}

@@ -18,6 +18,8 @@ export function scrub(code: string, thrown: unknown): Error {
   const frames = framesOf(thrown);
   const error = new Error(code);
   // Crashlytics would read a stack with no frames as another engine's format.
-  error.stack = [`Error: ${code}`, ...(frames.length ? frames : ['    at unknown (unknown.js:0:0)'])].join('\n');
+  error.stack = [`Error: ${code}`, ...(frames.length ? frames : ['    at unknown (unknown.js:0:0)'])].join(
+    '\n',
+  );
   return error;
 }

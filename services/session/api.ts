@@ -6,7 +6,10 @@ import { tokenStore } from './token-store';
 import { RefusedError, type Backend } from './types';
 
 // Checked, since a captive portal answers 200 to anything.
-const providerSchema = z.object({ authorizationEndpoint: z.string().regex(/^https?:/), clientId: z.string() });
+const providerSchema = z.object({
+  authorizationEndpoint: z.string().regex(/^https?:/),
+  clientId: z.string(),
+});
 const userSchema = z.object({ userId: z.string() });
 const sessionSchema = userSchema.extend({ token: z.string() });
 
@@ -25,7 +28,8 @@ export function createApi(baseURL: string): Backend {
   const acknowledged = { validateStatus: (status: number) => status === 204 };
   return {
     authorize: async () => authorize(providerSchema.parse((await http.get('/auth/provider')).data)),
-    openSession: async (credential) => sessionSchema.parse((await http.post('/auth/session', credential)).data),
+    openSession: async (credential) =>
+      sessionSchema.parse((await http.post('/auth/session', credential)).data),
     checkSession: async () => userSchema.parse((await http.get('/auth/session')).data).userId,
     writeMirror: (mirror) => http.put('/entitlement', mirror, acknowledged),
     deleteAccount: () => http.delete('/account', acknowledged),

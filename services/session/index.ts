@@ -51,7 +51,8 @@ export function createSessionService(settings: SettingsStore) {
   }
 
   /** The token stays whatever the answer, so the next launch tries it again. */
-  const checkHeldSession: Connect = async (server) => ((await tokenStore.read()) ? server.checkSession() : null);
+  const checkHeldSession: Connect = async (server) =>
+    (await tokenStore.read()) ? server.checkSession() : null;
 
   async function forget() {
     await tokenStore.clear();
