@@ -169,3 +169,11 @@ test('takes in a fragment that lies askew inside a list', () => {
   const whey = line('whey,', list[1].at(-1).box.x - 12, 139);
   expect(read([...list, whey]).split('\n\n')).toEqual([expect.stringContaining('whey,')]);
 });
+
+test("cuts a line that the recogniser ran on over a narrow gutter into the list's margin", () => {
+  const lines = warp(list, (x, y) => [x + 200, y]);
+  const joined = lines.map((words, row) =>
+    row === 2 ? [...line('as sold per one', 130, 152, { space: 12 }), ...words] : words,
+  );
+  expect(read(joined)).toContain(textOf(list));
+});

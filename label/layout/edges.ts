@@ -68,7 +68,7 @@ function isCroppedToList(list: ListShape): boolean {
 }
 
 const isSliced = (line: PrintedLine | undefined, way: 'above' | 'below', { photo, size }: ListShape) =>
-  !!line && marginAcross(line, way, photo) < size * 0.6;
+  !!line && marginAcross(line, way, photo) < size * 0.5;
 
 function runsOffBottom(list: ListShape): boolean {
   const { lines, below, ending, endsFull, endedByStatement, end } = list;

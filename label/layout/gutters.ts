@@ -49,7 +49,7 @@ function followChannel(gap: Gap, others: Word[]): Channel {
   const { letter, size } = longerOf(gap);
   const [before, after] = [last(gap.before.words), gap.after.words[0]];
   const isNarrow = after.left - before.right < gap.space;
-  const narrowest = isNarrow ? -letter : gap.space * 0.8;
+  const narrowest = isNarrow ? -letter : Math.min(gap.space * 0.8, letter * 1.1);
   const channel: Channel = { rows: 0, starts: [], ends: 0, closed: false };
   let free = [{ left: before.right, right: after.left }];
   let [start, end, rowAt] = [after.left, before.right, 0];

@@ -32,7 +32,7 @@ function piecesOf<T extends BoxedText>(run: Word<T>[]): Piece<T>[] {
     const next = run[index + 1];
     const step = next && next.y - word.y - word.slope * (middleOf(next) - middleOf(word));
     const level = !!next && Math.abs(step) < Math.max(whole.size, word.size, next.size) * 0.8;
-    if (level && gaps[index] <= space) return;
+    if (level && gaps[index] <= whole.letter * SPACE) return;
     const piece = { line: !start && !next ? whole : lineOf(run.slice(start, index + 1)), space };
     if (follows) last(pieces).readNext = piece;
     pieces.push(piece);
