@@ -1,0 +1,33 @@
+import { readLabel, TextTooLongError } from '@/label';
+import { arrangePage } from '@/label/layout/arrange';
+import type { Reading } from '@/label/types';
+
+/** Input that cannot be scanned. Its message is meant for the user. */
+export class InputError extends Error {}
+
+const IMAGE_PROBLEMS = {
+  missing: 'there is no such file',
+  too_large: 'it is over 20 MB or 120 megapixels',
+  unreadable: 'it is damaged, or is not a JPEG, PNG or WebP image',
+};
+
+/** Loaded on demand, so that reading text never waits for the recogniser. */
+export const loadRecogniser = () => import('@/services/recognition/node');
+
+export function scanText(text: string): Reading | null {
+  try {
+    return readLabel({ text });
+  } catch (error) {
+    throw error instanceof TextTooLongError ? new InputError(error.message) : error;
+  }
+}
+
+export async function scanPhoto(path: string): Promise<Reading | null> {
+  const { recognisePhotoFile, UnusableImageError } = await loadRecogniser();
+  try {
+    return readLabel(arrangePage(await recognisePhotoFile(path)));
+  } catch (error) {
+    if (!(error instanceof UnusableImageError)) throw error;
+    throw new InputError(`Image can't be used: ${IMAGE_PROBLEMS[error.reason]} (${path}).`);
+  }
+}
