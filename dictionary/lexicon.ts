@@ -77,6 +77,11 @@ export function isAllergen({ id, kind }: Ingredient): boolean {
   return allergens().has(id) || kind === 'fish' || kind === 'shellfish';
 }
 
+/** Whether nutrition tables have a row for it. */
+export function isTableNutrient({ id }: Ingredient): boolean {
+  return id.startsWith('vitamin') || bundledLexicon().tableNutrients.includes(id);
+}
+
 /** Whether plants are sold under this animal food's name. */
 export function isImitated(food: Ingredient): boolean {
   return food.id in bundledLexicon().imitations;

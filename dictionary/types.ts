@@ -85,5 +85,6 @@ export interface BundledLexicon {
   headings: string[];
   imitations: Record<string, string[]>;
   allergens: string[];
+  tableNutrients: string[];
   languages: Record<Language, BundledLanguage>;
 }

@@ -17,7 +17,7 @@ await whenStale(
     'build',
     'entries',
     'languages',
-    'allergens.yaml',
+    'groups.yaml',
     'imitations.yaml',
     'fold.ts',
     'meaning.ts',

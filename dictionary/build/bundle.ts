@@ -17,6 +17,7 @@ export interface Sources {
   vocabularies: Record<Language, Vocabulary>;
   imitations: Record<string, string[]>;
   allergens: string[];
+  tableNutrients: string[];
 }
 
 function byLanguage<T>(make: (language: Language) => T): Record<Language, T> {
@@ -40,7 +41,7 @@ function indexWords({ entries, vocabularies }: Sources): Map<string, number> {
 }
 
 export function bundleLexicon(sources: Sources): BundledLexicon {
-  const { entries, vocabularies, imitations, allergens } = sources;
+  const { entries, vocabularies, imitations, allergens, tableNutrients } = sources;
   const headings = LANGUAGES.flatMap((language) => vocabularies[language].headings.map(wordsOf));
   const content = {
     ingredients: entries.map(toIngredient),
@@ -53,6 +54,7 @@ export function bundleLexicon(sources: Sources): BundledLexicon {
     headings: [...new Set(headings.filter((words) => words.length === 1).flat())],
     imitations,
     allergens,
+    tableNutrients,
     languages: byLanguage((language) => indexLanguage(language, vocabularies[language], entries)),
   };
   const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 8);

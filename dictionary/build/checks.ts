@@ -17,7 +17,7 @@ function clashes(entries: Entry[], keysOf: (entry: Entry) => string[]): [string,
 }
 
 /** The rules that span entries, as messages. */
-export function findProblems(entries: Entry[]): string[] {
+export function findProblems(entries: Entry[], idsNamedElsewhere: string[]): string[] {
   const repeated = (what: string, keysOf: (entry: Entry) => string[]) =>
     clashes(entries, keysOf).map(([, first, second]) => `${where(first)} and ${where(second)} share ${what}`);
   const ids = new Set(entries.map((entry) => entry.id));
@@ -37,10 +37,8 @@ export function findProblems(entries: Entry[]): string[] {
             `${language} "${alias}" is ${first.origin} in ${where(first)} but ${second.origin} in ${where(second)}`,
         ),
     ]),
-    ...entries.flatMap((entry) =>
-      (Array.isArray(entry.sources) ? entry.sources : [])
-        .filter((id) => !ids.has(id))
-        .map((id) => `${where(entry)} names the unknown source ${id}`),
-    ),
+    ...[...idsNamedElsewhere, ...entries.flatMap(({ sources }) => (Array.isArray(sources) ? sources : []))]
+      .filter((id) => !ids.has(id))
+      .map((id) => `no entry has the id ${id}`),
   ];
 }

@@ -47,8 +47,13 @@ export function indexLanguage(language: Language, vocabulary: Vocabulary, entrie
   }
   const stemmed = (words: string[]) => words.map((word) => stem(word, endings));
 
+  // As one phrase, `vegetable glycerine` would hide the word that makes it green.
+  const sourceWords = new Set(vocabulary.plantSource.map((phrase) => stemmed(wordsOf(phrase)).join(' ')));
+  const statesSource = (words: string[]) => stemmed(words).some((word) => sourceWords.has(word));
+
   entries.forEach((entry, index) => {
     for (const words of aliasesOf(entry, language).map(wordsOf)) {
+      if (entry.origin === 'either' && entry.category === 'substance' && statesSource(words)) continue;
       claim(exact, words, index);
       claim(stems, stemmed(words), index);
       // `mono & diglycerides` reaches the index without its conjunction.

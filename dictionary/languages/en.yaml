@@ -44,7 +44,7 @@ imitation: alternative | substitute | imitation | analogue | analog | replacer |
 likeness: style | type
 vegetarian: vegetarian | veggie
 plantSource: >
-  plant | vegetal | plant origin | vegetable origin | plant source | vegetable source | plant derived | vegetable derived |
+  plant | vegetable | vegetal | plant origin | vegetable origin | plant source | vegetable source | plant derived | vegetable derived |
   vegetable based | non animal | microbial | fungal | bacterial | synthetic | botanical
 from: from | derived from | obtained from | sourced from | source | extracted from
 and: and | or | and or | plus

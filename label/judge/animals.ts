@@ -24,6 +24,14 @@ export function isMicrobialRennet(food: IngredientTerm, marker: Term): boolean {
   return food.ingredient.id === RENNET && (marker.role === 'vegetarian' || marker.role === 'plantSource');
 }
 
+/** `cheddar flavour` is what vegan cheese is made with, so it is really made both ways. */
+function flavouringNamedAfter({ ingredient }: IngredientTerm, terms: Term[]): Term | undefined {
+  const isCheese =
+    ingredient.kind === 'dairy' && (ingredient.id === 'cheese' || ingredient.vegetarian !== undefined);
+  if (!isCheese || terms.some(({ role }) => role === 'from')) return undefined;
+  return terms.find((term) => term.ingredient?.id === 'flavouring');
+}
+
 /** What, among an item's own words, explains away the animal word at `at`. */
 export function excuseFor(terms: Term[], at: number): Excuse | undefined {
   const food = terms[at];
@@ -48,6 +56,8 @@ export function excuseFor(terms: Term[], at: number): Excuse | undefined {
   // `chicken style pieces`, `tipo cheddar`; but `Greek style yogurt` is yogurt.
   const likeness = neighbour(terms, at, -towardsSource as 1 | -1);
   if (likeness?.role === 'likeness') return { kind: 'imitation', by: likeness };
+  const flavouring = flavouringNamedAfter(food, terms);
+  if (flavouring) return { kind: 'imitation', by: flavouring };
   const marker = terms.find(
     (term) =>
       term.role === 'imitation' ||

@@ -1,5 +1,5 @@
 import { isAllergen, isImitated, lexiconOf } from '@/dictionary/lexicon';
-import { isAnimal, isConjunction, isHead, isUnknown, type Term } from '../match/term';
+import { isAnimal, isConjunction, isHead, isUnknown, namesIngredient, type Term } from '../match/term';
 import type { Group, Node } from '../parse/tree';
 import type { Range } from '../types';
 import { isMicrobialRennet } from './animals';
@@ -167,7 +167,7 @@ function withParts(own: Judged, parts: Judged[], groups: Group[], quote: Quote):
 function judgeNode(node: Node, next: Node | undefined, context: Context): Judged[] {
   const groups = node.groups.filter((group) => !namesOnlyPlaces(group, node));
   const inner = groups.flatMap(({ nodes }) => nodes);
-  const stated = [...inner.slice(0, 2), ...(next && context.parent ? [next] : [])]
+  const stated = [...inner.slice(0, 2), ...(next && !next.terms.some(namesIngredient) ? [next] : [])]
     .map(sourceStatedBy)
     .find(Boolean);
   const footnoted = node.terms

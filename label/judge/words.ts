@@ -68,6 +68,12 @@ export function judgeWords(written: Term[], quote: Quote, statedSource?: Term): 
   const hasUnknown = terms.some(isUnknown);
   let heads = terms.filter(isHead);
   if (heads.length === 0 && !hasUnknown) heads = terms.filter(namesIngredient).slice(-1);
+  // Without its accent `épices` is also `épicés`, but in `extrait d'épices` it must be the food.
+  if (heads.every(({ ingredient }) => ingredient.category === 'form')) {
+    heads = terms
+      .filter(namesIngredient)
+      .filter((term) => heads.includes(term) || term.ingredient.category === 'crop');
+  }
   if (heads.length === 0 && !hasUnknown) return undefined;
 
   const verdict = (

@@ -33,7 +33,10 @@ function isHeading(terms: Term[], at: number): boolean {
   if (before?.kind === 'mark' && !startsLine(terms[at])) return false;
   if (after?.kind === 'colon') return true;
   if (!after || after.kind === 'close' || after.role === 'from') return false;
-  const isQualified = before?.kind === 'word' && before.role === 'modifiers' && terms[at].gap !== 'block';
+  const isQualified =
+    before?.kind === 'word' &&
+    (before.role === 'modifiers' || (before.role === 'links' && !startsLine(terms[at]))) &&
+    terms[at].gap !== 'block';
   const isInList = (before?.kind === 'word' || before?.kind === 'comma') && !startsLine(terms[at]);
   return !isQualified && !(isInList && after.kind !== 'word');
 }
@@ -56,7 +59,9 @@ function kindOpenedAt(terms: Term[], at: number, current: Clause, depth: number)
   if (term.repair?.certainty === 'near' && kind !== 'traces' && kind !== 'contains') return undefined;
   if (kind !== 'contains') return kind;
   const isAmountPhrase = terms.slice(at + 1, at + 1 + AMOUNT_LOOKAHEAD).some(isAmountBefore(terms, at));
-  const withinTraces = current.kind === 'traces' && !current.terms.some(isHead);
+  // `May contain cereals containing gluten, milk`
+  const isOfGluten = terms.slice(at + 1, at + 3).some(({ ingredient }) => ingredient?.id === 'gluten');
+  const withinTraces = current.kind === 'traces' && (isOfGluten || !current.terms.some(isHead));
   return depth > 0 || withinTraces || (isAmountPhrase && current.kind !== 'traces') ? undefined : kind;
 }
 

@@ -1,4 +1,4 @@
-import { isAllergen } from '@/dictionary/lexicon';
+import { isAllergen, isTableNutrient } from '@/dictionary/lexicon';
 import { isHead, isUnknown, type Term } from '../match/term';
 
 /** What a stretch of text offers towards being an ingredient list. */
@@ -7,6 +7,8 @@ export interface Evidence {
   items: number;
   /** Those among them that name salt, sugar, an additive or the like, as recipes and slogans seldom do. */
   substances: number;
+  /** Those that name only what a nutrition table names too. */
+  nutrients: number;
   /** Parts that read as something else. */
   others: number;
 }
@@ -63,13 +65,14 @@ export function kindOfSegment(segment: Term[]): SegmentKind {
 }
 
 export function weigh(terms: Term[]): Evidence {
-  const evidence = { items: 0, substances: 0, others: 0 };
+  const evidence = { items: 0, substances: 0, nutrients: 0, others: 0 };
   for (const segment of segmentsOf(terms)) {
     const kind = kindOfSegment(segment);
     if (kind === 'other') evidence.others += Math.ceil(segment.filter(isUnknown).length / 4) || 1;
     if (kind !== 'item') continue;
     evidence.items++;
-    if (segment.some(namesSubstance)) evidence.substances++;
+    if (segment.every(({ ingredient }) => !ingredient || isTableNutrient(ingredient))) evidence.nutrients++;
+    else if (segment.some(namesSubstance)) evidence.substances++;
   }
   return evidence;
 }
@@ -80,7 +83,8 @@ export function namesSubstance(term: Term): boolean {
 }
 
 /** Unmistakably a list, with no heading to say so. */
-export function isClearList({ items, substances, others }: Evidence): boolean {
+export function isClearList({ items, substances, nutrients, others }: Evidence): boolean {
+  if (nutrients * 2 >= items) return false;
   return items > others && (items >= 7 || (items >= 4 && substances >= 1) || (items >= 3 && substances >= 2));
 }
 

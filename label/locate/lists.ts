@@ -1,8 +1,15 @@
-import { isHead, isUnknown, type Term } from '../match/term';
+import { isAmount, isHead, isUnknown, type Term } from '../match/term';
 import type { LabelNote } from '../types';
 import { cutClauses, type Clause } from './clauses';
-import { isClearList, listWithin, weigh } from './evidence';
-import { breaksOff, continuesStatement, isDenial, lastOf, listAfterStatement } from './statements';
+import { isClearList, listWithin, weigh, type Evidence } from './evidence';
+import {
+  breaksOff,
+  continuesStatement,
+  isDenial,
+  lastOf,
+  listAfterStatement,
+  listsFoods,
+} from './statements';
 
 export interface List {
   terms: Term[];
@@ -20,6 +27,25 @@ export interface Located {
 
 /** The share of a photo's words that a short list with no heading must make up. */
 const MOST_OF_THE_TEXT = 0.7;
+
+/** Whether a clause after a list's full stop or gap is more of it. Within a block the stop may be a misread comma. */
+function continuesList(
+  { items, nutrients, others }: Evidence,
+  terms: Term[],
+  start: Clause['start'],
+): boolean {
+  if (start === 'block') return items > nutrients && items >= others;
+  const hasCommas = terms.some(({ kind }) => kind === 'comma');
+  // `Cocoa solids: 30%` and `Rich in fibre` repeat what the list has said.
+  const isRemark =
+    !hasCommas &&
+    terms.some((term) => isAmount(term) || term.role === 'links' || term.role === 'with') &&
+    terms.every(
+      ({ ingredient }) =>
+        !ingredient || (ingredient.origin === 'plant' && ingredient.category !== 'substance'),
+    );
+  return items > 0 && !isRemark && items * (hasCommas ? 2 : 1) >= others;
+}
 
 /** Walks the clauses in order, since what a sentence is depends on what came before it. */
 class Locator {
@@ -66,11 +92,15 @@ class Locator {
   }
 
   private readStatement({ kind, terms, start }: Clause): void {
+    // `Mixed leaves. Contains in variable proportions: lettuce, endive`
+    if (kind === 'contains' && (this.open || !this.hasHeading) && listsFoods(terms))
+      return this.extendList(terms);
     const interrupts =
       start === 'cut' && this.open && this.open.terms.length > 0 && breaksOff(this.open.terms);
     const resumesAt = listAfterStatement(terms);
     const rest = resumesAt === undefined ? [] : terms.slice(resumesAt);
-    const goesOn = rest.length > 0 && (interrupts || isClearList(weigh(rest)));
+    const evidence = weigh(rest);
+    const goesOn = rest.length > 0 && (interrupts || (isClearList(evidence) && evidence.substances > 1));
     const statement = terms.slice(0, goesOn ? resumesAt : undefined);
     if (kind === 'traces') this.found.notes.push({ kind: 'may_contain', terms: statement });
     else this.found.allergenStatements.push(statement);
@@ -101,15 +131,17 @@ class Locator {
 
     if (awaitsItems && (evidence.items > 0 || start === 'sentence' || evidence.others <= 1))
       return this.extendList(terms);
-    if (isLeadIn || (isDenial(terms) && (this.open || this.hasHeading || terms.length < this.termCount)))
+    const isTitle = runsOn && next.kind === 'heading' && !this.open && !isClearList(evidence);
+    if (
+      isLeadIn ||
+      isTitle ||
+      (isDenial(terms) && (this.open || this.hasHeading || terms.length < this.termCount))
+    )
       return;
-    if (this.open ? evidence.items >= Math.max(1, evidence.others) : this.opensList(terms))
+    if (this.open ? continuesList(evidence, terms, start) : this.opensList(terms))
       return this.extendList(terms);
     if (this.open && start === 'sentence' && this.isStrayItem(terms, next)) return this.extendList(terms);
-    if (this.open && evidence.others > 1) {
-      this.open.endedByStatement = true;
-      this.open = undefined;
-    }
+    if (evidence.others > (start === 'block' ? 1 : 2)) this.open = undefined;
     this.searchOtherText(terms);
   }
 
@@ -126,14 +158,28 @@ class Locator {
     const evidence = weigh(terms);
     if (isClearList(evidence)) return true;
     if (this.found.lists.length > 0) return false;
-    const { items, substances, others } = evidence;
+    const { items, substances, nutrients, others } = evidence;
     if (this.isPhoto) {
       const standsAlone = terms.length >= this.termCount * MOST_OF_THE_TEXT && !this.hasHeading;
-      return standsAlone && others < items && (items >= 3 || (items === 2 && substances > 0));
+      // Badly read print is still a list where it has many separators and some plain ingredients.
+      const isDamagedList =
+        !this.hasHeading && items - nutrients >= 4 && substances >= 2 && items * 2 >= others;
+      return (
+        isDamagedList ||
+        (standsAlone &&
+          others < items &&
+          items > nutrients &&
+          (items >= 3 || (items === 2 && substances > 0)))
+      );
     }
-    if (this.hasHeading) return items > Math.max(1, others);
-    if (!this.hasOtherText) return terms.some((term) => term.kind === 'word' || term.ingredient);
-    return items > others || (items > 0 && terms === this.clauses[0].terms);
+    if (this.hasHeading) return items > Math.max(1, others) && substances > 0;
+    const isProse = others > Math.max(2, items) && !terms.some(({ kind }) => kind === 'comma');
+    if (!this.hasOtherText) return !isProse && terms.some(({ kind }) => kind === 'word');
+    const foods = items - nutrients;
+    const isTable = nutrients > 0 && nutrients >= foods;
+    if (terms !== this.clauses[0].terms) return !isTable && foods > Math.max(1, others);
+    const isWhole = lastOf(terms).kind === 'stop' || terms.some(({ kind }) => kind === 'comma');
+    return !isTable && foods > 0 && (isWhole ? foods * 2 >= others : others === 0);
   }
 
   private searchOtherText(terms: Term[]): void {

@@ -29,13 +29,21 @@ export function continuesStatement(statement: Term[], clause: Clause): boolean {
   return heads.length > 0 && !clause.terms.some((term) => namesOtherFood(term) || term.kind === 'colon');
 }
 
+/** Whether what a product `contains` is its ingredients rather than its allergens. */
+export function listsFoods(terms: Term[]): boolean {
+  const foods = segmentsOf(terms).filter((segment) => segment.some(isHead));
+  const others = foods.filter((segment) => segment.some(namesOtherFood)).length;
+  return others >= 3 && others * 3 >= foods.length * 2;
+}
+
 /** Where a list picks up again after a statement in its midst: `may contain nuts, sugar, whey`. */
 export function listAfterStatement(terms: Term[]): number | undefined {
   const segments = segmentsOf(terms);
   const resumesAt = segments.findIndex((segment, at) => at > 0 && segment.some(namesOtherFood));
   if (resumesAt < 0) return undefined;
   const rest = segments.slice(resumesAt).flat();
-  const isPlainIngredient = (term: Term) => namesSubstance(term) || (isAnimal(term) && isProcessed(term));
+  const isPlainIngredient = (term: Term) =>
+    (namesSubstance(term) && term.ingredient?.category !== 'form') || (isAnimal(term) && isProcessed(term));
   return rest.some(isPlainIngredient) ? terms.length - rest.length : undefined;
 }
 
@@ -48,7 +56,8 @@ function isProcessed(term: Term): boolean {
 export function isDenial(terms: Term[]): boolean {
   const words = terms.filter(({ kind }) => kind === 'word');
   if (words.length === 0) return false;
-  if (lastOf(words).role === 'free') return !words.some(namesSubstance);
+  if (lastOf(words).role === 'free')
+    return words.every((word) => !isHead(word) || isAllergen(word.ingredient));
   const opener = words.findIndex(({ role }) => role === 'without');
   if (opener < 0 || words.slice(0, opener).some(isHead)) return false;
   const [firstSegment] = segmentsOf(terms.slice(terms.indexOf(words[opener])));

@@ -15,7 +15,7 @@ function parseNumber(key: string) {
 }
 
 export function looksNumbered(key: string): boolean {
-  return parseNumber(key) !== undefined;
+  return PREFIX.test(key) || parseNumber(key) !== undefined;
 }
 
 /** The index after `(ii)`, `(e)` or ` b`, and the letter found there. */

@@ -1,6 +1,8 @@
 import type { Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 
+import { isEverydayAnimal } from './term';
+
 const LONGEST_PIECE = 32;
 const LONGEST_WORD = 80;
 const SHORTEST_PARTIAL_PIECE = 4;
@@ -53,7 +55,10 @@ export function splitCompound(word: string, lexicon: Lexicon): string[] | undefi
   // Short pieces alone spell too many unrelated words.
   const isSolid = (piece: string) =>
     piece.length > 3 || (piece.length === 3 && lexicon.exact(piece)?.ingredient);
-  const endsLoosely = ['links', 'and', 'with'].includes(lexicon.word(pieces[pieces.length - 1])?.role ?? '');
+  const isLink = (piece: string) => ['links', 'and', 'with'].includes(lexicon.word(piece)?.role ?? '');
+  const endsLoosely =
+    isLink(pieces[pieces.length - 1]) ||
+    (isLink(pieces[0]) && !isEverydayAnimal(lexicon.word(pieces[1] ?? '')?.ingredient));
   const solidLetters = pieces.filter(isSolid).join('').length;
   return solidLetters * 2 >= word.length && !(endsLoosely && word.length < 8) ? pieces : undefined;
 }

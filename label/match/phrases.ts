@@ -2,7 +2,7 @@ import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 import { LANGUAGES } from '@/dictionary/types';
 import { startsLine, type Token } from '../text/tokens';
-import { termOf, type Term } from './term';
+import { isEverydayAnimal, termOf, type Term } from './term';
 
 const LONGEST_PHRASE = 12;
 const SHORTEST_FOREIGN_KEY = 4;
@@ -19,11 +19,16 @@ export interface Match {
 
 const isWordLike = (token: Token) => token.kind === 'word' || token.kind === 'number';
 
+/** A word that only ever begins a longer name, as `mono` does. */
+function isPrefix({ kind, key, language }: Token): boolean {
+  return kind === 'word' && languagesOfWord().has(key) && !lexiconOf(language).word(key);
+}
+
 /** Punctuation that can stand within a name: `beurre* de cacao`, `FD&C`, `No. 40`, `mono-, di- and …`. */
 function isInnerPunctuation(token: Token, before: Token): boolean {
   if (token.kind === 'mark' || token.key === '&' || token.key === '/') return before.kind === 'word';
   if (token.kind === 'stop') return before.kind === 'word' && before.key.length <= 2;
-  return token.kind === 'comma' && before.hyphenated;
+  return token.kind === 'comma' && (before.hyphenated || isPrefix(before));
 }
 
 /** Whether a word may be a piece of a longer one. `de`, `e` and their like would join up by accident. */
@@ -89,6 +94,11 @@ export function matchesAt(tokens: Token[], start: number): Match[] {
 
 function toTerm(tokens: Token[], start: number, { end, key, meaning, lexicon }: Match): Term {
   const term = termOf(tokens[start], tokens[end - 1], key, meaning);
+  // A short word that is some meat or fish in another language is more often a misreading.
+  const isBorrowed = lexicon.language !== term.language && key.length <= SHORTEST_FOREIGN_KEY;
+  if (isBorrowed && meaning.ingredient?.kind && !isEverydayAnimal(meaning.ingredient)) {
+    term.repair = { word: key, certainty: 'doubtful' };
+  }
   let brokenByLine = false;
   for (let at = start + 1; at < end; at++) {
     if (!term.repair || term.repair.certainty === 'confusion') term.repair = tokens[at].repair ?? term.repair;

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import { LANGUAGES, type Ingredient } from '@/dictionary/types';
 import type { Repair, Token } from '../text/tokens';
@@ -6,10 +7,12 @@ import { splitCompound, splitEnds } from './compounds';
 import { undoConfusions } from './confusions';
 import { nearestHeading, nearestWords } from './nearness';
 import { matchesAt } from './phrases';
+import { isEverydayAnimal } from './term';
 
 const CONTEXT_WORDS = 3;
 /** Below this, changing any one letter of an ordinary word spells some animal. */
 const DISTINCTIVE_LENGTH = 6;
+const SHORTEST_RUN_TOGETHER = 13;
 const LATIN_WORD = /^[a-z0-9]+$/;
 const DIGITS_AT_ENDS = /^\d+|\d+$/g;
 
@@ -68,6 +71,8 @@ function byConfusion(tokens: Token[], at: number, readings: string[], lexicon: L
 }
 
 function byConfusedCompound(token: Token, readings: string[], lexicon: Lexicon): Token[] | undefined {
+  if (lexicon.joiners.length === 0 && token.key.length < SHORTEST_RUN_TOGETHER && !/\d/.test(token.key))
+    return undefined;
   for (const word of readings) {
     const pieces = splitCompound(word, lexicon);
     if (pieces?.every((piece) => piece.length > 3 || token.key.includes(piece))) {
@@ -82,7 +87,12 @@ function byNearness(tokens: Token[], at: number, lexicon: Lexicon): Token | unde
   const fit = worstFit(tokens, at, nearestWords(token.key, lexicon));
   if (!fit) return undefined;
   const lostLetter = fit.key.length > token.key.length;
-  const isWeak = fit.words === 1 && !lostLetter && token.key.length < DISTINCTIVE_LENGTH;
+  const isRemote = distance(fit.key, token.key) > 1;
+  if (isRemote && fit.words === 1 && fit.ingredient?.origin === 'either' && !fit.ingredient.eNumber)
+    return undefined;
+  const isShort = token.key.length < DISTINCTIVE_LENGTH;
+  const isWeak =
+    fit.words === 1 && (isRemote || (isShort && !(lostLetter && isEverydayAnimal(fit.ingredient))));
   const certainty = fit.isAnimal && (fit.isContested || isWeak) ? 'doubtful' : 'near';
   return respelled(token, fit.key, { word: fit.key, certainty });
 }
@@ -94,6 +104,7 @@ function byKnownEnds(token: Token, lexicon: Lexicon): Token[] | undefined {
   const pieces = inPieces(token, [...before, rest, ...after]);
   const mended = rest.length > 3 && byNearness(pieces, before.length, lexicon);
   if (mended) pieces[before.length] = mended;
+  else if (lexicon.joiners.length === 0 && rest.length * 2 > token.key.length) return undefined;
   else if (lexicon.joiners.length === 0 && rest.length * 3 > token.key.length) {
     for (const piece of pieces)
       if (piece.key !== rest) piece.repair = { word: piece.key, certainty: 'doubtful' };

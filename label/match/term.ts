@@ -2,6 +2,9 @@ import type { Meaning } from '@/dictionary/meaning';
 import type { Ingredient, Role } from '@/dictionary/types';
 import type { Token } from '../text/tokens';
 
+const EVERYDAY_KINDS = ['dairy', 'egg', 'bee'];
+const EVERYDAY_IDS = ['beef', 'pork', 'chicken', 'lard', 'fish', 'tuna', 'ham', 'bacon'];
+
 /** A dictionary phrase, an unknown word or a punctuation mark. */
 export interface Term extends Token {
   ingredient: Ingredient | undefined;
@@ -50,6 +53,12 @@ export function isHead(term: Term): term is IngredientTerm {
 /** Stray letters are specks and logos more often than words. */
 export function isUnknown(term: Term): boolean {
   return term.kind === 'word' && !term.ingredient && !term.role && term.key.length > 2;
+}
+
+/** Milk, egg, honey and the common meats turn up in any list, so a short word near one is likely to be it. */
+export function isEverydayAnimal(ingredient: Ingredient | undefined): boolean {
+  if (!ingredient?.kind) return false;
+  return EVERYDAY_KINDS.includes(ingredient.kind) || EVERYDAY_IDS.includes(ingredient.id);
 }
 
 export function isConjunction(term: Term): boolean {

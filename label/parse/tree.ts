@@ -37,6 +37,15 @@ function colonGoesOn(frame: Frame, terms: Term[], commaAt: number): boolean {
   return next.some(isAdditive) && !next.some(({ role }) => role === 'classes');
 }
 
+/** `stabilisers - E415` */
+function isDashAfterClass(terms: Term[], at: number): boolean {
+  return (
+    '-–—'.includes(terms[at].key) &&
+    terms[at - 1]?.role === 'classes' &&
+    isAdditive(terms[at + 1] ?? terms[at])
+  );
+}
+
 export function parseList(terms: Term[]): Node[] {
   const closers = closingBrackets(terms);
   const root: Group = { nodes: [], closer: undefined, kind: 'bracket' };
@@ -76,7 +85,7 @@ export function parseList(terms: Term[]): Node[] {
       if (term.kind === 'word') closeWhile(isFilled);
     }
     if (term.kind === 'open') open('bracket', closers.get(at));
-    else if (term.kind === 'colon') open('colon', undefined);
+    else if (term.kind === 'colon' || isDashAfterClass(terms, at)) open('colon', undefined);
     else if (term.kind === 'comma') {
       closeWhile((frame) => frame.group.kind === 'colon' && !colonGoesOn(frame, terms, at));
     } else if (term.kind === 'stop') {
