@@ -10,6 +10,7 @@ module.exports = defineConfig([
   {
     ignores: [
       '**/dist/',
+      'bin/',
       'public/ocr/',
       'dictionary/bundled/',
       '.expo/',

@@ -7,26 +7,31 @@ import { InputError, loadRecogniser, scanPhoto, scanText } from './scan';
 type Row = { id?: unknown; text?: unknown; file?: unknown };
 
 export type Answer = { id: unknown } & (
-  | ({ ms: number } & (Reading | { rating: 'none'; items: [] }))
-  | { error: string }
+  ({ ms: number } & (Reading | { rating: 'none'; items: [] })) | { error: string }
 );
 
 function parseRow(line: string): Row {
   try {
     return Object(JSON.parse(line));
   } catch {
-    throw new InputError('This is not JSON. Each line must be one object, such as {"id":"a","text":"sugar, whey"}.');
+    throw new InputError(
+      'This is not JSON. Each line must be one object, such as {"id":"a","text":"sugar, whey"}.',
+    );
   }
 }
 
-async function scanRow({ text, file }: Row, folder: string): Promise<{ reading: Reading | null; ms: number }> {
+async function scanRow(
+  { text, file }: Row,
+  folder: string,
+): Promise<{ reading: Reading | null; ms: number }> {
   const timed = async (scan: () => Reading | null | Promise<Reading | null>) => {
     const started = performance.now();
     const reading = await scan();
     return { reading, ms: Math.round((performance.now() - started) * 10) / 10 };
   };
   if (typeof text === 'string' && !file) return timed(() => scanText(text));
-  if (typeof file !== 'string' || text) throw new InputError('A row needs either "text" or "file", as a string.');
+  if (typeof file !== 'string' || text)
+    throw new InputError('A row needs either "text" or "file", as a string.');
   await (await loadRecogniser()).warmUpRecogniser();
   return timed(() => scanPhoto(resolve(folder, file)));
 }
@@ -37,7 +42,10 @@ export async function* scanBatch(path: string): AsyncGenerator<Answer> {
     throw new InputError(`Cannot read ${path}.`);
   });
   warmUpReader();
-  for (const [index, line] of new TextDecoder().decode(bytes).split(/\r\n?|\n/).entries()) {
+  for (const [index, line] of new TextDecoder()
+    .decode(bytes)
+    .split(/\r\n?|\n/)
+    .entries()) {
     if (line.trim() === '') continue;
     let id: unknown = null;
     try {

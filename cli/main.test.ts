@@ -1,0 +1,56 @@
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const ROOT = join(__dirname, '..');
+const folder = mkdtempSync(join(tmpdir(), 'vegan-cli-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const scan = (...args) =>
+  spawnSync('npm', ['--prefix', ROOT, 'run', '-s', 'scan', '--', ...args], { cwd: folder, encoding: 'utf8' });
+
+test('a typed list gets a verdict, its cause and its items by colour', () => {
+  expect(scan('--text', 'sugar, whey, salt')).toMatchObject({
+    status: 0,
+    stdout: 'Not vegan\nContains whey\n\nAnimal (1)\n  whey\n\nPlant (2)\n  sugar\n  salt\n',
+  });
+});
+
+test("a photo is found from the user's folder", () => {
+  copyFileSync(join(ROOT, 'docs/label.jpg'), join(folder, 'my label.jpg'));
+  const { status, stdout } = scan('my label.jpg');
+  expect(status).toBe(0);
+  expect(stdout).toMatch(/^Not vegan\nContains whey/);
+});
+
+test('a batch answers each row in order, and a bad row stops no other', () => {
+  mkdirSync(join(folder, 'cases'));
+  writeFileSync(join(folder, 'cases/broken.jpg'), 'not a photo');
+  const rows = [
+    '{"id":"a","text":"sugar, whey"}',
+    'not JSON',
+    '{"id":"b","file":"broken.jpg"}',
+    '{"id":"c","text":""}',
+  ];
+  writeFileSync(join(folder, 'cases/rows.jsonl'), rows.join('\n'));
+  const { status, stdout } = scan('--batch', 'cases/rows.jsonl');
+  expect(status).toBe(1);
+  expect(JSON.parse(`[${stdout.trim().split('\n')}]`)).toMatchObject([
+    { id: 'a', rating: 'not_vegan', items: [{ status: 'green' }, { rawText: 'whey', status: 'red' }] },
+    { id: null, error: expect.stringMatching(/^Line 2: This is not JSON/) },
+    { id: 'b', error: expect.stringContaining('it is damaged') },
+    { id: 'c', rating: 'none', items: [] },
+  ]);
+});
+
+test.each([
+  ['a missing photo', ['gone.jpg'], 1, 'no such file'],
+  ['a missing batch', ['--batch', 'gone.jsonl'], 1, 'Cannot read gone.jsonl'],
+  ['too much text', ['--text', 'salt, '.repeat(9000)], 1, 'longer than 50000 characters'],
+  ['no input', [], 2, 'Usage:'],
+  ['an unquoted list', ['--text', 'sugar,', 'whey'], 2, 'in quotes'],
+  ['an unknown option', ['--fast'], 2, "'--fast'"],
+])('%s is refused on stderr', (_, args, status, message) => {
+  expect(scan(...args)).toMatchObject({ status, stdout: '', stderr: expect.stringContaining(message) });
+});

@@ -1,0 +1,68 @@
+import { parseArgs } from 'node:util';
+import { version } from '../package.json';
+import { scanBatch } from './batch';
+import { report } from './report';
+import { InputError, scanPhoto, scanText } from './scan';
+
+const HELP = `Rates an ingredient list: Vegan, Possibly vegan, Not vegan or Unknown.
+
+Usage:
+  vegan-scan PHOTO                 Read a JPEG, PNG or WebP photo of a label
+  vegan-scan --text "sugar, whey"  Read a typed list
+  vegan-scan --batch CASES.jsonl   Print one JSON line for each row
+  vegan-scan --help | --version
+
+A batch row has an "id" and either "text" or "file" (relative to the cases file).
+
+Exit status: 0 for any verdict, "No ingredient list found" included;
+1 if the input, or a row of it, cannot be used; 2 if the command is wrong.`;
+
+class UsageError extends Error {}
+
+function parseCommand() {
+  try {
+    return parseArgs({
+      allowPositionals: true,
+      options: {
+        text: { type: 'string', multiple: true, default: [] },
+        batch: { type: 'string', multiple: true, default: [] },
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean' },
+      },
+    });
+  } catch (error) {
+    throw new UsageError((error as Error).message);
+  }
+}
+
+async function printBatch(path: string) {
+  for await (const answer of scanBatch(path)) {
+    console.log(JSON.stringify(answer));
+    if (!('error' in answer)) continue;
+    console.error(answer.error);
+    process.exitCode = 1;
+  }
+}
+
+async function main() {
+  const { values, positionals: photos } = parseCommand();
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(version);
+  const { text: texts, batch: batches } = values;
+  if (photos.length + texts.length + batches.length !== 1)
+    throw new UsageError('Give one photo, one --text in quotes, or one --batch file.');
+  if (batches.length > 0) return printBatch(batches[0]);
+  console.log(report(texts.length > 0 ? scanText(texts[0]) : await scanPhoto(photos[0])));
+}
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
+main().catch((error: unknown) => {
+  if (!(error instanceof UsageError || error instanceof InputError)) throw error;
+  console.error(error instanceof UsageError ? `${error.message}\n\n${HELP}` : error.message);
+  process.exitCode = error instanceof UsageError ? 2 : 1;
+});

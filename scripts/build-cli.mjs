@@ -1,0 +1,21 @@
+// Bundles the command line when it is out of date. The dictionary must have been built.
+import { ROOT } from './run.mjs';
+import { whenStale } from './stale.mjs';
+
+const SOURCES = [
+  ...['cli', 'components/result', 'config', 'dictionary', 'i18n', 'label'],
+  ...['services/recognition', 'services/scanning', 'package.json'],
+];
+
+await whenStale('bin/.built', SOURCES, async () => {
+  const { build } = await import('esbuild');
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['cli/main.ts'],
+    outfile: 'bin/vegan-scan.cjs',
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+    banner: { js: '#!/usr/bin/env node' },
+  });
+});
