@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { reportError } from '@/services/crash-reports';
 import { createPhotoStore } from '@/services/photos';
 import { createRecogniser } from '@/services/recognition';
@@ -6,6 +6,7 @@ import { createSessionService } from '@/services/session';
 import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
 import { createSubscriptionService } from '@/services/subscription';
+import { sweep } from '@/services/sweep';
 
 function createServices() {
   const settings = createSettingsStore();
@@ -26,6 +27,7 @@ const ServicesContext = createContext<Services | null>(null);
 
 export function ServicesProvider({ children }: PropsWithChildren) {
   const [services] = useState(createServices);
+  useEffect(() => void sweep(services), [services]);
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 

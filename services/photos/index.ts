@@ -1,7 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoStore } from './types';
 
+/** The folders of the cache that copies of photos are written to. */
+const TEMPORARY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Share'];
+
+function deleteQuietly(locate: () => File | Directory) {
+  try {
+    locate().delete();
+  } catch {
+    // Already gone.
+  }
+}
+
 export function createPhotoStore(): PhotoStore {
+  // modules/no-backup keeps this folder out of iCloud by its name.
   const folder = new Directory(Paths.document, 'photos');
 
   return {
@@ -23,12 +35,10 @@ export function createPhotoStore(): PhotoStore {
     toDataUri: async (uri) => `data:image/jpeg;base64,${await new File(uri).base64()}`,
     discard(uri) {
       // Only the cache holds our copies. Any other address could be the user's own photo.
-      if (!uri.startsWith(Paths.cache.uri)) return;
-      try {
-        new File(uri).delete();
-      } catch {
-        // Already gone.
-      }
+      if (uri.startsWith(Paths.cache.uri)) deleteQuietly(() => new File(uri));
+    },
+    discardAll() {
+      for (const name of TEMPORARY_FOLDERS) deleteQuietly(() => new Directory(Paths.cache, name));
     },
   };
 }

@@ -34,5 +34,7 @@ export function createPhotoStore(): PhotoStore {
       });
     },
     discard: (uri) => URL.revokeObjectURL(uri),
+    // Temporary copies are object URLs, which end with their page.
+    discardAll() {},
   };
 }

@@ -12,6 +12,8 @@ export interface PhotoStore {
   toDataUri(uri: string): Promise<string>;
   /** Deletes a temporary copy made by the camera, the picker or `preparePhoto`. Never throws. */
   discard(uri: string): void;
+  /** Deletes every temporary copy, those of earlier launches too. Never throws. */
+  discardAll(): void;
 }
 
 /** A temporary file from the camera or the picker. */
