@@ -16,6 +16,8 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     permissions: ['camera'],
+    // A worker would hide requests from `page.route`. The offline tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

@@ -3,19 +3,22 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { dirname, join } from 'node:path';
 import { ROOT } from './run.mjs';
 
-function filesUnder(path) {
+export function filesUnder(path) {
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
     .sort()
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
+export function digestOf(files) {
+  const hash = createHash('sha256');
+  for (const file of files) hash.update(readFileSync(file));
+  return hash.digest('hex');
+}
+
 /** Calls `build` unless `stamp`, a file kept beside its output, shows that it has run on these inputs. */
 export async function whenStale(stamp, inputs, build) {
-  const hash = createHash('sha256');
-  for (const file of inputs.flatMap((input) => filesUnder(join(ROOT, input))))
-    hash.update(readFileSync(file));
-  const digest = hash.digest('hex');
+  const digest = digestOf(inputs.flatMap((input) => filesUnder(join(ROOT, input))));
   const stampPath = join(ROOT, stamp);
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === digest) return;
   await build();

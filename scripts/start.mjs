@@ -2,6 +2,7 @@
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import './setup.mjs';
+import { makeAvailableOffline } from './offline.mjs';
 import { ROOT, run } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -9,6 +10,7 @@ const SOURCES = [
   ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
   ...['dictionary', 'patches', 'public', 'global.css', 'package-lock.json'],
   ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+  ...['scripts/offline.mjs', 'scripts/offline-worker.js'],
 ];
 
 const port = Number(process.env.PORT || 8080);
@@ -17,11 +19,12 @@ if (!Number.isInteger(port) || port < 0 || port > 65535) {
   process.exit(1);
 }
 
-await whenStale('dist/.built', SOURCES, () =>
+await whenStale('dist/.built', SOURCES, () => {
   run('npx', ['expo', 'export', '--platform', 'web'], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  }),
-);
+  });
+  makeAvailableOffline(join(ROOT, 'dist'));
+});
 
 // Imported late, since a fresh clone has no packages until the set-up has run.
 const { default: sirv } = await import('sirv');
