@@ -6,6 +6,7 @@ export const common = {
   retake: 'Retake',
   retry: 'Try again',
   save: 'Save',
+  scan: 'Scan',
   saveFailed: "Couldn't save that. Free up some storage and try again.",
   goToScan: 'Scan a label',
   notFound: { title: 'Nothing here', message: 'This link leads nowhere in the app.' },

@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 export default function SettingsRoute() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('scan.settings')} leave="back">
+    <Screen title={t('scan.settings')}>
       <AccountCard />
     </Screen>
   );

@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { BottomBar } from '@/components/tabs/BottomBar';
+import { useTheme } from '@/hooks/useTheme';
+
+export default function TabsLayout() {
+  const { colors } = useTheme();
+  return (
+    <Tabs
+      backBehavior="none"
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
+      tabBar={({ state, navigation }) => (
+        <BottomBar current={state.routes[state.index]?.name} onSelect={(tab) => navigation.navigate(tab)} />
+      )}
+    />
+  );
+}
