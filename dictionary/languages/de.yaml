@@ -2,13 +2,14 @@
 headFirst: false
 endings: en | em | er | es | e | n | s
 joiners: s | es | n | en | e | er
-headings: Zutaten | Zutat | Zutatenliste | Zutatenverzeichnis | Inhaltsstoffe | Zusammensetzung
+headings: Zutaten | Zutat | Zutatenliste | Zutatenverzeichnis | Inhaltsstoffe | Zusammensetzung | ernährungsphysiologische Zusatzstoffe
 mayContain: >
   kann | können | könnte | kann Spuren | kann Spuren von | kann enthalten | kann Spuren enthalten | kann auch | kann außerdem |
   das Produkt kann | Spuren | Spuren von | in Spuren | enthält Spuren | enthält Spuren von | enthält möglicherweise | mögliche Spuren |
   Spurenhinweis | produktionsbedingt | herstellungsbedingt | hergestellt in einem Betrieb | in einem Betrieb | in unserem Betrieb |
   im Betrieb werden | im gleichen Betrieb | im selben Betrieb | in einer Produktionsstätte | in einer Anlage | auf Anlagen |
-  auf einer Anlage | auf derselben Anlage | wir verarbeiten | verarbeitet auch | nicht geeignet für | nicht geeignet bei
+  auf einer Anlage | auf derselben Anlage | wir verarbeiten | verarbeitet auch | nicht geeignet für | nicht geeignet bei | Betrieb |
+  Fabrik | Produktionsstätte | Produktionslinie | Produktionsanlage
 contains: >
   enthält | Allergene | Allergen | Allergenhinweis | Allergiehinweis | Allergikerhinweis | Allergeninformation | Allergieinformation |
   Hinweis für Allergiker
@@ -26,7 +27,8 @@ stops: >
   Füllmenge | Abtropfgewicht | www | http | https | Verbraucherservice | Kundenservice | Losnummer | unter Schutzatmosphäre |
   Schutzatmosphäre | Achtung | Warnhinweis | kann bei übermäßigem Verzehr | Phenylalaninquelle | enthält eine Phenylalaninquelle |
   kann Aktivität und Aufmerksamkeit | kann die Aktivität | für Vegetarier geeignet | Öko-Kontrollstelle | DE-ÖKO | mehr erfahren |
-  Gesamtzuckergehalt | Pfand
+  Gesamtzuckergehalt | Pfand | analytische Bestandteile | Rohprotein | Rohfett | Rohasche | Fütterungsempfehlung | zulässige Tagesdosis |
+  erlaubte Tagesdosis | empfohlene Tagesdosis | enthält geringfügige Mengen
 nutrition: >
   Nährwerte | Nährwert | Nährwertangaben | Nährwertinformation | Nährwertinformationen | Nährwertdeklaration | Nährwerttabelle |
   durchschnittliche Nährwerte | Brennwert | Energie | Kalorien | kcal | kj | Kohlenhydrate | davon Zucker | davon gesättigte Fettsäuren |
@@ -50,7 +52,7 @@ from: aus | von | vom | gewonnen aus | hergestellt aus | auf Basis von | auf der
 and: und | oder | und oder | sowie | bzw | plus
 with: >
   mit | in | im | auf | davon | darunter | einschließlich | inkl | u a | unter anderem | angereichert mit | gefüllt mit | überzogen mit |
-  umhüllt von | versetzt mit | als
+  umhüllt von | versetzt mit | als | inklusive
 links: >
   der | die | das | den | dem | des | einer | eine | einem | einen | ein | zu | zum | zur | für | durch | nach | je | andere | anderen |
   anderer | weitere | sonstige
@@ -62,7 +64,8 @@ classes: >
   Geschmacksverstärker | Mehlbehandlungsmittel | Schaummittel | Geliermittel | Überzugsmittel | Feuchthaltemittel | Backtriebmittel |
   Triebmittel | Lockerungsmittel | Konservierungsstoff | Konservierungsmittel | Treibgas | Packgas | Komplexbildner | Stabilisator |
   Stabilisatoren | Süßungsmittel | Süßstoff | Zuckeraustauschstoff | Verdickungsmittel | Bindemittel | Gerinnungsmittel | Zusatzstoff |
-  Verarbeitungshilfsstoff
+  Verarbeitungshilfsstoff | Säurekorrektor | Stabilisierungsmittel | Spurenelement | Nährstoff | technologische Zusatzstoffe |
+  zootechnische Zusatzstoffe
 originPhrases: >
   Herkunft | Herkunftsland | Ursprung | Ursprungsland | hergestellt in | produziert in | angebaut in | abgefüllt in | verpackt in |
   abgepackt in | gefangen im | gefangen in | Fanggebiet | Erzeugnis aus | importiert aus
@@ -120,4 +123,8 @@ modifiers: >
   original | Qualität | Güteklasse | Premium | Spezial | Auslese | Sorte | Type | essbar | high oleic | ölsäurereich | reich | haltig |
   verschieden | divers | gesamt | zugesetzt | zugefügt | Zusatz | enthalten | verwendet | zum Färben | zur Färbung | zum Bestreuen |
   zum Frittieren | wasserfrei | Monohydrat | Dihydrat | Hydrat | Chelat | kristallin | g | mg | kg | ml | cl | Gramm | vol | Brix |
-  Blüten | gehackte | gehackten | gehackter | gebackene | gebackenen | gebackener | gebackenes | Rinde
+  Blüten | gehackte | gehackten | gehackter | gebackene | gebackenen | gebackener | gebackenes | Rinde | Käfighaltung | wachsig |
+  hitzebehandelt | thermisch behandelt | Pentahydrat | Heptahydrat | gentechnisch verändert | genetisch verändert |
+  ernährungsphysiologisch | deaktiviert | inaktiviert | elementar | isoliert | insgesamt | verdünnt | amorph | wässrig | resistent |
+  importiert | Milliarden | Millionen | Körpergewicht | mit hohem Ölsäuregehalt | hohem Ölsäuregehalt | Williams | natürlich vorkommend |
+  aus eigenem Betrieb | vom eigenen Betrieb | weißes

@@ -2,7 +2,9 @@
 headFirst: false
 endings: ies | es | s | e | y
 joiners: ''
-headings: ingredients | ingredient | ingredients list | ingredient list | list of ingredients | made from | made of | composition
+headings: >
+  ingredients | ingredient | ingredients list | ingredient list | list of ingredients | made from | made of | composition |
+  nutritional additives
 mayContain: >
   may contain | may also contain | might contain | can contain | could contain | may be present | traces of | trace of | traces |
   trace amounts | contains traces | may have come into contact | may have come in contact | made in a factory | made in a facility |
@@ -11,7 +13,8 @@ mayContain: >
   packed in a facility | packaged in a facility | packed in a factory | prepared in a facility | in a facility | in a factory |
   in an environment | on equipment | on shared equipment | on the same equipment | shared equipment | shared facility | on a line |
   on the same line | on lines | also handles | also processes | that handles | that processes | which handles | not suitable for |
-  unsuitable for | cannot guarantee
+  unsuitable for | cannot guarantee | factory | facility | facilities | production line | premises | manufactured on equipment |
+  processed on equipment | also produces | that also uses
 contains: >
   contains | contain | allergens | allergen | allergy advice | allergen advice | allergy information | allergen information |
   allergen statement | allergen declaration | allergy warning | allergen warning
@@ -29,7 +32,11 @@ stops: >
   copyright | all rights | batch no | lot no | lic no | packaged in a protective | packed in a protective | protective atmosphere |
   modified atmosphere | for allergens | see ingredients | ingredients in bold | warning | caution | excessive consumption |
   phenylketonurics | a source of phenylalanine | may have an adverse effect | bioengineered food | genetic engineering | suitable for vegetarians |
-  certified organic by | certified by | find out more | adds a trivial | adds a negligible | adds a dietarily | recycle
+  certified organic by | certified by | find out more | adds a trivial | adds a negligible | adds a dietarily | recycle |
+  analytical constituents | guaranteed analysis | typical analysis | crude protein | crude fat | crude fibre | crude fiber | crude ash |
+  feeding guide | feeding instructions | acceptable daily intake | not a significant source | insignificant source |
+  adds an insignificant | consumer advisory | consuming raw | refrigeration | keep tightly | keep sealed | cooking instructions |
+  recommended dose | recommended daily
 nutrition: >
   nutrition facts | nutrition | nutritional information | nutritional values | nutritional facts | supplement facts | typical values |
   average values | serving size | servings per | per serving | daily value | daily values | reference intake | energy | calories | kcal | kj |
@@ -48,7 +55,9 @@ plantSource: >
   vegetable based | non animal | microbial | fungal | bacterial | synthetic | botanical
 from: from | derived from | obtained from | sourced from | source | extracted from
 and: and | or | and or | plus
-with: with | in | including | containing | enriched with | fortified with | made with | coated with | filled with | preserved with | on | as | using
+with: >
+  with | in | including | containing | enriched with | fortified with | made with | coated with | filled with | preserved with | on | as | using |
+  includes | include
 links: of | the | a | an | for | to | by | its | their | other | each | at
 vitamin: vitamin | vit
 classes: >
@@ -58,7 +67,9 @@ classes: >
   flour treatment agent | flour improver | improver | dough conditioner | foaming agent | gelling agent | glazing agent | humectant |
   leavening | leavening agent | raising agent | preservative | preserving agent | propellant | packaging gas | sequestrant | stabiliser | stabilizer |
   stabilising agent | stabilizing agent | sweetener | thickener | thickening agent | vegetable gum | mineral salt | release agent | processing aid |
-  yeast nutrient | additive | binder | clouding agent | maturing agent | coagulant | agent
+  yeast nutrient | additive | binder | clouding agent | maturing agent | coagulant | agent | conditioner | food conditioner |
+  ph control agent | ph regulator | acidity corrector | nutrient | mineral nutrient | enriching substance | technological additive |
+  zootechnical additive | sensory additive | trace element
 originPhrases: product of | produce of | made in | produced in | grown in | packed in | origin | country of origin | imported from
 places: >
   eu | non eu | uk | usa | us | united states | united kingdom | britain | british | england | english | scotland | scottish | ireland |
@@ -77,7 +88,7 @@ places: >
   kenya | kenyan | ethiopia | ethiopian | uganda | tanzania | madagascan | mauritius | tahiti | tahitian | californian | florida |
   hawaii | hawaiian | idaho | vermont | alaska | alaskan | sicily | sicilian | tuscany | tuscan | calabria | calabrian | piedmont |
   modena | provence | normandy | brittany | seville | valencia | andalusia | mediterranean | atlantic | pacific | north sea | himalaya |
-  himalayan | kashmiri | assam | darjeeling | sichuan | szechuan | alpine | amazon
+  himalayan | kashmiri | assam | darjeeling | sichuan | szechuan | alpine | amazon | saigon | celtic | louisiana | genoa | genovese
 modifiers: >
   organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate |
   concentrated | puree | paste | pieces | flakes | refined | unrefined | natural | artificial | pure | red | green | white | black |
@@ -136,4 +147,11 @@ modifiers: >
   for flavour | for flavor | for tartness | for texture | for consistency | for dusting | for frying | for thickening | for leavening |
   for acidity | used | anhydrous | monohydrate | dihydrate | trihydrate | heptahydrate | hydrate | hydrated | hydrous | chelate |
   chelated | monobasic | dibasic | tribasic | crystalline | colloidal | elemental | buffered | usp | g | mg | mcg | kg | ml | cl | oz |
-  lb | iu | ppm | cfu | vol | brix | devitalised | devitalized | fine grained | inverted | rectified | inorganic | prebiotic
+  lb | iu | ppm | cfu | vol | brix | devitalised | devitalized | fine grained | inverted | rectified | inorganic | prebiotic | waxy |
+  supplement | pentahydrate | hexahydrate | tetrahydrate | genetically engineered | engineered | bioengineered | barn laid | barn reared |
+  expeller | naturally occurring | mineralised | mineralized | titrated | billion | million | proprietary | patented | diluted | granular |
+  prevents caking | prevents sticking | controls acidity | to control acidity | free flowing | to make free flowing | permitted |
+  handmade | degreased | imported | exhausted | spent | coated | resistant | nonnutritive | nutritive | nutritional | inactivated |
+  amorphous | electrolytic | aqueous | brand | types of | kinds of | after culturing | after pasteurization | after pasteurisation |
+  may be processed with alkali | own | in their own | acidity | aerial parts | short chain | japonica | body weight | sachet | overall |
+  spores

@@ -2,7 +2,7 @@
 headFirst: true
 endings: os | as | es | s | o | a | e
 joiners: ''
-headings: ingredientes | ingrediente | lista de ingredientes | composición
+headings: ingredientes | ingrediente | lista de ingredientes | composición | aditivos nutricionales
 mayContain: >
   puede contener | pueden contener | podría contener | también puede contener | puede tener | trazas | trazas de | contiene trazas |
   posibles trazas | posible presencia | eventual presencia | elaborado en una fábrica | elaborado en una planta |
@@ -10,7 +10,8 @@ mayContain: >
   elaborado en un establecimiento | fabricado en una planta | fabricado en instalaciones | fabricado en una línea | procesado en equipos |
   procesado en una planta | envasado en una planta | en una fábrica | en una planta | en instalaciones | en unas instalaciones |
   en un obrador | en equipos que | en líneas que | en la misma línea | que también procesa | que también procesan | que procesa |
-  donde se procesa | donde se procesan | donde se manipulan | no apto para | no recomendado para
+  donde se procesa | donde se procesan | donde se manipulan | no apto para | no recomendado para | fábrica | instalaciones |
+  línea de producción | se elabora en líneas | se elabora en equipos | este producto se elabora en | procesa productos
 contains: >
   contiene | contienen | que contiene | este producto contiene | alérgenos | alérgeno | información sobre alérgenos |
   información de alérgenos | declaración de alérgenos | aviso de alérgenos
@@ -29,7 +30,10 @@ stops: >
   contenido neto | cont net | cantidad neta | www | http | https | atención al cliente | atención al consumidor | marca registrada |
   número de lote | lote | registro sanitario | RGSEAA | RNPA | industria argentina | envasado en atmósfera | atmósfera protectora |
   envasado al vacío | ingredientes en negrita | advertencia | precaución | un consumo excesivo | fuente de fenilalanina |
-  fenilcetonúricos | puede tener efectos negativos | apto para vegetarianos | certificado por
+  fenilcetonúricos | puede tener efectos negativos | apto para vegetarianos | certificado por | componentes analíticos |
+  constituyentes analíticos | análisis garantizado | proteína bruta | grasa bruta | fibra bruta | ceniza bruta | ingesta diaria admisible |
+  ingesta diaria aceptable | no es fuente significativa | no es una fuente significativa | no aporta cantidades significativas |
+  porción servida | válido para | material reciclable | igual que todos los de origen vegetal | al igual que todos los de origen vegetal
 nutrition: >
   información nutricional | información nutrimental | declaración nutricional | declaración nutrimental | valores nutricionales |
   valor nutricional | valores medios | datos de nutrición | tabla nutricional | valor energético | contenido energético | energía |
@@ -54,7 +58,7 @@ from: >
 and: y | e | o | u | y o | más
 with: >
   con | en | al | a la | sobre | como | incluyendo | incluido | enriquecido con | enriquecida con | fortificado con | fortificada con |
-  adicionado con | adicionada con | elaborado con | recubierto de | cubierto con | bañado en
+  adicionado con | adicionada con | elaborado con | recubierto de | cubierto con | bañado en | incluye
 links: de | del | el | la | los | las | un | una | a | por | para | su | sus | otro | otra | otros | otras | cada
 vitamin: vitamina | vitaminas | vit
 classes: >
@@ -68,7 +72,8 @@ classes: >
   mejorador de harina | acondicionador de masa | espumante | gelificante | agente de recubrimiento | agentes de recubrimiento |
   agente de glaseado | humectante | gasificante | leudante | leudante químico | leudantes químicos | impulsor | conservador |
   conservante | preservante | gas propelente | gas de envasado | secuestrante | estabilizante | estabilizador | edulcorante | endulzante |
-  espesante | coagulante | aglutinante | aditivo | coadyuvante | agente | ACI | CONS | EST | ESP | EDU
+  espesante | coagulante | aglutinante | aditivo | coadyuvante | agente | ACI | CONS | EST | ESP | EDU | antiendurecedor |
+  incrementador de volumen | corrector | nutriente | oligoelemento | aditivo tecnológico | aditivo zootécnico
 originPhrases: >
   origen | país de origen | procedencia | producto de | hecho en | fabricado en | elaborado en | producido en | cultivado en |
   envasado en | importado de | capturado en | criado en | agricultura
@@ -128,4 +133,10 @@ modifiers: >
   exótico | oleico | alto oleico | varios | varias | variado | variedad | diverso | diferente | total | añadido | agregado | adicionado |
   utilizado | presente | para dar color | para conservar | para mantener la frescura | para freír | anhidro | monohidratado |
   monohidrato | dihidratado | hidratado | quelado | quelato | cristalino | monobásico | dibásico | tribásico | g | gr | mg | mcg | kg |
-  ml | cl | ui | ppm | gramo | vol | brix | pulpas | malteada | malteadas | malteados | marinados | marinadas
+  ml | cl | ui | ppm | gramo | vol | brix | pulpas | malteada | malteadas | malteados | marinados | marinadas | criadas en el suelo |
+  cría en suelo | camperas | ceroso | céreo | tratado térmicamente | tratada térmicamente | pentahidratado | heptahidratado |
+  modificado genéticamente | genéticamente modificado | suplemento | nutricional | conservado | desgerminado | ultrafiltrado |
+  bidestilado | amorfo | inactivado | elemental | electrolítico | acuoso | resistente | importado | permitido | diluido | de cadena corta |
+  de fuerza | extraído | hojuelado | marino | legítimo | peso corporal | IDA | millones | esporas | según | ley | RSA | aporte de |
+  de cultivo | naturalmente presente | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
+  Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp

@@ -2,7 +2,9 @@
 headFirst: true
 endings: ees | ee | es | s | e | x
 joiners: ''
-headings: ingrédients | ingrédient | liste des ingrédients | liste d'ingrédients | composition | ingrédients mis en œuvre
+headings: >
+  ingrédients | ingrédient | liste des ingrédients | liste d'ingrédients | composition | ingrédients mis en œuvre |
+  additifs nutritionnels
 mayContain: >
   peut contenir | peuvent contenir | peut également contenir | peut aussi contenir | peut éventuellement contenir | pourrait contenir |
   pouvant contenir | susceptible de contenir | traces | trace de | traces de | trace éventuelle | traces éventuelles | trace possible |
@@ -10,7 +12,8 @@ mayContain: >
   présence accidentelle | fabriqué dans un atelier | fabriqués dans un atelier | fabriquée dans un atelier | élaboré dans un atelier |
   préparé dans un atelier | produit dans un atelier | conditionné dans un atelier | dans un atelier | dans des ateliers | dans une usine |
   dans un établissement | dans un site | sur un site | dans un environnement | sur une ligne | sur des lignes | sur la même ligne |
-  sur une chaîne | qui utilise | qui utilise également | qui manipule | ne convient pas aux | déconseillé aux
+  sur une chaîne | qui utilise | qui utilise également | qui manipule | ne convient pas aux | déconseillé aux | atelier | usine |
+  ligne de production | ligne de fabrication | chaîne de production | susceptible de produire | atelier utilisant
 contains: >
   contient | contiennent | contenant | allergènes | allergène | allergènes présents | information allergènes | informations allergènes |
   présence de | présence d'
@@ -33,7 +36,10 @@ stops: >
   pour les allergènes | ingrédients en gras | les informations en gras | indiqués en gras | attention | avertissement |
   une consommation excessive | source de phénylalanine | peut avoir des effets indésirables | convient aux végétariens | certifié par |
   malgré tout le soin | malgré tous nos soins | malgré le soin | teneur totale en sucres | pourcentages exprimés | pensez au tri |
-  à recycler | l'abus d'alcool
+  à recycler | l'abus d'alcool | constituants analytiques | composants analytiques | cendres brutes | cellulose brute | protéines brutes |
+  matières grasses brutes | dose journalière admissible | source négligeable | rapport collagène | conditionné pour |
+  température de stockage | voir cachet | il se peut que | il se peut qu' | ne pas ajouter | ne pas dépasser | conseil de dilution |
+  tous les ingrédients ne proviennent
 nutrition: >
   valeurs nutritionnelles | valeur nutritionnelle | valeur nutritive | valeurs nutritives | informations nutritionnelles |
   information nutritionnelle | déclaration nutritionnelle | analyse nutritionnelle | repères nutritionnels | valeurs moyennes |
@@ -61,7 +67,7 @@ from: >
 and: et | ou | et ou | plus | ainsi que
 with: >
   avec | au | aux | à la | à l' | dont | dans | sur | y compris | enrichi en | enrichie en | additionné de | additionnée de | enrobé de |
-  enrobés de | fourré de | fourré à | garni de | nappé de | recouvert de | accompagné de
+  enrobés de | fourré de | fourré à | garni de | nappé de | recouvert de | accompagné de | inclut | incluant | comprenant
 links: de | du | des | d | le | la | les | l | un | une | à | en | par | pour | sa | ses | leur | leurs | autre | autres | chaque
 vitamin: vitamine | vitamines | vit
 classes: >
@@ -76,7 +82,7 @@ classes: >
   agent de levuration | conservateur | agent de conservation | agents de conservation | agent conservateur | gaz propulseur | propulseur |
   gaz d'emballage | séquestrant | stabilisant | stabilisateur | agent stabilisant | édulcorant | édulcorant intense | épaississant |
   agent épaississant | agent de texture | agents de texture | texturant | agent de démoulage | auxiliaire technologique | additif |
-  liant | coagulant | agent
+  liant | coagulant | agent | additif technologique | additif zootechnique | additif sensoriel | oligo-élément | nutriment
 originPhrases: >
   origine | origines | d'origine | pays d'origine | provenance | en provenance de | produit de | produit en | fabriqué en | fabriqué au |
   élaboré en | transformé en | cultivé en | cultivés en | cultivées en | récolté en | conditionné en | emballé en | importé de |
@@ -95,7 +101,7 @@ places: >
   lorraine | auvergne | savoie | corse | bourgogne | aquitaine | périgord | sud-ouest | pays basque | vendée | charentes |
   charentes-poitou | ardèche | jura | alpes | pyrénées | camargue | guérande | noirmoutier | île de ré | isigny | agen | dijon |
   espelette | menton | grenoble | sicile | piémont | toscane | calabre | modène | andalousie | méditerranée | atlantique |
-  atlantique nord-est | pacifique | océan | himalaya
+  atlantique nord-est | pacifique | océan | himalaya | afrique de l'ouest | française | jamaïque
 modifiers: >
   bio | biologique | agriculture biologique | issu de l'agriculture biologique | issue de l'agriculture biologique |
   issus de l'agriculture biologique | issues de l'agriculture biologique | ingrédients issus de l'agriculture biologique |
@@ -142,4 +148,10 @@ modifiers: >
   varié | variété | différent | plusieurs | total | t45 | t55 | t65 | t80 | t110 | t150 | ajouté | additionné | utilisé | présent |
   naturellement présent | pour la couleur | pour le goût | pour la texture | pour préserver la fraîcheur | fleurage | anhydre |
   monohydraté | dihydraté | hydraté | chélaté | cristallin | monobasique | dibasique | tribasique | g | gr | mg | kg | ml | cl | ui |
-  ppm | gramme | vol | brix | longs | fermentée | fermentées | fermentés | toastée | toastées | toastés | croustillante | croustillantes
+  ppm | gramme | vol | brix | longs | fermentée | fermentées | fermentés | toastée | toastées | toastés | croustillante | croustillantes |
+  élevage au sol | élevage en plein air | élevage en cage | élevé au sol | cireux | cireuse | traité thermiquement |
+  traitée thermiquement | pentahydraté | heptahydraté | supplément | nutritionnel | nutritionnelle | délipidé | mixte | titré | titrée |
+  breveté | épuisé | épuisée | dilué | parties aériennes | à haute teneur en acide oléique | riche en acide oléique | à haute teneur en |
+  proportions variables | de trempage | de gonflement | amorphe | élémentaire | aqueux | résistant | importé | autorisé | milliard |
+  million | poids corporel | affinage | surface | maritime | éventuellement | pourcentage | spores | williams | utilisé comme |
+  utilisée comme

@@ -2,14 +2,17 @@
 headFirst: true
 endings: he | hi | ia | ie | ii | io | a | e | i | o
 joiners: ''
-headings: ingredienti | ingrediente | elenco degli ingredienti | elenco ingredienti | lista degli ingredienti | composizione
+headings: >
+  ingredienti | ingrediente | elenco degli ingredienti | elenco ingredienti | lista degli ingredienti | composizione |
+  additivi nutrizionali
 mayContain: >
   può contenere | possono contenere | potrebbe contenere | può inoltre contenere | può anche contenere | tracce | tracce di |
   contiene tracce | possibili tracce | eventuali tracce | possibile presenza | eventuale presenza | non si esclude |
   prodotto in uno stabilimento | prodotti in uno stabilimento | confezionato in uno stabilimento | realizzato in uno stabilimento |
   lavorato in uno stabilimento | in uno stabilimento | in stabilimenti | nello stesso stabilimento | in un laboratorio | in un impianto |
   su impianti | su linee | sulla stessa linea | che utilizza | che utilizza anche | che lavora anche | in cui si lavorano |
-  in cui si utilizzano | non adatto a | non adatto ai | non adatto per
+  in cui si utilizzano | non adatto a | non adatto ai | non adatto per | stabilimento | fabbrica | linea di produzione |
+  linee di produzione
 contains: contiene | contengono | contenente | contenenti | allergeni | allergene | informazioni sugli allergeni
 amounts: >
   meno di | meno del | almeno | minimo | min | massimo | max | circa | in proporzione variabile | in proporzioni variabili | per cento |
@@ -25,7 +28,9 @@ stops: >
   https | servizio consumatori | servizio clienti | numero verde | marchio registrato | lotto | confezionato in atmosfera |
   atmosfera protettiva | confezionato sottovuoto | ingredienti in grassetto | avvertenze | attenzione | un consumo eccessivo |
   fonte di fenilalanina | può influire negativamente | adatto ai vegetariani | organismo di controllo | operatore controllato |
-  percentuali riferite | percentuali espresse | raccolta differenziata | non disperdere
+  percentuali riferite | percentuali espresse | raccolta differenziata | non disperdere | componenti analitici | tenori analitici |
+  proteina grezza | proteine grezze | grassi grezzi | fibra grezza | ceneri grezze | dose giornaliera ammissibile |
+  dose giornaliera accettabile | dose giornaliera consigliata | quantità trascurabili | valore nutritivo di riferimento
 nutrition: >
   valori nutrizionali | valore nutrizionale | valori nutritivi | informazioni nutrizionali | dichiarazione nutrizionale |
   tabella nutrizionale | valori medi | valore energetico | energia | calorie | kcal | kj | carboidrati | di cui zuccheri |
@@ -49,7 +54,7 @@ from: >
 and: e | ed | o | oppure | e o | più
 with: >
   con | in | al | allo | alla | all' | ai | agli | alle | su | di cui | tra cui | incluso | compreso | arricchito con | addizionato di |
-  addizionata di | ricoperto di | farcito con | come
+  addizionata di | ricoperto di | farcito con | come | include | comprende
 links: >
   di | d | del | dello | della | dell | dei | degli | delle | il | lo | la | l | i | gli | le | un | uno | una | a | ad | per | nel |
   nella | sul | suo | loro | altro | altra | altri | altre
@@ -62,7 +67,8 @@ classes: >
   agenti di trattamento della farina | miglioratore | agente schiumogeno | gelificante | agente di rivestimento | agenti di rivestimento |
   umidificante | umettante | agente lievitante | agenti lievitanti | lievitante | polveri lievitanti | conservante | gas propellente |
   propellente | gas d'imballaggio | sequestrante | stabilizzante | stabilizzatore | edulcorante | dolcificante | addensante | coagulante |
-  legante | additivo | coadiuvante tecnologico | agente
+  legante | additivo | coadiuvante tecnologico | agente | additivo nutrizionale | additivi tecnologici | additivi zootecnici |
+  oligoelementi | nutrienti
 originPhrases: >
   origine | paese di origine | paese d'origine | provenienza | prodotto in | fatto in | coltivato in | coltivati in | confezionato in |
   pescato in | allevato in | paese di coltivazione | paese di molitura | paese di mungitura | agricoltura
@@ -75,7 +81,7 @@ places: >
   colombia | australia | nuova zelanda | sicilia | siciliano | sardegna | calabria | calabrese | puglia | pugliese | campania | lazio |
   toscana | umbria | abruzzo | liguria | ligure | piemonte | piemontese | lombardia | veneto | trentino | alto adige | emilia romagna |
   modena | sorrento | amalfi | bronte | tropea | pachino | trapani | cervia | mediterraneo | adriatico | atlantico | pacifico | oceano |
-  himalaya
+  himalaya | genovese | Fucino
 modifiers: >
   bio | biologico | da agricoltura biologica | agricoltura biologica | ingredienti biologici | ingrediente biologico |
   proveniente da agricoltura biologica | provenienti da agricoltura biologica | coltivazione | biodinamico | equo | equosolidale |
@@ -118,4 +124,7 @@ modifiers: >
   stagione | tropicale | esotico | oleico | alto oleico | vari | varie | vario | varietà | diverso | totale | aggiunto | addizionato |
   utilizzato | presente | in superficie | per friggere | per spolvero | anidro | monoidrato | diidrato | idrato | chelato | cristallino |
   monobasico | bibasico | tribasico | g | gr | mg | mcg | kg | ml | cl | ui | ppm | grammo | vol | brix | polpe | affettata | affettate |
-  marinati | marinate
+  marinati | marinate | allevamento al suolo | allevamento a terra | allevamento all'aperto | allevamento in gabbia | allevato al suolo |
+  ceroso | trattato termicamente | trattata termicamente | pentaidrato | eptaidrato | geneticamente modificato | nutrizionale |
+  rigonfiante | inattivato | amorfo | elementare | acquoso | resistente | importato | diluito | glutinoso | di bosco | arancione |
+  invertito | complessivo | miliardi | milioni | peso corporeo | spore | williams | naturalmente presente

@@ -2,13 +2,14 @@
 headFirst: false
 endings: jes | je | en | es | e | s
 joiners: s | en | e
-headings: ingrediënten | ingrediënt | ingrediëntenlijst | ingrediëntendeclaratie | samenstelling
+headings: ingrediënten | ingrediënt | ingrediëntenlijst | ingrediëntendeclaratie | samenstelling | nutritionele toevoegingsmiddelen
 mayContain: >
   kan | kunnen | kan sporen | kan sporen van | kan sporen bevatten | kan sporen bevatten van | kan bevatten | kan ook | kan eventueel |
   dit product kan | sporen | sporen van | bevat sporen | bevat sporen van | bevat mogelijk | mogelijk sporen | mogelijke sporen |
   eventuele sporen | gemaakt in een bedrijf | gemaakt in een fabriek | geproduceerd in een bedrijf | geproduceerd in een fabriek |
   verpakt in een bedrijf | in een bedrijf | in een fabriek | in een omgeving | in een ruimte | in een bakkerij | in een werkplaats |
-  in een atelier | op een lijn | op dezelfde lijn | waar ook | waarin ook | niet geschikt voor
+  in een atelier | op een lijn | op dezelfde lijn | waar ook | waarin ook | niet geschikt voor | fabriek | productielijn |
+  productieruimte | productielocatie
 contains: bevat | dit product bevat | allergenen | allergeen | allergie-informatie | allergeneninformatie | allergie-info
 amounts: >
   minder dan | ten minste | minstens | minimaal | minimum | min | maximaal | maximum | max | ca | circa | ongeveer | procent |
@@ -23,7 +24,9 @@ stops: >
   verdeeld door | gedistribueerd door | geïmporteerd door | nettogewicht | netto inhoud | uitlekgewicht | www | http | https |
   klantenservice | consumentenservice | consumentenlijn | postbus | lotnummer | verpakt onder beschermende | beschermende atmosfeer |
   waarschuwing | let op | overmatig gebruik | bron van fenylalanine | kan de activiteit | kan bij overmatig gebruik |
-  geschikt voor vegetariërs | gecertificeerd door | NL-BIO | BE-BIO | statiegeld | waarvan toegevoegde suikers | waarvan toegevoegd zout
+  geschikt voor vegetariërs | gecertificeerd door | NL-BIO | BE-BIO | statiegeld | waarvan toegevoegde suikers | waarvan toegevoegd zout |
+  analytische bestanddelen | ruw eiwit | ruw vet | ruwe celstof | ruwe as | aanvaardbare dagelijkse inname | aanbevolen dagelijkse |
+  verwaarloosbare hoeveelheden
 nutrition: >
   voedingswaarde | voedingswaarden | gemiddelde voedingswaarde | voedingswaardevermelding | voedingsinformatie | energetische waarde |
   energie | calorieën | kcal | kj | koolhydraten | waarvan suikers | waarvan verzadigd | waarvan verzadigde vetzuren |
@@ -42,7 +45,9 @@ plantSource: >
   van niet dierlijke oorsprong | microbieel | microbiële | microbiologisch | bacterieel | bacteriële | synthetisch
 from: uit | van | afkomstig van | afkomstig uit | verkregen uit | gewonnen uit | gemaakt van | op basis van | bron
 and: en | of | en of | plus | evenals
-with: met | in | op | waarvan | waaronder | inclusief | o a | onder andere | verrijkt met | gevuld met | omhuld met | bereid met | als
+with: >
+  met | in | op | waarvan | waaronder | inclusief | o a | onder andere | verrijkt met | gevuld met | omhuld met | bereid met | als | incl |
+  omvat
 links: de | het | een | voor | door | te | ter | aan | per | ander | andere | overige
 vitamin: vitamine | vitaminen | vitamines | vit
 classes: >
@@ -51,7 +56,8 @@ classes: >
   smeltzout | verstevigingsmiddel | smaakversterker | meelverbeteraar | meelverbetermiddel | broodverbetermiddel | broodverbeteraar |
   verbetermiddel | schuimmiddel | geleermiddel | glansmiddel | bevochtigingsmiddel | bevochtiger | rijsmiddel | conserveermiddel |
   conserveringsmiddel | bewaarmiddel | drijfgas | verpakkingsgas | complexvormer | stabilisator | zoetstof | zoetstoffen |
-  verdikkingsmiddel | bindmiddel | stollingsmiddel | additief | additieven | hulpstof | hulpstoffen
+  verdikkingsmiddel | bindmiddel | stollingsmiddel | additief | additieven | hulpstof | hulpstoffen | conserverend | toevoegingsmiddel |
+  technologische toevoegingsmiddelen | zoötechnische toevoegingsmiddelen | sporenelementen | voedingsstof
 originPhrases: >
   herkomst | land van herkomst | oorsprong | land van oorsprong | product van | product uit | geproduceerd in | gemaakt in | geteeld in |
   verpakt in | gevangen in | gekweekt in | vangstgebied
@@ -105,4 +111,6 @@ modifiers: >
   speciaal | speciale | soort | eetbaar | eetbare | voedings | consumptie | tafel | keuken | bak | bakkers | patent | tuin | veld | bos |
   winter | zomer | tropisch | exotisch | oliezuurrijk | rijk | houdend | diverse | verschillende | totaal | totale | toegevoegd |
   toevoeging | bevatten | gebruikt | aanwezig | van nature | voor de kleur | watervrij | monohydraat | dihydraat | hydraat | chelaat |
-  kristallijn | g | gr | mg | mcg | kg | ml | cl | gram | brix
+  kristallijn | g | gr | mg | mcg | kg | ml | cl | gram | brix | wasachtig | warmtebehandeld | pentahydraat | heptahydraat |
+  genetisch gemodificeerd | nutritioneel | nutritionele | supplement | brokken | veresterd | elementair | geïnactiveerd | amorf | waterig |
+  resistent | geïmporteerd | verdund | miljard | miljoen | lichaamsgewicht | van nature aanwezig | van eigen bedrijf | afkomstig

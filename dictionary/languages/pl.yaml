@@ -4,12 +4,15 @@ endings: >
   iego | iemu | iami | iach | ami | ach | ego | emu | ych | ich | ymi | imi | iej | iem | ym | im | ej | em | om | ow | ia | ie | ii |
   io | iu | a | e | i | o | u | y
 joiners: ''
-headings: składniki | składnik | skład | skład produktu | wykaz składników | lista składników | skład surowcowy
+headings: >
+  składniki | składnik | skład | skład produktu | wykaz składników | lista składników | skład surowcowy | dodatki dietetyczne |
+  dodatki odżywcze
 mayContain: >
   może zawierać | mogą zawierać | może również zawierać | może także zawierać | produkt może zawierać | śladowe ilości |
   zawiera śladowe ilości | ślady | możliwa obecność | możliwa zawartość | możliwe śladowe | może znajdować się | mogą znajdować się |
   mogą występować | wyprodukowano w zakładzie | wyprodukowany w zakładzie | pakowano w zakładzie | w zakładzie | na terenie zakładu |
-  na tej samej linii | na linii | w którym przetwarza się | gdzie używane są | nieodpowiedni dla | nie jest odpowiedni dla
+  na tej samej linii | na linii | w którym przetwarza się | gdzie używane są | nieodpowiedni dla | nie jest odpowiedni dla | zakład |
+  zakładzie | fabryka | fabryce | linia produkcyjna | linii produkcyjnej | może dodatkowo zawierać | produkt może dodatkowo zawierać
 contains: >
   zawiera | zawierają | zawierający | zawierająca | zawierające | produkt zawiera | alergeny | alergen | informacja o alergenach |
   informacja dla alergików
@@ -26,7 +29,8 @@ stops: >
   masa po odsączeniu | www | http | https | infolinia | obsługa klienta | numer partii | nr partii | pakowano w atmosferze |
   pakowane w atmosferze | zapakowano w atmosferze | atmosferze ochronnej | uwaga | ostrzeżenie | spożycie w nadmiernych ilościach |
   źródło fenyloalaniny | może mieć szkodliwy wpływ | odpowiedni dla wegetarian | PL-EKO | łączna zawartość cukru |
-  łączna zawartość cukrów
+  łączna zawartość cukrów | składniki analityczne | białko surowe | tłuszcz surowy | włókno surowe | popiół surowy |
+  dopuszczalne dzienne spożycie | zalecana dzienna porcja | zawiera znikome ilości
 nutrition: >
   wartość odżywcza | wartości odżywcze | informacja żywieniowa | informacja o wartości odżywczej | wartość energetyczna | energia |
   kalorie | kcal | kj | węglowodany | w tym cukry | w tym kwasy tłuszczowe nasycone | kwasy tłuszczowe nasycone | w tym kwasy nasycone |
@@ -45,7 +49,7 @@ plantSource: >
   bakteryjny | syntetyczny
 from: z | ze | pochodzący z | pochodzące z | otrzymany z | otrzymywany z | uzyskany z | na bazie | źródło
 and: i | oraz | lub | albo | i lub | a także | plus
-with: w | we | w tym | z dodatkiem | wraz z | między innymi | wzbogacony w | wzbogacona w | jako
+with: w | we | w tym | z dodatkiem | wraz z | między innymi | wzbogacony w | wzbogacona w | jako | włącznie z | łącznie z
 links: o | do | na | od | po | dla | przez | inny | inna | inne | innych | innymi | pozostałe
 vitamin: witamina | witaminy | wit
 classes: >
@@ -59,7 +63,8 @@ classes: >
   substancja utrzymująca wilgotność | substancja spulchniająca | substancje spulchniające | środek spulchniający | spulchniacz |
   substancja konserwująca | substancje konserwujące | konserwant | gaz nośny | gaz do pakowania | sekwestrant | stabilizator |
   substancja stabilizująca | substancja słodząca | substancje słodzące | słodzik | substancja zagęszczająca | substancje zagęszczające |
-  zagęstnik | zagęszczacz | koagulant | substancja dodatkowa
+  zagęstnik | zagęszczacz | koagulant | substancja dodatkowa | dodatki | dodatki technologiczne | dodatki zootechniczne |
+  pierwiastki śladowe
 originPhrases: >
   pochodzenie | kraj pochodzenia | miejsce pochodzenia | wyprodukowano w | wyprodukowane w | wyprodukowany w | zapakowano w |
   uprawiane w | złowiono w | obszar połowu | rolnictwo
@@ -114,4 +119,8 @@ modifiers: >
   szlachetny | spożywczy | jadalny | stołowy | kuchenny | piekarski | piekarniczy | cukierniczy | typ | ogrodowy | polny | siewny |
   ozimy | letni | tropikalny | egzotyczny | wysokooleinowy | bogaty | różny | ogółem | łącznie | dodany | dodatek | użyty | występujący |
   naturalnie występujące | do smażenia | do posypania | bezwodny | jednowodny | dwuwodny | monohydrat | chelat | krystaliczny | g | mg |
-  kg | ml | gram | obj | brix | dzikie | dzikiej | dzikiego | dzikich
+  kg | ml | gram | obj | brix | dzikie | dzikiej | dzikiego | dzikich | chów ściółkowy | woskowy | termicznie |
+  poddany obróbce termicznej | pentahydrat | pięciowodny | siedmiowodny | genetycznie modyfikowany | genetycznie zmodyfikowany |
+  produkty pochodne | suplement | teksturat | mikrofiltrowany | niskoerukowy | nasycony | pilzneński | goryczkowy | górnej fermentacji |
+  dolnej fermentacji | kwasowości | miliardów | milionów | masy ciała | inaktywowany | amorficzny | elementarny | importowany |
+  rozcieńczony | dodatkowo | spoza

@@ -2,14 +2,15 @@
 headFirst: true
 endings: ais | oes | al | ao | os | as | es | s | o | a | e
 joiners: ''
-headings: ingredientes | ingrediente | ingr | lista de ingredientes | composição
+headings: ingredientes | ingrediente | ingr | lista de ingredientes | composição | aditivos nutricionais | aditivos nutritivos
 mayContain: >
   pode conter | podem conter | poderá conter | também pode conter | pode também conter | pode ainda conter | alérgicos pode conter |
   vestígios | vestígios de | contém vestígios | possíveis vestígios | eventuais vestígios | traços | traços de | contém traços |
   possível presença | produzido numa fábrica | fabricado numa fábrica | fabricado numa unidade | produzido numa unidade |
   embalado numa unidade | produzido em equipamento | elaborado em equipamento | fabricado em equipamento | produzido em instalações |
   numa fábrica | numa unidade | numa linha | num local onde | em instalações | em uma fábrica | em equipamentos | na mesma linha |
-  que também processa | que processa | onde se manipulam | não adequado para | não recomendado para
+  que também processa | que processa | onde se manipulam | não adequado para | não recomendado para | fábrica | instalações |
+  linha de produção
 contains: >
   contém | que contém | contendo | alérgicos | alergénios | alergênicos | alérgenos | alergénio | informação sobre alergénios |
   informação de alergénios
@@ -29,7 +30,10 @@ stops: >
   conteúdo líquido | www | http | https | apoio ao cliente | apoio ao consumidor | atendimento ao consumidor | CNPJ |
   indústria brasileira | marca registrada | marca registada | lote | embalado em atmosfera | acondicionado em atmosfera |
   atmosfera protetora | atmosfera protectora | ingredientes a negrito | atenção | advertência | consumo excessivo |
-  fonte de fenilalanina | fenilcetonúricos | pode causar efeitos negativos | adequado para vegetarianos | certificado por
+  fonte de fenilalanina | fenilcetonúricos | pode causar efeitos negativos | adequado para vegetarianos | certificado por |
+  constituintes analíticos | componentes analíticos | níveis de garantia | proteína bruta | gordura bruta | fibra bruta | cinza bruta |
+  ingestão diária aceitável | dose diária admissível | não contém quantidade significativa | não contém quantidades significativas |
+  diabéticos | após o preparo | alimento tratado por processo de irradiação | alimentos tratados por processo de irradiação
 nutrition: >
   informação nutricional | informações nutricionais | declaração nutricional | valores nutricionais | valor nutricional |
   tabela nutricional | valores médios | valor energético | energia | calorias | kcal | kj | hidratos de carbono | carboidratos |
@@ -52,7 +56,7 @@ from: proveniente de | provenientes de | derivado de | obtido de | obtido a part
 and: e | ou | e ou | mais
 with: >
   com | em | ao | sobre | como | incluindo | inclui | enriquecido com | enriquecida com | fortificado com | fortificada com |
-  adicionado de | coberto com | recheado com | preparado com
+  adicionado de | coberto com | recheado com | preparado com | incluem
 links: de | do | da | dos | das | d | o | a | os | as | um | uma | no | na | por | para | seu | sua | outro | outra | outros | outras | cada
 vitamin: vitamina | vitaminas | vit
 classes: >
@@ -65,7 +69,7 @@ classes: >
   geleificante | agente de revestimento | agentes de revestimento | glaceante | humidificante | humectante | umectante | levedante |
   levedante químico | levedantes químicos | fermento químico | fermentos químicos | conservante | conservador | gás propulsor |
   gás de embalagem | sequestrante | estabilizador | estabilizante | edulcorante | adoçante | espessante | coagulante | aditivo |
-  coadjuvante | agente
+  coadjuvante | agente | aditivos tecnológicos | aditivos zootécnicos | oligoelementos | nutrientes
 originPhrases: >
   origem | país de origem | proveniência | produto de | fabricado em | fabricado no | fabricado na | produzido em | produzido no |
   produzido na | feito em | cultivado em | embalado em | importado de | capturado no | agricultura
@@ -120,4 +124,9 @@ modifiers: >
   horta | campo | inverno | verão | época | tropical | exótico | oleico | alto oleico | vários | várias | variado | variedade | diverso |
   diferente | total | totais | adicionado | acrescentado | utilizado | presente | para dar cor | para polvilhar | para fritar | anidro |
   mono-hidratado | monoidratado | di-hidratado | hidratado | quelato | quelado | cristalino | monobásico | dibásico | tribásico | g | gr |
-  mg | mcg | kg | ml | cl | ui | ppm | vol | brix | marinados | marinadas
+  mg | mcg | kg | ml | cl | ui | ppm | vol | brix | marinados | marinadas | criação no solo | ceroso | tratado termicamente |
+  tratada termicamente | penta-hidratado | hepta-hidratado | geneticamente modificado | geneticamente modificada | suplemento |
+  nutricional | eletrolítico | elementar | amorfo | aquoso | resistente | importado | diluído | inativado | in natura | invertido |
+  industrial | próprio | HCl | bilhões | milhões | peso corporal | IDA | esporos | gene | espécie doadora | espécies doadoras | doador |
+  Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens | Streptomyces viridochromogenes | Streptomyces hygroscopicus |
+  Sphingobium herbicidovorans | sp | spp
