@@ -48,9 +48,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{label,dictionary}/**'],
+    files: ['{label,dictionary}/**/*.ts'],
     ignores: [...TESTS, 'dictionary/build/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }],
+      // Expo's rules let JSON be required. Here each such late load must give its reason.
+      '@typescript-eslint/no-require-imports': ['error', { allow: [] }],
+    },
   },
   {
     // Metro never bundles it, and its own type check resolves its packages, which are installed apart.
