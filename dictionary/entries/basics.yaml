@@ -494,6 +494,7 @@ entries:
   - id: alcohol
     name: Alcohol
     origin: plant
+    number: E1510
     en: alcohol | ethanol | ethyl alcohol | grain alcohol | neutral spirit
     fr: alcool | éthanol | alcool éthylique
     de: Alkohol | Ethanol | Ethylalkohol | Äthylalkohol | Weingeist | Trinkalkohol | Agraralkohol
@@ -642,10 +643,10 @@ entries:
     en: culture | lactic culture | lactic acid culture | lactic acid bacteria | lactic acid starter culture | lactic ferment | starter culture | starter | live culture | active culture | live and active cultures | bacterial culture | bacteria | yogurt culture | yoghurt culture | live yogurt culture | kefir culture | ripening culture | probiotic | probiotic culture | ferment
     fr: ferment | ferment lactique | ferments lactiques | ferments du yaourt | ferments de yaourt | ferments d'affinage | ferments de maturation | bactéries lactiques | culture lactique | cultures lactiques | culture bactérienne | cultures bactériennes | cultures | levains lactiques | probiotique | flore de surface
     de: Kultur | Kulturen | Milchsäurebakterien | Milchsäurekulturen | Milchsäurebakterienkulturen | Starterkulturen | Joghurtkulturen | Kefirkulturen | Reifekulturen | Reifungskulturen | Säuerungskulturen | Bakterienkulturen | Bakterien | Säurewecker | Bifidobakterien
-    es: fermento | fermento láctico | fermentos lácticos | fermentos del yogur | cultivo láctico | cultivos lácticos | cultivos | cultivos iniciadores | cultivo iniciador | bacterias lácticas | bacterias ácido lácticas | probiótico | bifidobacterias
+    es: fermento | fermento láctico | fermentos lácticos | fermentos del yogur | cultivo láctico | cultivos lácticos | cultivos | cultivos iniciadores | cultivo iniciador | bacterias lácticas | bacterias ácido lácticas | probiótico | bifidobacterias | fermento lácteo | fermentos lácteos | cultivo lácteo | cultivos lácteos
     it: fermenti | fermenti lattici | fermenti lattici vivi | fermenti dello yogurt | colture starter | colture batteriche | colture | batteri lattici | probiotici | bifidobatteri
     nl: zuursel | cultuur | culturen | melkzuurbacteriën | melkzuurcultuur | melkzuurculturen | melkzuurfermenten | yoghurtcultuur | yoghurtculturen | yoghurtfermenten | startercultuur | starterculturen | fermenten | bacteriën | probiotica
-    pt: fermento lático | fermentos láticos | fermento láctico | fermentos lácticos | cultura lática | culturas láticas | culturas lácticas | culturas | culturas de arranque | bactérias láticas | bactérias lácticas | probiótico
+    pt: fermento lático | fermentos láticos | fermento láctico | fermentos lácticos | cultura lática | culturas láticas | culturas lácticas | culturas | culturas de arranque | bactérias láticas | bactérias lácticas | probiótico | fermentos | fermento lácteo | fermentos lácteos | cultura láctea | culturas lácteas
     pl: kultury | kultury bakterii | kultury bakterii mlekowych | kultury bakterii fermentacji mlekowej | bakterie fermentacji mlekowej | bakterie kwasu mlekowego | bakterie mlekowe | kultury bakterii jogurtowych | bakterie jogurtowe | kultury jogurtowe | kultury starterowe | bakterie | bakterii | probiotyk
     short: Live bacteria added to sour or ripen a food.
     more: The bacteria are not animals, but they are often grown on milk before they are added. Makers of plant yogurts use dairy-free ones, so look for the words vegan cultures or a vegan mark.

@@ -30,7 +30,7 @@ entries:
     name: Citrus
     origin: plant
     all: citrus
-    en: citrus fruit | citrus peel | mixed peel
+    en: citrus fruit | citrus peel | mixed peel | citrus rind
     fr: agrume
     de: Zitrus | Zitrusfrucht | Zitrusfrüchte
     es: cítricos
@@ -44,7 +44,7 @@ entries:
     name: Apple
     origin: plant
     all: Malus domestica | Granny Smith | Golden Delicious | Braeburn | Elstar | Jonagold | Boskoop | Pink Lady | Royal Gala | Gala | Fuji
-    en: apple | Bramley | applesauce | Cox
+    en: apple | Bramley | applesauce | Cox | apple butter
     fr: pomme | reinette
     de: Apfel | Äpfel | Äpfeln | Apfelmus
     es: manzana | manzana reineta
@@ -100,7 +100,7 @@ entries:
     name: Orange
     origin: plant
     all: Citrus sinensis
-    en: orange | navel orange | Valencia orange
+    en: orange | navel orange | Valencia orange | orange rind
     fr: orange
     de: Orange | Apfelsine
     es: naranja
@@ -142,7 +142,7 @@ entries:
     name: Mandarin
     origin: plant
     all: Citrus reticulata | satsuma
-    en: mandarin | tangerine | clementine | mandarin orange
+    en: mandarin | tangerine | clementine | mandarin orange | mandarin rind
     fr: mandarine | clémentine | tangerine
     de: Mandarine | Clementine | Klementine
     es: mandarina | clementina | tangerina
@@ -156,7 +156,7 @@ entries:
     name: Lemon
     origin: plant
     all: Citrus limon
-    en: lemon | nimbu
+    en: lemon | nimbu | lemon rind
     fr: citron
     de: Zitrone
     es: limón | limones
@@ -170,7 +170,7 @@ entries:
     name: Lime
     origin: plant
     all: Citrus aurantifolia
-    en: lime | key lime | finger lime | loomi
+    en: lime | key lime | finger lime | loomi | lime rind
     fr: citron vert | lime | limette
     de: Limette | Limone
     es: lima | limas
@@ -184,7 +184,7 @@ entries:
     name: Grapefruit
     origin: plant
     all: Citrus paradisi
-    en: grapefruit
+    en: grapefruit | grapefruit rind
     fr: pamplemousse
     de: Grapefruit
     es: pomelo | toronja
@@ -750,9 +750,9 @@ entries:
     de: Dattel | Datteln
     es: dátil
     it: dattero | datteri
-    nl: dadel
+    nl: dadel | dadelpasta
     pt: tâmara
-    pl: daktyl | daktylowy
+    pl: daktyl | daktylowy | pasta daktylowa
     short: The sticky, sugary fruit of a desert palm.
     more: Its paste binds and sweetens many raw snack bars.
   - id: melon
@@ -786,7 +786,7 @@ entries:
     name: Watermelon
     origin: plant
     all: Citrullus lanatus
-    en: watermelon
+    en: watermelon | watermelon rind
     fr: pastèque | melon d'eau
     de: Wassermelone
     es: sandía

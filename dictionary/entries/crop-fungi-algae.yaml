@@ -154,7 +154,7 @@ entries:
   - id: shiitake
     name: Shiitake
     origin: plant
-    all: shiitake | shitake | Lentinula edodes | shii-take
+    all: shiitake | shitake | Lentinula edodes | shii-take | shiitake dashi
     fr: lentin du chêne
     pl: twardnik japoński
     short: A brown East Asian mushroom grown on logs or sawdust.
@@ -247,14 +247,14 @@ entries:
     name: Truffle
     origin: plant
     all: Tuber melanosporum | Tuber aestivum | Tuber magnatum | Tuber borchii
-    en: black truffle | white truffle | summer truffle | truffle
-    fr: truffe | truffe d'été
-    de: Trüffel | Sommertrüffel
-    es: trufa | trufa de verano
-    it: tartufo | tartufi | tartufo estivo | scorzone
-    nl: truffel | zomertruffel
-    pt: trufa
-    pl: trufla | trufli | truflowy
+    en: black truffle | white truffle | summer truffle | winter truffle | truffle oil | truffle juice
+    fr: truffe d'été | truffe noire | truffe blanche | truffe du Périgord | jus de truffe | huile de truffe
+    de: Sommertrüffel | schwarzer Trüffel | weißer Trüffel | Wintertrüffel | Trüffelöl | Trüffelsaft
+    es: trufa de verano | trufa negra | trufa blanca | aceite de trufa
+    it: tartufo estivo | tartufo d'estate | scorzone | tartufo nero | tartufi neri | tartufo bianco | tartufi bianchi | tartufi estivi | olio al tartufo
+    nl: zomertruffel | zwarte truffel | witte truffel | truffelolie
+    pt: trufa negra | trufa branca | trufa de verão
+    pl: czarna trufla | trufla czarna | biała trufla | trufla biała | trufla letnia | olej truflowy
     short: A strongly scented fungus that grows underground on tree roots.
     more: It is found with the help of trained dogs, which some vegans prefer to avoid.
   - id: milk-cap
@@ -495,14 +495,14 @@ entries:
   - id: kelp
     name: Kelp
     origin: plant
-    all: kombu | Laminaria | Saccharina | Ascophyllum nodosum
-    en: kelp | sugar kelp
-    fr: laminaire | kelp
+    all: kombu | Laminaria | Saccharina | Ascophyllum nodosum | kombu dashi
+    en: kelp | sugar kelp | kelp dashi
+    fr: laminaire | kelp | dashi de kombu
     de: Kelp | Zuckertang
-    es: kelp
-    it: kelp
+    es: kelp | dashi de kombu
+    it: kelp | dashi di kombu
     nl: kelp | suikerwier
-    pt: kelp
+    pt: kelp | dashi de kombu
     pl: listownica | kelp
     short: A large brown seaweed of cold seas.
     more: Glutamate was first identified in its broth, which is the base of Japanese dashi.

@@ -296,7 +296,7 @@ entries:
     es: maíz palomero | maíz pisingallo
     it: mais da popcorn
     nl: pofmaïs
-    pt: milho de pipoca
+    pt: milho de pipoca | milho para pipoca
     pl: kukurydza pękająca
     short: A hard-hulled maize whose kernels burst when heated.
     more: Steam builds up inside each one until the starch blows out as a foam.
@@ -318,7 +318,7 @@ entries:
     name: Sorghum
     origin: plant
     all: sorghum
-    en: jowar | milo
+    en: jowar
     fr: sorgho
     es: sorgo
     it: sorgo

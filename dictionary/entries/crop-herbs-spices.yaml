@@ -3,13 +3,13 @@ entries:
   - id: spice
     name: Spices
     origin: plant
-    en: spice | mixed spice | spice mix | spice blend
-    fr: épice | épicé | mélange d'épices | aromate
+    en: spice | mixed spice | spice mix | spice blend | condiments | spices and condiments
+    fr: épice | épicé | mélange d'épices | aromate | condiments | épices et condiments
     de: Gewürz | Gewürze
-    es: especia | especias
-    it: spezia | spezie
+    es: especia | especias | condimentos | especias y condimentos
+    it: spezia | spezie | spezie e condimenti
     nl: specerij | specerijen
-    pt: especiaria
+    pt: especiaria | condimentos | especiarias e condimentos
     pl: przyprawy | przypraw | przyprawy korzenne | korzenny
     short: Dried seeds, barks, roots and fruits used in small amounts for flavour.
     more: Labelling rules let a small blend go under this one word, which covers plant material only.
@@ -114,14 +114,14 @@ entries:
     name: Chilli
     origin: plant
     all: chili | chilli | jalapeño | jalapeños | habanero | chipotle | cayenne | piri piri | peri peri | guajillo | poblano | gochugaru | bhut jolokia | Carolina Reaper
-    en: chillies | chilies | chile | chiles | chilli pepper | chili pepper | chile pepper | cayenne pepper | hot pepper | bird's eye chilli | bird's eye chillies | Scotch bonnet | ancho | serrano pepper | serrano chilli | ghost pepper | mirch | mirchi | lal mirch | pul biber
+    en: chillies | chilies | chile | chiles | chilli pepper | chili pepper | chile pepper | cayenne pepper | hot pepper | bird's eye chilli | bird's eye chillies | Scotch bonnet | ancho | serrano pepper | serrano chilli | ghost pepper | mirch | mirchi | lal mirch | pul biber | pepperoncini
     fr: piment | piment d'Espelette | piment oiseau | piment de Cayenne | poivre de Cayenne
     de: Chilis | Chilischote | Cayennepfeffer | Pfefferoni | Peperoncini
     es: chile | chiles | guindilla | ají | ajíes | cayena | chile serrano | chile ancho | chile de árbol | pasilla | rocoto | merkén
     it: peperoncino | peperoncini | pepe di Caienna
-    nl: chilipeper | cayennepeper | Spaanse peper | rode peper | rawit | lombok
+    nl: chilipeper | cayennepeper | Spaanse peper | rode peper | rawit | lombok | chilipasta
     pt: malagueta | pimenta malagueta | pimenta-caiena | caiena | pimenta calabresa | pimenta dedo-de-moça | pimenta vermelha | pimenta biquinho | pimenta-de-bode | jalapenho
-    pl: papryczka | papryczek | papryka ostra | ostra papryka | pieprz cayenne | pieprz kajeński
+    pl: papryczka | papryczek | papryka ostra | ostra papryka | pieprz cayenne | pieprz kajeński | papryka pepperoni | papryki pepperoni | papryczka pepperoni | papryczki pepperoni
     short: The hot fruit of capsicum plants from the Americas.
     more: The burn is capsaicin, most of which sits in the pale ribs around the seeds.
   - id: paprika
@@ -199,7 +199,7 @@ entries:
     de: Ingwer
     es: jengibre | kion
     it: zenzero
-    nl: gember
+    nl: gember | gemberpasta
     pt: gengibre
     pl: imbir | imbirowy
     short: The hot, lemony rootstock of a tropical Asian plant.
@@ -477,9 +477,9 @@ entries:
     name: Liquorice root
     origin: plant
     all: Glycyrrhiza glabra
-    en: liquorice root | licorice root | liquorice extract | licorice extract | mulethi
+    en: liquorice root | licorice root | liquorice extract | licorice extract | mulethi | liquorice powder | licorice powder
     fr: réglisse
-    de: Süßholz | Süßholzwurzel | Lakritzwurzel
+    de: Süßholz | Süßholzwurzel | Lakritzwurzel | Lakritzextrakt | Lakritzpulver
     es: regaliz
     it: liquirizia
     nl: zoethout | zoethoutwortel

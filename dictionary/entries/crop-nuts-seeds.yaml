@@ -35,9 +35,9 @@ entries:
     de: Erdnussbutter | Erdnussmus
     es: mantequilla de cacahuete | mantequilla de maní | manteca de maní | manteca de cacahuete | crema de cacahuete | crema de cacahuate | mantequilla de cacahuate
     it: burro di arachidi | burro d'arachidi | burro di noccioline
-    nl: pindakaas | pindaboter
+    nl: pindakaas | pindaboter | pindapasta
     pt: manteiga de amendoim | pasta de amendoim
-    pl: masło orzechowe | masła orzechowego | masło arachidowe | masło z orzeszków ziemnych | masło z orzechów ziemnych
+    pl: masło orzechowe | masła orzechowego | masło arachidowe | masło z orzeszków ziemnych | masło z orzechów ziemnych | pasta arachidowa
     short: Roasted peanuts ground to a paste.
     more: The name describes how it spreads, for its fat is the peanut's own oil and not dairy butter.
   - id: almond
@@ -49,9 +49,9 @@ entries:
     de: Mandel | Mandeln
     es: almendra
     it: mandorla
-    nl: amandel
+    nl: amandel | amandelpasta
     pt: amêndoa
-    pl: migdał | migdałowy
+    pl: migdał | migdałowy | pasta migdałowa
     short: The kernel of a tree closely related to the peach.
     more: It is ground for marzipan and blended with water to make almond drink.
   - id: cashew
@@ -277,7 +277,9 @@ entries:
     en: sesame butter
     fr: tahiné | crème de sésame | beurre de sésame
     de: Sesammus
+    nl: sesampasta
     pt: tahine
+    pl: pasta sezamowa | pasty sezamowej
     short: Sesame seeds ground to a pourable paste.
     more: It gives hummus and halva their richness, with no dairy involved.
   - id: flax

@@ -49,9 +49,9 @@ entries:
     de: Tomatenmark | passierte Tomaten
     es: tomate triturado | concentrado de tomate
     it: passata di pomodoro | concentrato di pomodoro
-    nl: tomatenpuree | gezeefde tomaten
-    pt: polpa de tomate | concentrado de tomate
-    pl: przecier pomidorowy | koncentrat pomidorowy
+    nl: tomatenpuree | gezeefde tomaten | tomatenpasta
+    pt: polpa de tomate | concentrado de tomate | massa de tomate
+    pl: przecier pomidorowy | koncentrat pomidorowy | pasta pomidorowa | pasty pomidorowej
     short: Tomatoes sieved free of skins and seeds, and often boiled down.
     more: Double concentrate has at least 28 per cent solids, against about six in the fresh fruit.
   - id: tomatillo
@@ -177,7 +177,7 @@ entries:
     de: Knoblauch | Knoblauchzehe
     es: ajo | ajos | diente de ajo | ajetes
     it: aglio | agli | spicchio d'aglio
-    nl: knoflook | look
+    nl: knoflook | look | knoflookpasta
     pt: alho | alhos | dente de alho
     pl: czosnek | czosnku | czosnkiem | czosnkowy
     short: A pungent bulb made up of cloves.
@@ -786,8 +786,8 @@ entries:
     de: Gemüsepaprika | Paprikaschote | Spitzpaprika | Peperoni
     es: pimiento | pimientos | morrón | pimiento morrón | piquillo | ñora | pimiento choricero
     it: peperone | peperoni | friggitelli
-    nl: puntpaprika | rode paprika | groene paprika | gele paprika
-    pt: pimento | pimentos | pimentão | pimentões
+    nl: puntpaprika | rode paprika | groene paprika | gele paprika | paprikapasta
+    pt: pimento | pimentos | pimentão | pimentões | massa de pimentão
     pl: papryka czerwona | papryka zielona | papryka żółta
     short: A hollow, crunchy capsicum with no heat.
     more: Green ones are simply unripe, and sweeten as they turn yellow or red.

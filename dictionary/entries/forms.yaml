@@ -65,7 +65,7 @@ entries:
     pt: sumo | suco
     pl: sok | soku | soki | soków | sokiem
     short: Liquid pressed from fruit or vegetables.
-    more: The juices of meat or shellfish have to be declared with the animal's name, which turns the item red.
+    more: The juices of meat or shellfish are normally listed with the name of the animal, which turns the item red.
   - id: extract
     name: Extract
     origin: either

@@ -486,7 +486,7 @@ entries:
     more: Swiss-style recipes often include whey or milk powder, and others honey. The plainer kinds are vegan, so check the parts.
   - id: cornflakes
     name: Cornflakes
-    origin: either
+    origin: plant
     en: cornflakes
     fr: corn flakes | pétales de maïs
     de: Cornflakes
@@ -496,7 +496,7 @@ entries:
     pt: corn flakes
     pl: corn flakes
     short: Cooked maize rolled flat and toasted with sugar and malt.
-    more: The flakes themselves are plant, but many brands add vitamin D3 from wool and some honey. Look for those in their parts.
+    more: The flakes themselves are plant. Any honey or vitamin D3 that a brand adds is listed among their parts and judged there.
   - id: pasta
     name: Pasta
     origin: either

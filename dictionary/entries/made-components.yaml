@@ -152,19 +152,19 @@ entries:
     es: condimento | sazonador | sazón | aderezo | preparado aromatizante
     it: condimento | insaporitore | preparazione aromatica
     nl: kruiderij | smaakmaker | seasoning
-    pt: tempero | condimento preparado
+    pt: tempero | condimento | condimento preparado
     pl: przyprawa do potraw | mieszanka smakowa | preparat aromatyzujący
     short: A ready-made blend of salt, spices and flavourings.
     more: On crisps and noodles it often carries whey, cheese powder or meat extract. Look for its parts, and for milk among the allergens.
   - id: stock
     name: Stock
     origin: either
-    en: stock | broth | bouillon | stock cube | consommé
-    fr: bouillon | fond | consommé | court-bouillon
-    de: Brühe | Bouillon | Fond | Sud | Brühwürfel
-    es: caldo | consomé | fondo
-    it: brodo | dado da brodo
-    nl: bouillon | fond | bouillonblokje
+    en: stock | broth | bouillon | stock cube | consommé | cooking juices | pan juices | roasting juices
+    fr: bouillon | fond | consommé | court-bouillon | jus de cuisson
+    de: Brühe | Bouillon | Fond | Sud | Brühwürfel | Kochsaft
+    es: caldo | consomé | fondo | jugo de cocción
+    it: brodo | dado da brodo | fondo di cottura
+    nl: bouillon | fond | bouillonblokje | kookvocht
     pt: caldo
     pl: bulion | wywar
     short: A savoury liquid made by simmering vegetables, bones or fish.
@@ -393,16 +393,16 @@ entries:
   - id: vegetable-shortening
     name: Vegetable shortening
     origin: plant
-    en: vegetable shortening | vegetable oil shortening | palm oil shortening | vanaspati
-    fr: shortening végétal
-    de: pflanzliches Backfett
-    es: manteca vegetal
-    it: shortening vegetale
-    nl: plantaardig bakvet
-    pt: banha vegetal
-    pl: roślinny tłuszcz piekarski
+    en: vegetable shortening | vegetable oil shortening | palm oil shortening | vanaspati | vegetable suet | vegetable ghee
+    fr: shortening végétal | suif végétal | ghee végétal
+    de: pflanzliches Backfett | pflanzliches Ghee | Pflanzenghee
+    es: manteca vegetal | sebo vegetal | ghee vegetal
+    it: shortening vegetale | ghee vegetale
+    nl: plantaardig bakvet | plantaardige ghee
+    pt: banha vegetal | ghee vegetal
+    pl: roślinny tłuszcz piekarski | ghee roślinne
     short: A firm baking fat made from palm, soya or cottonseed oil.
-    more: It was invented as a cheaper stand-in for lard, and is used in the same way.
+    more: It was invented as a cheaper stand-in for lard, and is also sold as vegetable suet and vegetable ghee.
   - id: creamer
     name: Creamer
     origin: either

@@ -75,7 +75,8 @@ entries:
     more: Most bottled lager is vegan, but cask ales are often cleared with isinglass from fish, and some styles add lactose or honey. Ask the brewer or look for a vegan mark.
   - id: cider
     name: Cider
-    origin: plant
+    origin: either
+    vegetarian: unsure
     en: cider | cyder | perry
     fr: cidre
     de: Apfelwein | Cidre | Cider
@@ -85,7 +86,7 @@ entries:
     pt: sidra
     pl: cydr | cydru
     short: The fermented juice of apples, or of pears for perry.
-    more: Juice and yeast are all that it needs, though some large brands clear it with gelatine, so strict vegans may want to ask.
+    more: Juice and yeast are all that it needs, but some large brands clear it with gelatine, which goes unlisted. Look for a vegan mark or ask the maker.
   - id: rum
     name: Rum
     origin: plant

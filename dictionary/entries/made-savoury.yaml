@@ -734,6 +734,19 @@ entries:
     pl: nachosy | chipsy kukurydziane
     short: Triangles of maize dough fried until crisp.
     more: Salted ones are only maize, oil and salt, while most flavoured ones carry cheese or whey powder. Look at the seasoning.
+  - id: popcorn
+    name: Popcorn
+    origin: either
+    en: popcorn
+    fr: pop-corn
+    de: Popcorn
+    es: palomitas | palomitas de maíz
+    it: popcorn
+    nl: popcorn
+    pt: pipoca
+    pl: popcorn
+    short: Maize kernels heated until they burst.
+    more: Salted and plain sweet kinds are usually vegan, while butter, toffee and cheese kinds hold milk. Check what it is coated with.
   - id: mirepoix
     name: Mirepoix
     origin: plant

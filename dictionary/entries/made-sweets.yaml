@@ -71,16 +71,37 @@ entries:
     name: Ganache
     origin: either
     all: ganache
-    en: chocolate ganache | chocolate truffle
-    fr: truffe au chocolat
+    en: chocolate ganache
     de: Trüffelmasse | Canache
-    es: trufa de chocolate
-    it: tartufo al cioccolato
-    nl: chocoladetruffel
-    pt: trufa de chocolate
     pl: ganasz
     short: Chocolate melted into a liquid to make a soft filling.
     more: The liquid is classically cream, though coconut milk and water are also used. Assume dairy unless its parts say otherwise.
+  - id: chocolate-truffle
+    name: Chocolate truffle
+    origin: either
+    en: chocolate truffle | cocoa truffle
+    fr: truffe au chocolat | truffe en chocolat | truffe au cacao | truffe fantaisie
+    de: Schokoladentrüffel | Schokotrüffel | Kakaotrüffel | Trüffelpraline
+    es: trufa de chocolate | trufa de cacao
+    it: tartufo al cioccolato | tartufo di cioccolato | tartufo dolce
+    nl: chocoladetruffel | cacaotruffel
+    pt: trufa de chocolate | trufa de cacau
+    pl: trufle czekoladowe | trufle kakaowe
+    short: A soft ball of chocolate, named after the fungus that it resembles.
+    more: Most are made with cream, butter or whey, and a few with coconut oil alone. Look for milk among its parts.
+  - id: unnamed-truffle
+    name: Truffle, kind not named
+    origin: either
+    en: truffle
+    fr: truffe
+    de: Trüffel
+    es: trufa
+    it: tartufo | tartufi
+    nl: truffel
+    pt: trufa
+    pl: trufla | trufle | trufli | truflowy
+    short: A word for both an underground fungus and a soft chocolate sweet.
+    more: In a savoury food it is the fungus, which is vegan. In a sweet one it is usually made with cream or butter, so look for milk among the allergens.
   - id: caramel
     name: Caramel
     origin: either
@@ -252,6 +273,19 @@ entries:
     pl: cukierek | cukierki | draże | drażetki
     short: Sugar confectionery of an unnamed kind.
     more: Boiled sweets are often vegan, but gelatine, milk, carmine and shellac are all common in others. The parts decide.
+  - id: liquorice
+    name: Liquorice
+    origin: either
+    en: liquorice | licorice
+    fr: bonbon à la réglisse
+    de: Lakritz | Lakritze
+    es: caramelo de regaliz
+    it: caramella alla liquirizia
+    nl: drop | dropjes
+    pt: goma de alcaçuz
+    pl: cukierki lukrecjowe
+    short: A black sweet flavoured with liquorice root, or in teas the root itself.
+    more: The root is a plant, but the sweet is often set with gelatine or polished with beeswax. Look for those two among its parts.
   - id: icing
     name: Icing
     origin: either

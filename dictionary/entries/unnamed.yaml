@@ -119,7 +119,7 @@ entries:
     pt: conservante | conservador
     pl: substancja konserwująca | konserwant
     short: An additive that holds back mould and bacteria, given here by its job and not its name.
-    more: Nearly all are synthetic. The exception is lysozyme, which comes from egg, so check the allergen statement.
+    more: Most are synthetic, but lysozyme comes from egg and nisin may be grown on milk. Check the allergen statement.
   - id: acidity-regulator
     name: Acidity regulator, not named
     origin: plant
