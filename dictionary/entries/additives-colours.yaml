@@ -454,7 +454,7 @@ entries:
     pt: carvão vegetal | carvão ativado
     pl: węgiel roślinny | węgiel aktywny
     short: A black pigment made by charring wood, coconut shells or other plant matter.
-    more: Older guides warn that it may be burnt bone, but the food specification allows only plant material. It blackens liquorice, ice cream and burger buns.
+    more: Older guides warn that it may be burnt bone, but the EU specification allows only plant material. It blackens liquorice, ice cream and burger buns.
 
   - id: e154
     name: Brown FK

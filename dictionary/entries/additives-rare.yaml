@@ -97,14 +97,14 @@ entries:
     origin: animal
     kind: dairy
     number: E399
-    en: calcium lactobionate | lactobionic acid
-    fr: lactobionate de calcium | acide lactobionique
-    de: Calciumlactobionat | Lactobionsäure
-    es: lactobionato de calcio | ácido lactobiónico
-    it: lattobionato di calcio | acido lattobionico
-    nl: calciumlactobionaat | lactobionzuur
-    pt: lactobionato de cálcio | ácido lactobiônico
-    pl: laktobionian wapnia | kwas laktobionowy
+    en: calcium lactobionate
+    fr: lactobionate de calcium
+    de: Calciumlactobionat
+    es: lactobionato de calcio
+    it: lattobionato di calcio
+    nl: calciumlactobionaat
+    pt: lactobionato de cálcio
+    pl: laktobionian wapnia
     short: A calcium salt made by oxidising lactose from milk.
     more: It firms dry pudding mixes in the US and appears in some calcium syrups. Unlike calcium lactate, which is the vegan one to look for, it really is dairy-derived.
 

@@ -118,7 +118,7 @@ entries:
     pt: fosfato de cálcio | fosfatos de cálcio | fosfato tricálcico | fosfato monocálcico | fosfato dicálcico
     pl: fosforan wapnia | fosforany wapnia | fosforan triwapniowy | fosforan trójwapniowy
     short: Mineral salts that raise self-raising flour and add calcium to plant drinks.
-    more: Bones are made of the same compound, but this additive is produced from lime and rock phosphate. The bone-derived version must be labelled E542.
+    more: Bones are made of the same compound, but this additive is produced from lime and rock phosphate. The bone-derived version has its own number, E542.
 
   - id: e342
     name: Ammonium phosphates

@@ -34,6 +34,7 @@ entries:
     name: Cream cheese
     origin: animal
     kind: dairy
+    vegetarian: unsure
     all: cream cheese
     en: full fat soft cheese | medium fat soft cheese | neufchatel cheese
     fr: fromage à la crème | fromage à tartiner
@@ -49,6 +50,7 @@ entries:
     name: Cottage cheese
     origin: animal
     kind: dairy
+    vegetarian: unsure
     all: cottage cheese
     en: farmer cheese | pot cheese
     fr: fromage cottage
@@ -64,6 +66,7 @@ entries:
     name: Quark
     origin: animal
     kind: dairy
+    vegetarian: unsure
     all: quark | twaróg | tvorog
     fr: séré
     de: Speisequark | Magerquark | Topfen | Schichtkäse
@@ -96,7 +99,7 @@ entries:
     vegetarian: unsure
     all: ricotta
     en: whey cheese | anari | manouri | mizithra
-    fr: brousse | brocciu | sérac | recuite
+    fr: brousse | brocciu | sérac
     de: Molkenkäse | Ziger
     es: requesón | ricota | mató
     it: ricotte | seirass
@@ -226,7 +229,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: no
-    all: gorgonzola | dolcelatte
+    all: gorgonzola
     short: A soft blue cheese of cow's milk from Lombardy and Piedmont.
     more: It is set with calf rennet and is one of the usual four cheeses on a pizza. Cashew cheeses ripened with the same mould now exist.
   - id: taleggio
@@ -242,7 +245,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: no
-    all: fontina | fontal | fromadzo
+    all: fontina | fromadzo
     fr: fontine
     short: An Alpine cow's milk cheese from the Aosta valley, made with calf rennet.
     more: It is the base of Italian fonduta and a common filling for gnocchi. A sauce of potato, oil and nutritional yeast is as silky.
@@ -259,8 +262,8 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: squacquerone | caciotta | bel paese
-    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | raviggiolo | prescinseua | casciotta | burrino | tuma | stracciatella vaccina | marzolino
+    all: fontal | squacquerone | caciotta | bel paese
+    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | raviggiolo | prescinseua | casciotta | burrino | stracciatella vaccina | marzolino | formaggio tuma
     short: A young, mild Italian cheese of cow, goat or sheep's milk.
     more: Kinds such as squacquerone and casatella are spread inside piadina and focaccia. Italian shops sell soya and rice versions for the same use.
   - id: italian-hard-cheese
@@ -269,7 +272,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: castelmagno | cacioricotta | raschera | bagoss
-    it: toma | bitto | casera | valtellina casera | puzzone | murazzano | formai de mut | formaggio di fossa | bra duro | bra tenero | spressa | stelvio | piacentinu | vastedda | ubriaco | silter | maiorchino
+    it: toma | bitto | casera | valtellina casera | puzzone | murazzano | formai de mut | formaggio di fossa | bra duro | bra tenero | spressa | piacentinu | vastedda | silter | maiorchino | formaggio stelvio | formaggio ubriaco
     short: A firm regional Italian cheese, matured for months in cellars or caves.
     more: Most protected kinds are set with animal rennet and end up in filled pasta. Ravioli of squash or mushroom can be free of them, but check the dough for egg.
   - id: emmental
@@ -358,7 +361,7 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: danablu | cambozola | fourme d'ambert | bleu d'auvergne | saint agur | bleu de bresse | bleu de gex | fourme de montbrison
+    all: danablu | cambozola | fourme d'ambert | bleu d'auvergne | saint agur | bleu de bresse | bleu de gex | fourme de montbrison | dolcelatte
     en: blue cheese | bleu cheese | danish blue | cashel blue | blue vinny | maytag blue
     fr: fromage bleu | fromage à pâte persillée | fourme | bleu des causses | bleu de gex | bleu de bresse | bresse bleu | bleu du vercors
     de: Blauschimmelkäse | Edelpilzkäse | Schimmelkäse | Bavaria blu
@@ -366,7 +369,7 @@ entries:
     it: erborinato | formaggio erborinato
     nl: blauwschimmelkaas | blauwe kaas | schimmelkaas | blauwaderkaas
     pt: queijo azul
-    pl: ser pleśniowy | rokpol | lazur
+    pl: ser pleśniowy | rokpol | ser lazur
     short: Cheese pierced so that Penicillium mould grows through it in veins.
     more: The milk may be from cows, sheep or goats. In dips, tahini with miso and vinegar gives a like tang.
   - id: reblochon
@@ -393,7 +396,7 @@ entries:
     vegetarian: unsure
     all: livarot | pont-l'évêque | limburger | romadur
     en: langres
-    fr: langres | soumaintrain | vieux lille | boulette d'avesnes | herve
+    fr: langres | soumaintrain | vieux lille | boulette d'avesnes | fromage de herve
     de: Weißlacker | Backsteinkäse | Rotschmierkäse
     nl: hervekaas | rommedoe
     short: A soft cow's milk cheese rubbed with brine or spirits until it turns orange and pungent.
@@ -604,7 +607,7 @@ entries:
     vegetarian: unsure
     all: oscypek | bryndza
     de: Brimsen
-    pl: oscypka | oscypki | bryndzy | bundz | bunc | redykołka | gołka | żętyca
+    pl: oscypka | oscypki | bryndzy | bundz | redykołka | żętyca
     short: Sheep's milk cheeses made by shepherds in the Tatra mountains.
     more: Oscypek is smoked in a carved spindle shape, and bryndza is soft and salty. Grilled smoked tofu takes the same cranberry sauce.
   - id: polish-cheese

@@ -107,7 +107,7 @@ entries:
     origin: animal
     kind: meat
     all: speck | lardo
-    en: salo
+    en: pork salo
     de: Schinkenspeck | Geselchtes | Selchfleisch | Dörrfleisch
     it: lardo di colonnata
     short: Cured pork, which is lean smoked leg in Tyrol and nearly pure back fat elsewhere.
@@ -132,11 +132,11 @@ entries:
     en: canadian bacon
     fr: filet de bacon
     de: Kasseler | Selchkarree
-    es: lomo | caña de lomo | lomo adobado | lomito
+    es: caña de lomo | lomo adobado | lomo curado
     it: lonzino
     nl: casselerrib | cassellerrib
-    pt: lombo | paio | lombo curado
-    pl: polędwica | polędwicy | polędwiczka | polędwica sopocka
+    pt: paio | lombo curado
+    pl: polędwica sopocka
     short: The lean back muscle of a pig, salted and then dried or smoked.
     more: Spain rubs it with paprika, and Germany serves it with sauerkraut. Seitan takes either treatment well.
   - id: bresaola
@@ -214,7 +214,7 @@ entries:
     fr: salaison | salaisons | cochonnaille
     de: Aufschnitt | Wurstwaren
     es: embutido | embutidos | charcutería | chacina | chacinado
-    it: salumi | salume | insaccato | insaccati | affettati
+    it: salumi | salume | insaccato | insaccati | affettati misti
     nl: vleeswaren | vleeswaar
     pt: enchido | enchidos | charcutaria | embutido | embutidos
     pl: wędlina | wędliny | wędlin | wędzonka
@@ -261,7 +261,7 @@ entries:
     all: landjäger | cervelat | jagdwurst | bierwurst
     en: summer sausage | thuringer
     fr: cervelas | gendarme
-    de: Fleischwurst | Lyoner | Bierschinken | Gelbwurst | Schinkenwurst | Cervelatwurst | Zervelatwurst | Plockwurst | Krakauer | Pfefferbeißer | Regensburger | Extrawurst | Debreziner | Pinkel | Kaminwurzen
+    de: Fleischwurst | Lyoner | Bierschinken | Gelbwurst | Schinkenwurst | Cervelatwurst | Zervelatwurst | Plockwurst | Krakauer | Pfefferbeißer | Regensburger | Extrawurst | Debreziner | Kaminwurzen | Pinkelwurst
     nl: cervelaat | cervelaatworst
     short: Pork or beef sausage that is eaten cold on bread, scalded or raw-cured.
     more: Bierschinken and Jagdwurst show chunks of meat in a fine paste. Many German meat-free slices are made from egg white, so read those labels as well.
@@ -442,7 +442,7 @@ entries:
     en: black pudding | blood sausage | blood pudding | drisheen
     fr: boudin
     de: Blutwurst | Rotwurst | Blunzen | Grützwurst | Flönz | Zungenwurst
-    es: moronga | prieta
+    es: moronga
     it: sanguinaccio | biroldo | buristo
     nl: bloedworst | beuling | bloedpens | bakbloedworst
     pt: morcela | morcilha | chouriço de sangue
@@ -515,7 +515,7 @@ entries:
     kind: meat
     all: luncheon meat
     en: spam | chopped pork | pork roll
-    fr: pain de viande
+    fr: jambon en conserve
     de: Frühstücksfleisch
     es: fiambre de cerdo | magro de cerdo
     it: carne pressata

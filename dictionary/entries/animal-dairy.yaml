@@ -299,6 +299,7 @@ entries:
     name: Curd
     origin: animal
     kind: dairy
+    vegetarian: unsure
     en: milk curd | cheese curd | cheese curds | curd cheese | curds and whey | curds | junket
     fr: caillé | lait caillé | caillebotte
     de: Käsebruch | Dickmilch
@@ -638,14 +639,14 @@ entries:
     name: Lactobionic acid
     origin: animal
     kind: dairy
-    en: lactobionic acid | calcium lactobionate
-    fr: acide lactobionique | lactobionate de calcium
-    de: Lactobionsäure | Calciumlactobionat
-    es: ácido lactobiónico | lactobionato de calcio
-    it: acido lattobionico | lattobionato di calcio
-    nl: lactobionzuur | calciumlactobionaat
-    pt: ácido lactobiónico | lactobionato de cálcio
-    pl: kwas laktobionowy | laktobionian wapnia
+    en: lactobionic acid
+    fr: acide lactobionique
+    de: Lactobionsäure
+    es: ácido lactobiónico
+    it: acido lattobionico
+    nl: lactobionzuur
+    pt: ácido lactobiónico
+    pl: kwas laktobionowy
     short: An acid made by oxidising milk sugar.
     more: Its calcium salt firms instant puddings and carries calcium in syrups. Calcium gluconate is the equivalent made from glucose.
   - id: cultured-whey

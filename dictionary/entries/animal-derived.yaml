@@ -236,7 +236,7 @@ entries:
     en: lard | pork lard | leaf lard | lard oil
     fr: saindoux | panne de porc
     de: Schmalz | Schweineschmalz | Griebenschmalz | Flomen
-    es: manteca | manteca de cerdo | unto | saín
+    es: manteca | manteca de cerdo | unto de cerdo
     it: strutto | sugna
     nl: reuzel | varkensreuzel | smout
     pt: banha | banha de porco | pingue
@@ -416,7 +416,7 @@ entries:
     kind: other
     en: deer musk | civet | civetone | ambergris
     fr: ambre gris | musc animal
-    de: Moschus | Zibet | Ambra
+    de: Zibet | Ambra | Hirschmoschus
     es: almizcle | algalia | ámbar gris
     it: zibetto | ambra grigia
     nl: civet | grijze amber
@@ -459,14 +459,14 @@ entries:
     name: Ox bile
     origin: animal
     kind: other
-    en: bile | ox bile | ox gall | bile salts | cholic acid | desoxycholic acid
-    fr: bile | fiel de bœuf | acide cholique
-    de: Ochsengalle | Rindergalle | Gallensalze | Cholsäure
-    es: bilis | ácido cólico | hiel de buey
-    it: bile | acido colico
-    nl: ossengal | galzouten | cholzuur
-    pt: bílis | bile | ácido cólico
-    pl: żółć wołowa | kwas cholowy
+    en: bile | ox bile | ox gall | bile salts | desoxycholic acid
+    fr: bile | fiel de bœuf
+    de: Ochsengalle | Rindergalle | Gallensalze
+    es: bilis | hiel de buey
+    it: bile
+    nl: ossengal | galzouten
+    pt: bílis | bile
+    pl: żółć wołowa
     short: Digestive fluid from the gall bladders of slaughtered cattle.
     more: It emulsifies fat and is dried for digestion supplements. Artichoke leaf is the herbal product sold for the same complaint.
   - id: animal-protein
@@ -474,7 +474,7 @@ entries:
     origin: animal
     kind: other
     vegetarian: unsure
-    en: animal protein | hydrolysed animal protein | hydrolyzed animal protein | meat protein | meat peptone
+    en: animal protein | hydrolysed animal protein | hydrolyzed animal protein
     fr: protéine animale | protéines animales
     de: tierisches Eiweiß | tierisches Protein | Bindegewebseiweiß
     es: proteína animal | proteínas animales | proteína cárnica
@@ -503,7 +503,7 @@ entries:
     origin: animal
     kind: other
     en: antler | deer antler | velvet antler | deer velvet | hoof | hooves
-    fr: bois de cerf | bois de velours | sabot
+    fr: bois de cerf | bois de velours
     de: Geweih | Hirschgeweih
     es: asta de ciervo | cuerno de ciervo | pezuña
     it: corno di cervo | palco di cervo
@@ -560,14 +560,14 @@ entries:
     name: Emu, mink and marine mammal oils
     origin: animal
     kind: other
-    en: emu oil | mink oil | seal oil | whale oil | spermaceti | turtle oil
-    fr: huile d'émeu | huile de vison | huile de phoque | huile de baleine | spermaceti
-    de: Emuöl | Nerzöl | Robbenöl | Walöl | Walrat
-    es: aceite de emú | aceite de visón | aceite de foca | espermaceti
-    it: olio di emù | olio di visone | olio di foca | spermaceti
-    nl: emoe-olie | nertsolie | zeehondenolie | walschot
-    pt: óleo de emu | óleo de vison | óleo de foca | espermacete
-    pl: olej z norek | olej z foki | olbrot
+    en: emu oil | mink oil | seal oil | whale oil | turtle oil
+    fr: huile d'émeu | huile de vison | huile de phoque | huile de baleine
+    de: Emuöl | Nerzöl | Robbenöl | Walöl
+    es: aceite de emú | aceite de visón | aceite de foca
+    it: olio di emù | olio di visone | olio di foca
+    nl: emoe-olie | nertsolie | zeehondenolie
+    pt: óleo de emu | óleo de vison | óleo de foca
+    pl: olej z norek | olej z foki | olej z emu
     short: Oils rendered from the body fat of emus, mink, seals or whales.
     more: They are sold in capsules and balms, and each needs the animal's death. Algal oil replaces them as a supplement and jojoba on the skin.
   - id: bone-broth

@@ -7,7 +7,7 @@ entries:
     en: egg | eggs | whole egg | hen's egg | hen egg | chicken egg | chicken eggs | free range egg | egg solids | egg product
     fr: œuf | œufs | œuf de poule | œufs de poule | œufs de poules | ovoproduit
     de: Ei | Eier | Eiern | Eies | Vollei | Volleier | Hühnerei | Hühnereier | Hühnereiern | Hühnervollei | Eipulver | Volleipulver | Hühnereipulver | Hühnervolleipulver | Trockenei | Trockenvollei | Flüssigei | Flüssigvollei | Frischei | Frischeier | Freilandei | Freilandeier | Bodenhaltungsei | Eiprodukt | Eierzeugnis | Eimasse | Eibestandteile | Bioei | Eizubereitung | Eianteil | Eigehalt
-    es: huevo | huevos | huevo de gallina | ovoproducto | huevina | blanquillo
+    es: huevo | huevos | huevo de gallina | ovoproducto | huevina
     it: uovo | uova | uova di gallina | ovoprodotto | ovoprodotti | misto d'uovo
     nl: ei | eieren | eier | eitje | eitjes | heelei | heeleipoeder | volei | kippenei | kippeneieren | scharrelei | scharreleieren | scharreleipoeder | scharrelheelei | eipoeder | kippeneipoeder | vrije-uitloopei | vrije-uitloopeieren | eiproduct | eibestanddelen
     pt: ovo | ovos | ovo de galinha | ovoproduto

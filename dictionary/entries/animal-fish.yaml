@@ -94,7 +94,7 @@ entries:
     origin: animal
     kind: fish
     all: Trachurus | Trachurus trachurus | Trachurus murphyi | Seriola | Decapterus
-    en: horse mackerel | jack mackerel | scad | trevally | amberjack | yellowtail | hamachi | pompano | cobia
+    en: horse mackerel | jack mackerel | trevally | amberjack | yellowtail | hamachi | pompano | cobia
     fr: chinchard | sériole | carangue | coulirou
     de: Stöcker | Bastardmakrele | Gelbschwanzmakrele
     es: jurel | chicharro | pez limón | medregal
@@ -176,14 +176,14 @@ entries:
     origin: animal
     kind: fish
     all: Salvelinus | Salvelinus alpinus | Coregonus | Thymallus
-    en: arctic char | arctic charr | grayling | vendace | cisco
+    en: arctic char | arctic charr | grayling | vendace
     fr: omble | omble chevalier | corégone | féra | lavaret
-    de: Saibling | Felchen | Renke | Maräne | Äsche
+    de: Saibling | Felchen | Renke | Maräne
     es: salvelino | corégono
     it: salmerino | coregone | lavarello | temolo
-    nl: beekridder | houting | marene
+    nl: beekridder
     pt: salvelino
-    pl: golec | palia | sieja | sielawa | lipień
+    pl: golec | sieja | sielawa | lipień
     short: Fish of cold, deep lakes that belong to the salmon family.
     more: They are an Alpine and Nordic speciality, usually smoked or pan-fried. Salt-baked celeriac takes the same delicate sauces.
   - id: cod
@@ -311,12 +311,12 @@ entries:
     origin: animal
     kind: fish
     all: Molva molva | Molva | Brosme brosme | Genypterus | Lota lota
-    en: ling | cusk | kingklip | burbot
+    en: ling | kingklip | burbot
     fr: lingue | brosme | abadèche | filet de julienne | lingue bleue
     de: Leng | Lengfisch | Lumb | Quappe
     es: maruca | brótola | congribadejo
     it: molva | brosme | bottatrice
-    nl: leng | lom | kwabaal
+    nl: leng | kwabaal
     pt: maruca | abrótea | bolota do mar
     pl: molwa | brosma | miętus
     short: Long-bodied white fish from deep, cold water.
@@ -360,7 +360,7 @@ entries:
     fr: limande | flet | cardine
     de: Flunder | Kliesche
     es: limanda | pez gallo
-    it: passera | limanda
+    it: limanda | passera di mare
     nl: schar | botfilet
     pt: patruça | areiro | limanda
     pl: flądra | flądry | stornia | limanda | zimnica
@@ -393,7 +393,7 @@ entries:
     it: rombo
     nl: tarbot
     pt: pregado | rodovalho
-    pl: turbot | skarp
+    pl: turbot
     short: Costly round flatfish, now often farmed in tanks in Spain and China.
     more: Their bones are simmered for restaurant sauces. Fennel and kombu make a fine stock for the same use.
   - id: sea-bass
@@ -466,7 +466,7 @@ entries:
     de: Rotbarbe | Meerbarbe | Meeräsche
     es: salmonete | mújol
     it: triglia | triglie | cefalo | muggine
-    nl: mul | zeebarbeel | harder
+    nl: zeebarbeel | harder | rode mul
     pt: salmonete | tainha
     pl: barwena | cefal | mugil
     short: Two unrelated coastal fish, one small and red, the other large and grey.
@@ -481,8 +481,8 @@ entries:
     de: Knurrhahn | Petersfisch
     es: pez de san pedro | bejel
     it: gallinella | pesce san pietro | pesce coccio
-    nl: poon | zonnevis | ponen
-    pt: peixe galo | ruivo | cabrinha
+    nl: zonnevis | rode poon
+    pt: peixe galo | cabrinha | peixe ruivo
     pl: kurek czerwony | piotrosz
     short: Big-headed fish that live near the seabed.
     more: Their bones make a rich broth, so they are common in jars of fish soup. Roasted tomato and seaweed broth is the plant alternative.
@@ -551,7 +551,7 @@ entries:
     origin: animal
     kind: fish
     all: Squalus acanthias | Prionace glauca | Mustelus | Scyliorhinus | Isurus oxyrinchus
-    en: shark | shark fin | dogfish | rock salmon | huss
+    en: shark | shark fin | dogfish | rock salmon
     fr: requin | roussette | saumonette | aiguillat | émissole
     de: Hai | Haifisch | Dornhai | Schillerlocken
     es: tiburón | cazón | tintorera | marrajo | tollo
@@ -648,7 +648,7 @@ entries:
     it: pesce gatto | siluro
     nl: meerval
     pt: bagre | peixe gato | surubim
-    pl: sum | suma | sumik
+    pl: sum | sumik | filet z suma
     short: A whiskered freshwater fish, farmed densely in ponds.
     more: The American South fries it in cornmeal, and West Africa smokes it for soups. Green tomatoes or okra take the same crust.
   - id: pangasius
@@ -659,7 +659,7 @@ entries:
     en: basa | swai | river cobbler | pangas
     fr: panga
     de: Pangasiusfilet
-    es: panga | basa
+    es: panga | filete de basa
     it: pangasio
     nl: panga | pangafilet
     pt: panga
@@ -700,7 +700,7 @@ entries:
     kind: fish
     all: pirarucu | tambaqui | Arapaima gigas
     en: arapaima | pacu | piranha
-    es: paiche | pacú | pejerrey | pescado reineta | cojinova | sábalo | palometa | charal | charales
+    es: paiche | pacú | pejerrey | pescado reineta | cojinova | sábalo | charal | charales | pez palometa
     pt: pacu | tucunaré | traíra | lambari | piranha | piramutaba | curimatá | peixe rei
     short: Fish from the Amazon, the Paraná and the Pacific coast of South America.
     more: Several, such as pirarucu, are salted or farmed for city markets. Plantain makes a well-loved moqueca without them.
@@ -739,11 +739,11 @@ entries:
     origin: animal
     kind: fish
     all: Osmerus | Osmerus eperlanus | Mallotus villosus | Ammodytes | Atherina | Brevoortia
-    en: smelt | capelin | shishamo | sand eel | menhaden | shad | caplin
+    en: smelt | capelin | shishamo | sand eel | menhaden | caplin
     fr: éperlan | capelan | lançon | alose | athérine
     de: Stint | Lodde | Sandaal | Maifisch | Kapelan
     es: eperlano | capelán | alosa
-    it: sperlano | latterini | capelano | agone | capelin
+    it: sperlano | latterini | capelano | capelin
     nl: spiering | lodde | zandspiering
     pt: eperlano | capelim | sável | galeota
     pl: stynka | gromadnik | dobijak
@@ -785,7 +785,7 @@ entries:
     kind: fish
     all: tobiko | masago | ikura | mentaiko | tarako
     en: roe | fish eggs | cod roe | soft roe | milt
-    fr: œufs de poisson | œufs de saumon | œufs de truite | œufs de cabillaud | rogue | laitance
+    fr: œufs de poisson | œufs de saumon | œufs de truite | œufs de cabillaud | laitance
     de: Rogen | Fischrogen | Fischeier
     es: hueva | huevas
     it: uova di pesce | uova di salmone | lattume
@@ -881,7 +881,7 @@ entries:
     es: vejiga natatoria | buche de pescado
     it: vescica natatoria
     nl: zwemblaas | vismaag
-    pt: bexiga natatória | grude
+    pt: bexiga natatória
     pl: pęcherz pławny
     short: The dried swim bladder of a large fish.
     more: It is prized in Chinese soups for its collagen and spongy feel. Bamboo pith fungus soaks up broth in the same way.
@@ -905,7 +905,7 @@ entries:
     origin: animal
     kind: fish
     all: Thunnus albacares
-    en: yellowfin | yellowfin tuna | ahi
+    en: yellowfin | yellowfin tuna | ahi tuna
     fr: albacore | thon albacore
     de: Gelbflossenthun | Gelbflossen-Thunfisch
     es: atún claro | rabil
@@ -921,7 +921,7 @@ entries:
     kind: fish
     all: kipper
     en: bloater | buckling
-    fr: hareng saur | bouffi
+    fr: hareng saur
     de: Bückling
     es: arenque ahumado
     it: aringa affumicata
@@ -946,7 +946,7 @@ entries:
     origin: animal
     kind: fish
     all: Oncorhynchus keta | Oncorhynchus nerka | Oncorhynchus gorbuscha | Oncorhynchus kisutch | Oncorhynchus tshawytscha
-    en: sockeye | coho | chinook | pink salmon | chum salmon
+    en: sockeye | coho | pink salmon | chum salmon | chinook salmon
     fr: saumon du Pacifique | saumon kéta
     de: Wildlachs | Ketalachs | Buckellachs | Rotlachs
     es: salmón del Pacífico | salmón keta
@@ -1010,10 +1010,10 @@ entries:
     fr: bogue | saupe | griset | canthère
     de: Gelbstriemen | Goldstrieme
     es: boga | salema | chopa
-    it: boga | salpa | salema | zerro
+    it: boga | salema
     nl: bokvis
     pt: boga | salema | choupa | esparídeos
-    pl: bops | kantar | kielec | prażmowate
+    pl: kielec | prażmowate
     short: Small, cheap members of the sea bream family from the Mediterranean.
     more: They are fried whole or boiled down for soup. Courgette fritters are the plant dish in the same tavernas.
   - id: weever
@@ -1043,7 +1043,7 @@ entries:
     it: abramide | scardola
     nl: brasem | voorn | blankvoorn
     pt: brema | ruivaca
-    pl: leszcz | płoć | płotka
+    pl: leszcz | płoć
     short: Common, bony fish of European lakes and slow rivers.
     more: In eastern Europe they are salted and dried to eat with beer. Rye croutons with garlic are the other snack for that.
   - id: argentine
@@ -1073,7 +1073,7 @@ entries:
     it: lompo | uova di lompo
     nl: snotolf
     pt: lumpo | peixe lapa
-    pl: tasza
+    pl: ikra taszy | ikra z taszy
     short: A round northern fish caught almost solely for its eggs.
     more: They are dyed black or red and sold as a caviar substitute, which is still fish roe. The kind made from seaweed says so on the jar.
   - id: lamprey

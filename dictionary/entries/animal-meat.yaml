@@ -23,7 +23,7 @@ entries:
     de: Hackfleisch | Hack | Faschiertes | Mett | Wurstbrät | Hackepeter | Kalbsbrät | Schweinebrät
     es: carne picada | carne molida
     it: carne macinata | carne trita | carne tritata
-    nl: gehakt vlees | rundergehakt | varkensgehakt | kipgehakt | half-om-half
+    nl: gehakt vlees | rundergehakt | varkensgehakt | kipgehakt | half-om-half | gehakt
     pt: carne moída | carne picada
     pl: mięso mielone
     short: Meat and fat ground together, usually from beef, pork or lamb trimmings.
@@ -164,7 +164,7 @@ entries:
     origin: animal
     kind: meat
     en: duck | duckling | mallard
-    fr: canard | canette | caneton | magret | colvert
+    fr: canard | canette | caneton | magret | colvert | cannette
     de: Ente | Enten | Flugente | Barbarieente
     es: pato | ánade | magret
     it: anatra | anitra | germano reale
@@ -195,7 +195,7 @@ entries:
     fr: volaille
     de: Geflügel
     es: ave | aves | ave de corral | aves de corral | aviar
-    it: pollame | avicolo | volatili
+    it: pollame | avicolo | carne di volatili
     nl: gevogelte | pluimvee
     pt: ave | aves
     pl: drób | drobiu | drobiowy
@@ -254,7 +254,7 @@ entries:
     it: pernice | starna | beccaccia
     nl: patrijs | patrijzen | houtsnip | korhoen
     pt: perdiz | galinhola
-    pl: kuropatwa | cietrzew | słonka
+    pl: kuropatwa | cietrzew
     short: Ground-nesting birds that are shot for sport and for the table.
     more: Spain tins partridge in vinegar and makes it into pâté. Artichokes or mushrooms in escabeche use the same marinade.
   - id: pigeon
@@ -280,7 +280,7 @@ entries:
     de: Straußenfleisch | Straußen | Emu
     es: avestruz | ñandú | carne de emú
     it: struzzo | emù
-    nl: struisvogel | emoe
+    nl: struisvogel | emoevlees
     pt: avestruz | emu
     pl: struś | strusia | strusi | strusina
     short: The lean red meat of large flightless birds raised on farms.
@@ -388,7 +388,7 @@ entries:
     name: Donkey
     origin: animal
     kind: meat
-    en: donkey | mule | ejiao
+    en: donkey | ejiao
     fr: âne | ânesse
     de: Esel
     es: asno | carne de burro
@@ -430,7 +430,7 @@ entries:
     name: Camel and llama
     origin: animal
     kind: meat
-    en: camel | llama | alpaca | antelope | springbok | kudu | zebra
+    en: camel | llama | alpaca | antelope | springbok | kudu | zebra meat
     fr: chameau | dromadaire | lama | antilope
     de: Kamel | Lama | Antilope | Springbock
     es: camello | carne de llama | alpaca | antílope
@@ -449,7 +449,7 @@ entries:
     de: Meerschweinchen | Nutria
     es: cuy | cuyes | cobaya | carpincho | chigüiro
     it: porcellino d'India
-    nl: cavia | beverrat
+    nl: beverrat
     pt: porquinho da índia | capivara
     pl: świnka morska | nutria
     short: Rodents raised or hunted for meat, above all in South America.
@@ -505,7 +505,7 @@ entries:
     fr: steak | bifteck | rumsteck | faux-filet | bavette d'aloyau | onglet | filet mignon | aloyau
     de: Steak | Rumpsteak | Beefsteak | Tafelspitz | Hochrippe
     es: bistec | bife | entrecot | chuletón | arrachera | churrasco | bisté
-    it: bistecca | controfiletto | costata | scamone | girello
+    it: bistecca | controfiletto | costata | scamone | girello di manzo
     nl: biefstuk | ossenhaas | kogelbiefstuk
     pt: bife | alcatra | contrafilé | maminha | fraldinha | filé mignon | coxão
     pl: stek | befsztyk | antrykot | rostbef | rumsztyk
@@ -533,11 +533,11 @@ entries:
     en: loin | tenderloin | pork chop | lamb chop | spare ribs | spareribs | back ribs | boston butt | pork shoulder
     fr: échine | côtelette | travers de porc | gigot | longe de porc | longe de veau
     de: Kotelett | Lende | Schweinelende | Rippchen | Spareribs | Karree
-    es: solomillo | chuleta | costilla | costillas | costillar | aguja de cerdo
+    es: solomillo | chuleta | costilla | costillas | costillar | aguja de cerdo | lomo | lomito
     it: lonza | arista | braciola | costine | lombata
     nl: karbonade | varkenshaas | spareribs | procureur | kotelet
-    pt: costeleta | costela | entrecosto | bisteca | pernil | lombinho
-    pl: schab | schabu | schabowy | karkówka | karczek | żeberka | łopatka
+    pt: costeleta | costela | entrecosto | bisteca | pernil | lombinho | lombo
+    pl: schab | schabu | schabowy | karkówka | karczek | żeberka | łopatka | polędwica | polędwicy | polędwiczka
     short: Cuts from along the spine and ribs, most often of a pig or lamb.
     more: They are sold for roasting and grilling, frequently in a sweet marinade. The same glaze works on tempeh or strips of corn on the cob.
   - id: pork-belly
@@ -579,7 +579,7 @@ entries:
     es: carne de kebab | carne al pastor
     it: carne di kebab | arrosticini
     nl: shoarma | shoarmavlees | dönervlees
-    pt: carne de kebab | espetada
+    pt: carne de kebab | espetada de carne
     pl: mięso kebab | szaszłyk
     short: Seasoned lamb, beef or chicken stacked on a spit or pressed on to a skewer.
     more: Factory cones often add milk protein as well. Falafel or seitan shavings go in the same flatbread.
@@ -602,7 +602,7 @@ entries:
     origin: animal
     kind: meat
     en: meatball | meatloaf | meat loaf | faggots
-    fr: boulette de viande | boulettes de viande
+    fr: boulette de viande | boulettes de viande | pain de viande
     de: Fleischbällchen | Fleischklößchen | Hackbällchen | Hackbraten | Fleischpflanzerl | Köttbullar
     es: albóndiga de carne | albóndigas de carne
     it: polpette di carne | polpettine di carne

@@ -4,7 +4,7 @@ entries:
     name: Offal
     origin: animal
     kind: meat
-    en: offal | organ meat | variety meats | pluck | meat by-products
+    en: offal | organ meat | variety meats | meat by-products
     fr: abats | abat | fressure
     de: Innereien | Schlachtnebenerzeugnisse
     es: vísceras | despojos | casquería | menudencias | achuras | asadura
@@ -130,7 +130,7 @@ entries:
     kind: meat
     en: brain | brains
     fr: cervelle
-    de: Hirn | Bregen
+    de: Hirn
     es: sesos
     it: cervello | cervella
     nl: hersenen
@@ -205,14 +205,14 @@ entries:
     it: piedini di maiale | zampetti | nervetti | musetto
     nl: varkenspoot | varkenspoten | varkensoor
     pt: chispe | mocotó | pé de porco | orelheira | focinho
-    pl: nóżki wieprzowe | uszy wieprzowe | ryj | kurze łapki
+    pl: nóżki wieprzowe | uszy wieprzowe | kurze łapki | ryje wieprzowe
     short: The feet and face of pigs, calves or chickens, mostly skin and gristle.
     more: Boiled, they release the gelatine that sets pork pie jelly and Brazilian mocotó sweets. Agar sets a stock just as firmly.
   - id: caul-fat
     name: Caul fat
     origin: animal
     kind: meat
-    en: caul | caul fat
+    en: caul fat
     fr: crépine
     de: Schweinenetz | Fettnetz
     es: redaño

@@ -255,9 +255,9 @@ entries:
     kind: shellfish
     all: Pecten maximus | Placopecten magellanicus | Argopecten | Argopecten purpuratus | Aequipecten opercularis | Chlamys | Chlamys opercularis | Zygochlamys patagonica | Patinopecten yessoensis
     en: scallop | conpoy | queenies
-    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle | pecten | peigne du canada | peigne du pérou | peigne hauturier
+    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle | peigne du canada | peigne du pérou | peigne hauturier
     de: Jakobsmuschel | Kammmuschel | Pilgermuschel
-    es: vieira | zamburiña | volandeira | callo de hacha | concha de abanico | viera | venera
+    es: vieira | zamburiña | volandeira | callo de hacha | concha de abanico | venera
     it: capasanta | capesante | cappasanta | cappesante | canestrello di mare
     nl: sint-jakobsschelp | jakobsschelp | coquille | coquilles | mantelschelp | grote mantel | wijde mantel
     pt: vieira
@@ -269,14 +269,14 @@ entries:
     origin: animal
     kind: shellfish
     all: Ruditapes | Ruditapes philippinarum | Ruditapes decussatus | Chamelea gallina | Venus gallina | Meretrix | Meretrix lyrata | Paphia undulata | Mercenaria mercenaria | Donax | vongole | Paratapes undulatus | Paphia textile
-    en: clam | quahog | geoduck | pipi | clamato
+    en: clam | quahog | geoduck | clamato
     fr: palourde | praire | clam | telline | amande de mer | clovisse
     de: Venusmuschel | Teppichmuschel
     es: almeja | chirla | coquina
     it: vongola | tellina | telline | arselle | fasolari | lupini di mare
-    nl: venusschelp | tapijtschelp | kokkelschelp | clam
+    nl: venusschelp | tapijtschelp | clam
     pt: amêijoa | conquilha | vôngole | lambreta
-    pl: wenus | małże wenus
+    pl: małże wenus
     short: A two-shelled mollusc dug or dredged from sand.
     more: Its juice is the base of chowder and of some tomato cocktails. Diced mushrooms and kelp make a chowder with the same tang.
   - id: cockle
@@ -289,7 +289,7 @@ entries:
     de: Herzmuschel
     es: berberecho
     it: cuore edule | cuori di mare
-    nl: kokkel | kokkels | kokhaan
+    nl: kokkel | kokkels | kokhaan | kokkelschelp
     pt: berbigão | berbigões
     pl: sercówka | sercówki
     short: A small ribbed mollusc raked from tidal flats.
