@@ -1,4 +1,14 @@
-const SPELLED_OUT: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', ł: 'l', ø: 'o', đ: 'd', ı: 'i' };
+const SPELLED_OUT: Record<string, string> = {
+  ß: 'ss',
+  œ: 'oe',
+  æ: 'ae',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
 const NON_ASCII = /[^ -~]/;
 
 /** Lower case without accents: the form in which aliases and label words are compared. */
@@ -8,7 +18,7 @@ export function fold(text: string): string {
   return lower
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200d]/g, '')
-    .replace(/[ßœæłøđı]/g, (letter) => SPELLED_OUT[letter]);
+    .replace(/[ßœæłøđðþı]/g, (letter) => SPELLED_OUT[letter]);
 }
 
 export function wordsOf(phrase: string): string[] {

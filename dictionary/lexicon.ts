@@ -48,6 +48,14 @@ export class Lexicon {
     return packed === undefined ? undefined : unpackMeaning(packed, this.ingredients);
   }
 
+  animalKeys(): string[] {
+    const keys: string[] = [];
+    this.exactKeys.forEach((packed, key) => {
+      if (unpackMeaning(packed, this.ingredients).ingredient?.origin === 'animal') keys.push(key);
+    });
+    return keys;
+  }
+
   /** A single word, in any of its forms. */
   word(word: string): Meaning | undefined {
     return this.exact(word) ?? this.byStem(this.stem(word));

@@ -1,7 +1,8 @@
 import { lexiconOf } from '@/dictionary/lexicon';
 import { LANGUAGES } from '@/dictionary/types';
 import { footnoteSources } from './judge/footnotes';
-import { allergenItems, judgeNodes, type Context, type Judged } from './judge/items';
+import { judgeNodes, type Context } from './judge/items';
+import { allergenItems, type Judged } from './judge/judged';
 import { boxesOf } from './layout/boxes';
 import { findIncompleteness } from './layout/completeness';
 import { locate, type Located } from './locate/lists';
@@ -14,7 +15,7 @@ import { applyCorrections, overlaps } from './text/corrections';
 import { assignLanguages } from './text/languages';
 import { tokenise } from './text/tokens';
 import { mergeTranslations, newWarnings, type JudgedList } from './translations';
-import type { Correction, LabelItem, LabelNote, LabelText, Reading } from './types';
+import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
@@ -33,9 +34,13 @@ export function warmUpReader(): void {
 
 const idsOf = (terms: Term[]) => [...new Set(terms.filter(isHead).map(({ ingredient }) => ingredient.id))];
 
+function correctionOf(range: Range, corrections: Correction[]): Correction | undefined {
+  return corrections.filter((correction) => overlaps(correction, range)).pop();
+}
+
 function toItem(judged: Judged, label: LabelText, corrections: Correction[]): LabelItem {
   const { start, end, status, ingredient, heads, terms } = judged;
-  const correction = corrections.filter((candidate) => overlaps(candidate, judged)).pop();
+  const correction = correctionOf(judged, corrections);
   return {
     start,
     end,
@@ -73,7 +78,8 @@ export function readLabel(label: LabelText, corrections: Correction[] = []): Rea
   const located = locate(terms, photo !== undefined);
 
   const context: Context = {
-    quote: ({ start, end }) => text.slice(start, end).replace(/\s+/g, ' '),
+    quote: (range) =>
+      (correctionOf(range, corrections)?.text ?? text.slice(range.start, range.end)).replace(/\s+/g, ' '),
     footnoteSources: footnoteSources(located.footnotes),
   };
   const judge = (listed: Term[]) => judgeNodes(parseList(listed), context);

@@ -1,4 +1,4 @@
-import type { Judged } from './judge/items';
+import type { Judged } from './judge/judged';
 import type { List } from './locate/lists';
 
 export interface JudgedList extends List {

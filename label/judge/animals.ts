@@ -1,6 +1,6 @@
 import { isImitated, lexiconOf } from '@/dictionary/lexicon';
 import { isAnimal, isHead, type IngredientTerm, type Term } from '../match/term';
-import { formsImitation } from './pairs';
+import { formsImitation, namesCheeseFlavour } from './pairs';
 
 /** Why an animal word does not mean the animal: the food is `plant`, or an `imitation` of unstated make. */
 export type Excuse = { kind: 'plant' | 'imitation' | 'place'; by: Term };
@@ -22,14 +22,6 @@ export function isCertain(term: Term): boolean {
 /** Whether the word states a source that this animal food can really have: microbial rennet. */
 export function isMicrobialRennet(food: IngredientTerm, marker: Term): boolean {
   return food.ingredient.id === RENNET && (marker.role === 'vegetarian' || marker.role === 'plantSource');
-}
-
-/** `cheddar flavour` is what vegan cheese is made with, so it is really made both ways. */
-function flavouringNamedAfter({ ingredient }: IngredientTerm, terms: Term[]): Term | undefined {
-  const isCheese =
-    ingredient.kind === 'dairy' && (ingredient.id === 'cheese' || ingredient.vegetarian !== undefined);
-  if (!isCheese || terms.some(({ role }) => role === 'from')) return undefined;
-  return terms.find((term) => term.ingredient?.id === 'flavouring');
 }
 
 /** What, among an item's own words, explains away the animal word at `at`. */
@@ -56,8 +48,10 @@ export function excuseFor(terms: Term[], at: number): Excuse | undefined {
   // `chicken style pieces`, `tipo cheddar`; but `Greek style yogurt` is yogurt.
   const likeness = neighbour(terms, at, -towardsSource as 1 | -1);
   if (likeness?.role === 'likeness') return { kind: 'imitation', by: likeness };
-  const flavouring = flavouringNamedAfter(food, terms);
-  if (flavouring) return { kind: 'imitation', by: flavouring };
+  const flavouring = terms.find(
+    (term) => isHead(term) && namesCheeseFlavour(term.ingredient, food.ingredient),
+  );
+  if (flavouring && !terms.some(({ role }) => role === 'from')) return { kind: 'imitation', by: flavouring };
   const marker = terms.find(
     (term) =>
       term.role === 'imitation' ||

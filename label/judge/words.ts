@@ -1,7 +1,7 @@
 import type { Ingredient } from '@/dictionary/types';
 import { isHead, isUnknown, namesIngredient, type IngredientTerm, type Term } from '../match/term';
 import { startsLine } from '../text/tokens';
-import type { Reason, Status } from '../types';
+import type { Range, Reason, Status } from '../types';
 import { excuseFor, isCertain } from './animals';
 import { withoutNegated } from './negation';
 import { takesSource } from './pairs';
@@ -17,7 +17,7 @@ export interface Verdict {
   isImitation: boolean;
 }
 
-export type Quote = (term: Term) => string;
+export type Quote = (range: Range) => string;
 
 const FORMS_LAST = ['made', 'crop', 'substance', 'form'];
 

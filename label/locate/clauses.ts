@@ -48,7 +48,9 @@ function kindOpenedAt(terms: Term[], at: number, current: Clause, depth: number)
     const standsApart = term.gap !== 'none' && terms[at + 1]?.kind !== 'comma' && depth === 0;
     const opensNote =
       current.terms.length === 0 || (before.kind !== 'comma' && terms[at + 1]?.gap === 'none');
-    return before && before.kind !== 'colon' && standsApart && opensNote ? 'footnote' : undefined;
+    return before && before.kind !== 'colon' && before.role !== 'headings' && standsApart && opensNote
+      ? 'footnote'
+      : undefined;
   }
   if (term.role === 'originPhrases' && current.terms.length === 0) return 'other';
   const kind = term.role && OPENERS[term.role];

@@ -35,6 +35,7 @@ const CONFUSIONS: [read: string, printed: string[]][] = [
   ['ce', ['oe']],
   ['ge', ['oe']],
   ['ae', ['oe']],
+  ['uf', ['oeuf']],
 ];
 const DIGITS_AS_LETTERS: Record<string, string> = { 0: 'o', 1: 'l', 5: 's' };
 

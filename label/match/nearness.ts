@@ -5,7 +5,6 @@ const TWO_EDITS_FROM = 9;
 const SHORTEST_HEADING = 7;
 
 type Index = Map<string, string[]>;
-const indexes = new Map<Lexicon, Index>();
 
 /** One edit spares either the start or the end of a word, so each word is filed under both, with its length. */
 function anchorsOf(word: string, length: number): [string, string] {
@@ -13,20 +12,40 @@ function anchorsOf(word: string, length: number): [string, string] {
   return [word.slice(0, width) + length, length + word.slice(-width)];
 }
 
-export function nearnessIndexOf(lexicon: Lexicon): Index {
-  const built = indexes.get(lexicon);
-  if (built) return built;
-  const index: Index = new Map();
-  languagesOfWord().forEach((speakers, word) => {
-    if (!(speakers & lexicon.bit)) return;
-    for (const anchor of anchorsOf(word, word.length)) {
-      const filed = index.get(anchor);
-      if (filed) filed.push(word);
-      else index.set(anchor, [word]);
+/** Builds each language's index when it is first asked for. */
+function lazyIndex(keysOf: (lexicon: Lexicon) => string[]): (lexicon: Lexicon) => Index {
+  const indexes = new Map<Lexicon, Index>();
+  return (lexicon) => {
+    const built = indexes.get(lexicon);
+    if (built) return built;
+    const index: Index = new Map();
+    for (const key of keysOf(lexicon)) {
+      for (const anchor of anchorsOf(key, key.length)) {
+        const filed = index.get(anchor);
+        if (filed) filed.push(key);
+        else index.set(anchor, [key]);
+      }
     }
+    indexes.set(lexicon, index);
+    return index;
+  };
+}
+
+export const nearnessIndexOf = lazyIndex((lexicon) => {
+  const words: string[] = [];
+  languagesOfWord().forEach((speakers, word) => {
+    if (speakers & lexicon.bit) words.push(word);
   });
-  indexes.set(lexicon, index);
-  return index;
+  return words;
+});
+
+const animalIndexOf = lazyIndex((lexicon) => lexicon.animalKeys());
+
+/** The animal names that give `key` by losing one letter. */
+export function animalKeysOneLetterLonger(key: string, lexicon: Lexicon): string[] {
+  return anchorsOf(key, key.length + 1)
+    .flatMap((anchor) => animalIndexOf(lexicon).get(anchor) ?? [])
+    .filter((candidate) => !lacksMoreThan(0, key, candidate) && distance(key, candidate) === 1);
 }
 
 /** Counts the letters of `word` that `other` lacks, up to `limit`: a cheap floor under the edit distance. */

@@ -131,8 +131,9 @@ export function matchPhrases(tokens: Token[], onUnknownWord?: (index: number) =>
   for (let start = 0; start < tokens.length;) {
     const match = chosen[start];
     const token = tokens[start];
-    if (!match && token.kind === 'word') onUnknownWord?.(start);
-    terms.push(match ? toTerm(tokens, start, match) : termOf(token, token, token.key));
+    const term = match ? toTerm(tokens, start, match) : termOf(token, token, token.key);
+    if (token.kind === 'word' && (!match || term.repair)) onUnknownWord?.(start);
+    terms.push(term);
     start = match ? match.end : start + 1;
   }
   return terms;

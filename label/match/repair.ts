@@ -5,7 +5,7 @@ import type { Repair, Token } from '../text/tokens';
 import { looksNumbered } from './additives';
 import { splitCompound, splitEnds } from './compounds';
 import { undoConfusions } from './confusions';
-import { nearestHeading, nearestWords } from './nearness';
+import { animalKeysOneLetterLonger, nearestHeading, nearestWords } from './nearness';
 import { matchesAt } from './phrases';
 import { isEverydayAnimal } from './term';
 
@@ -64,9 +64,11 @@ function worstFit(tokens: Token[], at: number, candidates: string[]) {
 
 function byConfusion(tokens: Token[], at: number, readings: string[], lexicon: Lexicon): Token[] | undefined {
   const known = readings.filter((reading) => isKnown(reading, lexicon));
-  const fit = worstFit(tokens, at, known);
+  if (known.length === 0) return undefined;
+  // `ait` is as likely to be `lait` as `ail`.
+  const fit = worstFit(tokens, at, [...known, ...animalKeysOneLetterLonger(tokens[at].key, lexicon)]);
   if (!fit) return undefined;
-  const certainty = fit.isAnimal && fit.isContested ? 'doubtful' : 'confusion';
+  const certainty = fit.isAnimal && (fit.isContested || !known.includes(fit.key)) ? 'doubtful' : 'confusion';
   return [respelled(tokens[at], fit.key, { word: fit.key, certainty })];
 }
 
@@ -88,7 +90,12 @@ function byNearness(tokens: Token[], at: number, lexicon: Lexicon): Token | unde
   if (!fit) return undefined;
   const lostLetter = fit.key.length > token.key.length;
   const isRemote = distance(fit.key, token.key) > 1;
-  if (isRemote && fit.words === 1 && fit.ingredient?.origin === 'either' && !fit.ingredient.eNumber)
+  if (
+    isRemote &&
+    fit.words === 1 &&
+    fit.ingredient?.origin === 'either' &&
+    fit.ingredient.category === 'made'
+  )
     return undefined;
   const isShort = token.key.length < DISTINCTIVE_LENGTH;
   const isWeak =
@@ -136,13 +143,13 @@ export function repairWord(tokens: Token[], at: number): Token[] | undefined {
   if (key.length < 2 || !LATIN_WORD.test(key) || looksNumbered(key) || isKnown(key, lexicon))
     return undefined;
 
+  const readings = undoConfusions(key).filter((reading) => reading.length > 2);
+  const confused = byConfusion(tokens, at, readings, lexicon);
+  if (confused) return confused;
+
   // A percentage or a footnote number that touches the word.
   const letters = key.replace(DIGITS_AT_ENDS, '');
   if (letters.length > 2 && letters !== key && isKnown(letters, lexicon)) return [respelled(token, letters)];
-
-  const readings = key.length > 2 ? undoConfusions(key) : [];
-  const confused = byConfusion(tokens, at, readings, lexicon);
-  if (confused) return confused;
 
   const near = byNearness(tokens, at, lexicon);
   const nearAnimal = near && lexicon.word(near.key)?.ingredient?.origin === 'animal';

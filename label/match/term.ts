@@ -61,6 +61,10 @@ export function isEverydayAnimal(ingredient: Ingredient | undefined): boolean {
   return EVERYDAY_KINDS.includes(ingredient.kind) || EVERYDAY_IDS.includes(ingredient.id);
 }
 
+export function hasRole(terms: Term[], role: Role): boolean {
+  return terms.some((term) => term.role === role);
+}
+
 export function isConjunction(term: Term): boolean {
   return term.kind === 'and' || term.role === 'and';
 }

@@ -1,5 +1,5 @@
 import { lexiconOf } from '@/dictionary/lexicon';
-import { formsImitation, takesSource } from '../judge/pairs';
+import { formsImitation, namesCheeseFlavour, takesSource } from '../judge/pairs';
 import { isConjunction, isHead, isUnknown, type IngredientTerm, type Term } from '../match/term';
 import { startsLine } from '../text/tokens';
 
@@ -46,6 +46,7 @@ function isPair(first: IngredientTerm, second: IngredientTerm): boolean {
     first.ingredient === second.ingredient ||
     (second.numbered && !first.numbered && first.ingredient.category === 'substance') ||
     formsImitation(noun.ingredient, source.ingredient) ||
+    namesCheeseFlavour(noun.ingredient, source.ingredient) ||
     takesSource(noun.ingredient, source.ingredient)
   );
 }
