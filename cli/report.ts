@@ -20,7 +20,9 @@ function itemLine(item: LabelItem): string {
 }
 
 const noteLine = ({ kind, text }: LabelNote) =>
-  t(kind === 'may_contain' ? 'result.mayContain.message' : 'result.veganClaim.message', { text });
+  t(kind === 'may_contain' ? 'result.mayContain.message' : 'result.veganClaim.message', {
+    text: text.replace(/\.$/, ''),
+  });
 
 /** The Result screen as plain text. */
 export function report(reading: Reading | null): string {
