@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { TextSection } from '@/components/ui/TextSection';
 import { FREE_LIMITS } from '@/config/limits';
 import { OFFLINE_DAYS } from '@/config/subscription';
 
@@ -12,14 +11,11 @@ export default function TermsRoute() {
   return (
     <Screen leave="back" title={t('terms.title')}>
       {SECTIONS.map((section) => (
-        <Card key={section} className="gap-1 p-4">
-          <Text role="heading" aria-level={2} variant="strong">
-            {t(`terms.sections.${section}.title`)}
-          </Text>
-          <Text color="muted">
-            {t(`terms.sections.${section}.body`, { ...FREE_LIMITS, days: OFFLINE_DAYS })}
-          </Text>
-        </Card>
+        <TextSection
+          key={section}
+          title={t(`terms.sections.${section}.title`)}
+          body={t(`terms.sections.${section}.body`, { ...FREE_LIMITS, days: OFFLINE_DAYS })}
+        />
       ))}
     </Screen>
   );

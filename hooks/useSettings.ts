@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesProvider';
 import { useShowToast } from '@/context/ToastProvider';
-import { DEFAULT_SETTINGS, type Settings } from '@/services/settings';
+import { DEFAULT_SETTINGS, type SettingsChanges } from '@/services/settings';
 
 export const SETTINGS_KEY = ['settings'];
 
@@ -18,7 +18,7 @@ export function useUpdateSettings() {
   const showToast = useShowToast();
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: (changes: Partial<Settings>) => settings.update(changes),
+    mutationFn: (changes: SettingsChanges) => settings.update(changes),
     onSuccess: (saved) => client.setQueryData(SETTINGS_KEY, saved),
     onError: () => showToast({ kind: 'error', message: t('common.saveFailed') }),
   });

@@ -1,11 +1,13 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { AvoidCard } from '@/components/result/AvoidCard';
 import { IncompleteCard } from '@/components/result/IncompleteCard';
 import { IngredientGroups } from '@/components/result/IngredientGroups';
 import { NoteCards } from '@/components/result/NoteCards';
 import { PhotoCard } from '@/components/result/PhotoCard';
 import { RatingBanner } from '@/components/result/RatingBanner';
 import { ScanUnavailable } from '@/components/result/ScanUnavailable';
+import { VegetarianCard } from '@/components/result/VegetarianCard';
 import { Entrance } from '@/components/ui/Entrance';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
@@ -42,11 +44,13 @@ export default function ResultRoute() {
         />
       )}
       <IncompleteCard reading={reading} />
+      <AvoidCard reading={reading} />
       {photoUri && (
         <Entrance order={1}>
           <PhotoCard scan={scan} uri={photoUri} onOpenItem={openItem} />
         </Entrance>
       )}
+      <VegetarianCard reading={reading} />
       <NoteCards notes={reading.notes} />
       <IngredientGroups scan={scan} onOpenItem={openItem} />
     </Screen>

@@ -78,6 +78,7 @@ entries:
     name: Rennet
     origin: animal
     kind: other
+    vegetarian: unsure
     en: rennet | rennin
     fr: présure
     de: Lab | Labferment | Labenzym | Labextrakt | Labpulver

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { ANIMAL_KINDS } from '@/dictionary/types';
 import { createQueue } from '../queue';
 
 const KEY = 'settings';
@@ -12,9 +13,13 @@ const schema = z.object({
   keepPhotos: z.boolean().catch(true),
   userId: z.string().nullable().catch(null),
   theme: z.enum(THEME_CHOICES).catch('system'),
+  avoidedIds: z.array(z.string()).catch([]),
+  avoidedKinds: z.array(z.enum(ANIMAL_KINDS)).catch([]),
 });
 
 export type Settings = z.infer<typeof schema>;
+/** A function sees the stored value, so that quick changes to one list do not overwrite each other. */
+export type SettingsChanges = Partial<Settings> | ((stored: Settings) => Partial<Settings>);
 export const DEFAULT_SETTINGS: Settings = schema.parse({});
 
 async function read(): Promise<Settings> {
@@ -30,9 +35,10 @@ export function createSettingsStore() {
   return {
     /** Never rejects: unreadable settings must not block the app. */
     read: () => inTurn(read),
-    update: (changes: Partial<Settings>) =>
+    update: (changes: SettingsChanges) =>
       inTurn(async () => {
-        const settings = { ...(await read()), ...changes };
+        const stored = await read();
+        const settings = { ...stored, ...(typeof changes === 'function' ? changes(stored) : changes) };
         await AsyncStorage.setItem(KEY, JSON.stringify(settings));
         return settings;
       }),

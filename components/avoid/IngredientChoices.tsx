@@ -1,0 +1,23 @@
+import type { Ingredient } from '@/dictionary/types';
+import { useAvoidList } from '@/hooks/useAvoidList';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Section } from '../ui/Section';
+
+export function IngredientChoices({ title, ingredients }: { title: string; ingredients: Ingredient[] }) {
+  const { avoidedIds, toggleIngredient } = useAvoidList();
+  if (ingredients.length === 0) return null;
+  return (
+    <Section title={title}>
+      {ingredients.map(({ id, name, eNumber }) => (
+        <ChoiceRow
+          key={id}
+          role="checkbox"
+          label={name}
+          note={eNumber}
+          checked={avoidedIds.includes(id)}
+          onPress={() => toggleIngredient(id)}
+        />
+      ))}
+    </Section>
+  );
+}

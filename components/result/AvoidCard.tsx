@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useSettings } from '@/hooks/useSettings';
+import { findAvoided } from '@/label/diet';
+import type { Reading } from '@/label/types';
+import { NoticeCard } from '../ui/NoticeCard';
+import { namesOf } from './wording';
+
+/** Says nothing without a hit: a label can be misread, so no product is ever called safe. */
+export function AvoidCard({ reading }: { reading: Reading }) {
+  const { t } = useTranslation();
+  const hits = findAvoided(reading, useSettings().settings);
+  const lines = (['listed', 'traces'] as const)
+    .filter((place) => hits[place].length > 0)
+    .map((place) => t(`diet.warning.${place}`, { names: namesOf(hits[place]).join(', ') }));
+  if (lines.length === 0) return null;
+  return (
+    <NoticeCard
+      icon="alert-triangle"
+      tint="red"
+      title={t('diet.warning.title')}
+      message={[...lines, t('diet.warning.caution')].join('\n')}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { THEME_CHOICES } from '@/services/settings';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Section } from '../ui/Section';
+
+export function ThemeSection() {
+  const { t } = useTranslation();
+  const { settings } = useSettings();
+  const update = useUpdateSettings();
+  return (
+    <Section title={t('settings.theme.title')}>
+      {THEME_CHOICES.map((theme) => (
+        <ChoiceRow
+          key={theme}
+          role="radio"
+          label={t(`settings.theme.${theme}`)}
+          checked={theme === settings.theme}
+          onPress={() => update.mutate({ theme })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+export const privacy = {
+  title: 'Privacy',
+  sections: {
+    photos: {
+      title: 'Your photos and results',
+      body: 'Labels are read on this device. Photos, their text, your results and your avoid list are stored here, and the app sends none of them anywhere unless you share a result. With Keep photos off, new scans store only their results.',
+    },
+    account: {
+      title: 'If you sign in',
+      body: 'Signing in is optional. Our server then keeps a random user id, a hash of the id that your sign-in provider gives, and a copy of your plan status. Delete account, in Settings, removes them.',
+    },
+    purchases: {
+      title: 'Purchases',
+      body: 'The App Store or Google Play handles payment. The app learns which plan you have and until when, and never sees your payment details.',
+    },
+    diagnostics: {
+      title: 'Crash reports and diagnostics',
+      body: "When the phone app fails, it sends Firebase Crashlytics an error code and the place in the code, and Crashlytics adds details of the device and an installation id. Google's ML Kit, which reads labels on a phone, may send Google figures on its use and performance. Neither receives a photo or its text.",
+    },
+    deleting: {
+      title: 'Deleting your data',
+      body: 'Deleting a scan also deletes its photo. Delete all data, in Settings, removes every scan, photo and setting from this device and signs you out. It does not cancel a subscription or delete your account.',
+    },
+  },
+} as const;

@@ -1,0 +1,66 @@
+import { readLabel } from '.';
+import { findAvoided, judgeVegetarian } from './diet';
+
+const read = (list) => readLabel({ text: `Ingredients: ${list}` });
+const avoided = (list, choices) => findAvoided(read(list), { avoidedIds: [], avoidedKinds: [], ...choices });
+
+describe('the avoid list', () => {
+  test('finds an entry that an item only mentions', () => {
+    expect(avoided('sugar, soya lecithin.', { avoidedIds: ['soya'] }).listed).toEqual(['soya']);
+  });
+
+  test('finds each entry of an animal kind once, in any language', () => {
+    expect(avoided('whey, egg, butter, whey.', { avoidedKinds: ['dairy'] }).listed).toEqual([
+      'whey',
+      'butter',
+    ]);
+    const german = readLabel({ text: 'Zutaten: Zucker, Honig, Salz.' });
+    expect(findAvoided(german, { avoidedIds: [], avoidedKinds: ['bee'] }).listed).toEqual(['honey']);
+  });
+
+  test('keeps traces apart, without what the list already names', () => {
+    expect(avoided('milk, salt. May contain milk and peanuts.', { avoidedIds: ['milk', 'peanut'] })).toEqual({
+      listed: ['milk'],
+      traces: ['peanut'],
+    });
+  });
+
+  test.each(['oat milk', 'coconut cream', 'vegan cheese', 'cocoa butter'])('%s is no dairy', (name) => {
+    expect(avoided(`${name}, salt.`, { avoidedIds: ['milk'], avoidedKinds: ['dairy'] }).listed).toEqual([]);
+  });
+
+  test('the plant in an imitation still counts', () => {
+    expect(avoided('almond milk, salt.', { avoidedIds: ['almond'] }).listed).toEqual(['almond']);
+  });
+});
+
+describe('vegetarian', () => {
+  test.each([
+    ['milk, egg, honey, salt', 'yes'],
+    ['skimmed milk powder, soya lecithin', 'yes'],
+    ["goat's milk, salt", 'yes'],
+    ['chicken eggs, salt', 'yes'],
+    ['sugar, lanolin', 'yes'],
+    ['milk, salt. May contain fish', 'yes'],
+    ['milk, gelatine', 'no'],
+    ['zorbulax, anchovies', 'no'],
+    ['parmesan, salt', 'no'],
+    ['sugar, carmine', 'no'],
+    ['milk, animal rennet', 'no'],
+    ['milk, rennet', 'unsure'],
+    ['cheddar, salt', 'unsure'],
+    ['milk, E471', 'unsure'],
+    ['milk, salt, zorbulax', 'unsure'],
+  ])('%s: %s', (list, answer) => {
+    expect(judgeVegetarian(read(`${list}.`)).answer).toBe(answer);
+  });
+
+  test('a missing part leaves doubt, unless what was read settles it', () => {
+    const cutOff = (list) => judgeVegetarian({ ...read(list), incomplete: 'cut_off' }).answer;
+    expect([cutOff('milk, salt'), cutOff('ham, salt')]).toEqual(['unsure', 'no']);
+  });
+
+  test('is asked only of a Not vegan product', () => {
+    expect(judgeVegetarian(read('sugar, salt.'))).toBeNull();
+  });
+});
