@@ -56,11 +56,19 @@ export function splitCompound(word: string, lexicon: Lexicon): string[] | undefi
   const isSolid = (piece: string) =>
     piece.length > 3 || (piece.length === 3 && lexicon.exact(piece)?.ingredient);
   const isLink = (piece: string) => ['links', 'and', 'with'].includes(lexicon.word(piece)?.role ?? '');
-  const endsLoosely =
-    isLink(pieces[pieces.length - 1]) ||
-    (isLink(pieces[0]) && !isEverydayAnimal(lexicon.word(pieces[1] ?? '')?.ingredient));
+  const endsLoosely = isLink(pieces[pieces.length - 1]);
   const solidLetters = pieces.filter(isSolid).join('').length;
-  return solidLetters * 2 >= word.length && !(endsLoosely && word.length < 8) ? pieces : undefined;
+  // Stray short words before a rare name are an accident too: `at` + `ensis`.
+  const startsLoosely =
+    pieces[0].length < 3 &&
+    !lexicon.exact(pieces[0])?.ingredient &&
+    pieces.some((piece) => {
+      const food = lexicon.word(piece)?.ingredient;
+      return food?.kind && !isEverydayAnimal(food);
+    });
+  return solidLetters * 2 >= word.length && !startsLoosely && !(endsLoosely && word.length < 8)
+    ? pieces
+    : undefined;
 }
 
 export interface PartialSplit {

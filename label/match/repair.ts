@@ -124,7 +124,7 @@ function byKnownEnds(token: Token, lexicon: Lexicon): Token[] | undefined {
 function asForeignCompound(token: Token): Token[] | undefined {
   for (const language of LANGUAGES) {
     const lexicon = lexiconOf(language);
-    const pieces = lexicon.joiners.length > 0 && splitCompound(token.key, lexicon);
+    const pieces = lexicon.joiners.length > 0 && token.key.length > 4 && splitCompound(token.key, lexicon);
     if (
       pieces &&
       pieces.every((piece) => piece.length > 3 || lexicon.exact(piece)?.ingredient?.origin === 'either')
