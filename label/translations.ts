@@ -8,7 +8,7 @@ export interface JudgedList extends List {
 /** Below this share of known items, a list is in a language that the dictionary lacks, or is no list. */
 const LEGIBLE = 0.4;
 /** How much better a later translation must read to be shown in place of the first. */
-const FIRST_LIST_ADVANTAGE = 1.25;
+const FIRST_LIST_ADVANTAGE = 1.6;
 
 const knownIn = (items: Judged[]) => items.filter(({ status }) => status !== 'unknown').length;
 const itemsOf = (lists: JudgedList[]) => lists.flatMap(({ items }) => items);

@@ -9,7 +9,7 @@ entries:
     fr: fromage | fromager | fromagère | spécialité fromagère | frometon
     de: Käse | Hartkäse | Schnittkäse | Weichkäse | Reibekäse | Käserinde
     es: queso | quesos | quesito
-    it: formaggio | formaggi | cacio
+    it: formaggio | formaggi | cacio | grana
     nl: kaas | kazen | kaaspoeder
     pt: queijo | queijos | queijinho
     pl: ser | sera | sery | serów | serem | serze | serowy | ser żółty | ser podpuszczkowy

@@ -5,7 +5,7 @@ entries:
     origin: animal
     kind: fish
     en: fish | fishes | whitefish | white fish | fishmeal | machli | machhli
-    fr: poisson | poissons | fumet de poisson
+    fr: poisson | poissons | fumet de poisson | produits de la pêche | produit de la pêche
     de: Fisch | Fische | Seefisch | Weißfisch
     es: pescado | pez | peces
     it: pesce | pesci | ittico

@@ -31,7 +31,7 @@ entries:
     origin: plant
     all: agave | Agave tequilana
     en: blue agave | agave nectar
-    es: maguey
+    es: maguey | miel de agave
     pl: agawa | agawy
     short: A spiky Mexican succulent with a sugar-rich core.
     more: Its juice is made into syrup or fermented for tequila.
@@ -42,7 +42,7 @@ entries:
     en: maple | maple sap | maple water
     fr: érable
     de: Ahorn
-    es: arce | maple
+    es: arce | maple | miel de maple
     it: acero
     nl: esdoorn | ahorn
     pt: ácer | bordo

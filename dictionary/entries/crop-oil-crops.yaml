@@ -86,14 +86,14 @@ entries:
     name: Coconut
     origin: plant
     all: Cocos nucifera
-    en: coconut | copra | coconut meat | coconut flesh | nariyal | khopra | nata de coco | creamed coconut | coconut water
+    en: coconut | copra | coconut meat | coconut flesh | nariyal | khopra | nata de coco | creamed coconut | coconut water | cream of coconut
     fr: coco | cocos | noix de coco | coprah | chair de coco | chair de noix de coco | cocotier
     de: Kokos | Kokosnuss | Kokosnüsse | Kokosfleisch | Kokosnussfleisch | Kokosblüte | Kokosraspel | Kopra
     es: coco | cocos | copra | carne de coco | nuez de coco | cocotero
     it: cocco | noce di cocco | copra
     nl: kokos | kokosnoot | kokosnoten | kokosvlees | kokosbloesem | klapper | santen
     pt: coco | cocos | coqueiro | copra | carne de coco
-    pl: kokos | kokosowy | orzech kokosowy | wiórki kokosowe | wiórków kokosowych
+    pl: kokos | kokosowy | orzech kokosowy | wiórki kokosowe | wiórków kokosowych | mleczko kokosowe
     short: The large seed of a tropical palm, lined with rich white flesh.
     more: Its milk and cream are that flesh pressed with water, and have nothing to do with dairy.
   - id: shea

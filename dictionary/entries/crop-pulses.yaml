@@ -18,7 +18,7 @@ entries:
     origin: plant
     all: Glycine max
     en: soya | soy | soja | soybean | soyabean | soya bean | soy bean
-    fr: soja | soya | fève de soja
+    fr: soja | soya | fève de soja | steak de soja
     de: Soja | Sojabohne | Soya
     es: soja | soya | haba de soja | frijol de soya | poroto de soja
     it: soia | soja | fagioli di soia

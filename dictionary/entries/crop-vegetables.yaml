@@ -30,7 +30,7 @@ entries:
     name: Tomato
     origin: plant
     all: Solanum lycopersicum | San Marzano
-    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh
+    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh | ox heart tomato
     fr: tomate | tomate cerise | tomate cœur de bœuf | tomates cœur de bœuf | chair de tomate | tomate grappe
     de: Tomate | Fleischtomate | Eiertomate | Kirschtomate | Cherrytomate | Ochsenherztomate | Strauchtomate | Tomatenfruchtfleisch | Tomatenfleisch | Paradeiser
     es: tomate | jitomate | tomate cherry | tomate pera | tomate corazón de buey | carne de tomate
@@ -689,7 +689,7 @@ entries:
     all: Cucurbita | hokkaido | kabocha
     en: pumpkin | squash | winter squash | kaddu | pumpkin flesh
     fr: potiron | citrouille | courge | potimarron | giraumon
-    de: Kürbis | Kürbisse | Kürbisfleisch
+    de: Kürbis | Kürbisse | Kürbisfleisch | Butterkürbis | Moschuskürbis
     es: calabaza | zapallo | auyama | ahuyama
     it: zucca | zucche
     nl: pompoen
@@ -768,7 +768,7 @@ entries:
     origin: plant
     all: Solanum melongena
     en: aubergine | eggplant | egg plant | brinjal | baingan | garden egg
-    fr: aubergine
+    fr: aubergine | caviar d'aubergine
     de: Aubergine | Eierfrucht | Melanzani
     es: berenjena
     it: melanzana

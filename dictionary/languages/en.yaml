@@ -90,6 +90,7 @@ places: >
   modena | provence | normandy | brittany | seville | valencia | andalusia | mediterranean | atlantic | pacific | north sea | himalaya |
   himalayan | kashmiri | assam | darjeeling | sichuan | szechuan | alpine | amazon | saigon | celtic | louisiana | genoa | genovese
 modifiers: >
+  rind | 
   organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate |
   concentrated | puree | paste | pieces | flakes | refined | unrefined | natural | artificial | pure | red | green | white | black |
   yellow | brown | organically | organically grown | organically produced | from organic farming | organic farming | organic agriculture |

@@ -178,8 +178,11 @@ class Locator {
     const foods = items - nutrients;
     const isTable = nutrients > 0 && nutrients >= foods;
     if (terms !== this.clauses[0].terms) return !isTable && foods > Math.max(1, others);
-    const isWhole = lastOf(terms).kind === 'stop' || terms.some(({ kind }) => kind === 'comma');
-    return !isTable && foods > 0 && (isWhole ? foods * 2 >= others : others === 0);
+    const isListed = substances > 0 || terms.some(({ kind }) => kind === 'comma');
+    const isPlainName = !terms.some(
+      (term) => isUnknown(term) || term.repair || term.role === 'free' || term.role === 'without',
+    );
+    return !isTable && foods > 0 && (isListed ? foods * 2 >= others : isPlainName);
   }
 
   private searchOtherText(terms: Term[]): void {
