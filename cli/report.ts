@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { causeText, englishName, oneLine, reasonText } from '@/components/result/wording';
+import { causeText, englishName, oneLine, quote, reasonText } from '@/components/result/wording';
 import { en } from '@/i18n/en';
 import { STATUSES, type LabelItem, type LabelNote, type Reading } from '@/label/types';
 
@@ -19,10 +19,8 @@ function itemLine(item: LabelItem): string {
   return remark ? `  ${printed} (${remark})` : `  ${printed}`;
 }
 
-const noteLine = ({ kind, text }: LabelNote) =>
-  t(kind === 'may_contain' ? 'result.mayContain.message' : 'result.veganClaim.message', {
-    text: text.replace(/\.$/, ''),
-  });
+const noteLine = (note: LabelNote) =>
+  t(`result.${note.kind === 'may_contain' ? 'mayContain' : 'veganClaim'}.message`, { text: quote(note) });
 
 /** The Result screen as plain text. */
 export function report(reading: Reading | null): string {

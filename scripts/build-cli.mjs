@@ -16,6 +16,5 @@ await whenStale('bin/.built', SOURCES, async () => {
     bundle: true,
     platform: 'node',
     packages: 'external',
-    banner: { js: '#!/usr/bin/env node' },
   });
 });

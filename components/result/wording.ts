@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 import { findIngredient } from '@/dictionary';
 import { fold } from '@/dictionary/fold';
-import type { LabelItem, Reading, Reason, Status } from '@/label/types';
+import type { LabelItem, LabelNote, Reading, Reason, Status } from '@/label/types';
 import { correctedText } from '@/services/scanning/corrections';
 import type { Scan } from '@/services/storage/types';
 
 const MOST_CAUSES_NAMED = 4;
 
 export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+export const quote = ({ text }: LabelNote) => text.replace(/[\s.,;:]+$/, '');
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** `Whey` becomes `whey` in a list of names, while `E120` stays. A remark after a comma would read as another name. */
