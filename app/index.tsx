@@ -1,37 +1,12 @@
-import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { CameraUnavailable } from '@/components/scan/CameraUnavailable';
-import { FailureSheet } from '@/components/scan/FailureSheet';
-import { ScanTopBar } from '@/components/scan/ScanTopBar';
-import { Viewfinder } from '@/components/scan/Viewfinder';
-import { useCameraAccess } from '@/hooks/useCameraAccess';
-import { useCapture } from '@/hooks/useCapture';
-import { useIsVisible } from '@/hooks/useIsVisible';
-import { useWarmUp } from '@/hooks/useWarmUp';
+import { Onboarding } from '@/components/onboarding/Onboarding';
+import { ScanScreen } from '@/components/scan/ScanScreen';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
-export default function ScanRoute() {
-  const visible = useIsVisible();
-  const { granted, denied, askAgain } = useCameraAccess(visible);
-  const { failure, dismissFailure, pick, shoot } = useCapture();
-  const [broken, setBroken] = useState(false);
-  const showsCamera = !denied && !broken;
-  useWarmUp();
-
-  return (
-    <View className={`flex-1 ${showsCamera ? 'bg-backdrop' : 'bg-page'}`}>
-      {visible && showsCamera && <StatusBar style="light" />}
-      <ScanTopBar overCamera={showsCamera} />
-      {showsCamera ? (
-        <Viewfinder live={visible && granted} onShoot={shoot} onPick={pick} onError={() => setBroken(true)} />
-      ) : (
-        <CameraUnavailable
-          cause={denied ? 'denied' : 'broken'}
-          onPick={pick}
-          onRetry={denied ? askAgain : () => setBroken(false)}
-        />
-      )}
-      {failure && <FailureSheet failure={failure} onClose={dismissFailure} />}
-    </View>
-  );
+/** Scan asks for the camera as it mounts, so the request follows onboarding. */
+export default function HomeRoute() {
+  const { settings } = useSettings();
+  const update = useUpdateSettings();
+  // Settings that cannot be written must not keep the user from scanning.
+  if (settings.onboardingDone || update.isError) return <ScanScreen />;
+  return <Onboarding onDone={() => update.mutate({ onboardingDone: true })} />;
 }

@@ -3,7 +3,9 @@ import { common } from './common';
 import { crash } from './crash';
 import { diet } from './diet';
 import { failure } from './failure';
+import { history } from './history';
 import { ingredient } from './ingredient';
+import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { premium } from './premium';
 import { privacy } from './privacy';
@@ -19,7 +21,9 @@ export const en = {
   crash,
   diet,
   failure,
+  history,
   ingredient,
+  onboarding,
   paywall,
   premium,
   privacy,

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ScanSummary } from '@/services/storage/types';
+import { Card } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+import { StatusChip } from '../ui/StatusChip';
+import { RATING_LOOK } from '../ui/statusLook';
+import { Text } from '../ui/Text';
+import { SwipeAction } from './SwipeAction';
+import { Thumbnail } from './Thumbnail';
+
+/** A swipe uncovers Delete. The bin does the same for those who cannot swipe, and asks first. */
+export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => void }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [asking, setAsking] = useState(false);
+  // A browser ends a drag with a click, which must not open the scan.
+  const swiped = useRef(false);
+  const date = t('result.date', { date: new Date(scan.createdAt) });
+  const name = scan.name ?? date;
+
+  function open() {
+    if (!swiped.current) router.navigate({ pathname: '/result/[id]', params: { id: scan.id } });
+  }
+
+  return (
+    <Card testID="history-row" className="mb-3">
+      <Swipeable
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => (swiped.current = true)}
+        onSwipeableClose={() => (swiped.current = false)}
+        renderRightActions={() => <SwipeAction onPress={onDelete} />}
+      >
+        <View className="flex-row items-center bg-card pr-1">
+          <Pressable
+            role="button"
+            onPress={open}
+            className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+          >
+            <Thumbnail photo={scan.photoUri} />
+            <View className="flex-1 gap-1">
+              <Text variant="strong" numberOfLines={2}>
+                {name}
+              </Text>
+              {scan.name ? (
+                <Text variant="note" color="muted">
+                  {date}
+                </Text>
+              ) : null}
+              <StatusChip {...RATING_LOOK[scan.rating]} label={t(`common.rating.${scan.rating}`)} />
+            </View>
+          </Pressable>
+          <IconButton
+            icon="trash-2"
+            label={t('history.deleteNamed', { name })}
+            onPress={() => setAsking(true)}
+          />
+        </View>
+      </Swipeable>
+      {asking && (
+        <ConfirmDialog
+          title={t('history.confirm.title')}
+          message={t('history.confirm.message', { name })}
+          confirmLabel={t('history.delete')}
+          onCancel={() => setAsking(false)}
+          onConfirm={() => {
+            setAsking(false);
+            onDelete();
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { Icon } from '../ui/Icon';
+
+/** The icon shows through when the photo was not kept or cannot be read. */
+export function Thumbnail({ photo }: { photo: string | null }) {
+  const uri = usePhotoUri(photo);
+  return (
+    <View aria-hidden className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-sunken">
+      <Icon name="file-text" size={24} color="muted" />
+      {uri ? <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}

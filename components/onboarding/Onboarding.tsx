@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { Screen } from '../ui/Screen';
+import { STATUS_LOOK } from '../ui/statusLook';
+import { Text } from '../ui/Text';
+import { Pager } from './Pager';
+import { Panel } from './Panel';
+
+const STATUSES = ['green', 'orange', 'red', 'unknown'] as const;
+
+export function Onboarding({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const [page, setPage] = useState(0);
+  const wording = (panel: 'photo' | 'colours' | 'rating') => ({
+    title: t(`onboarding.${panel}.title`),
+    message: t(`onboarding.${panel}.message`),
+  });
+  const panels = [
+    <Panel key="photo" icon="camera" {...wording('photo')} />,
+    <Panel key="colours" icon="maximize" {...wording('colours')}>
+      <RowGroup>
+        {STATUSES.map((status) => (
+          <ListRow key={status} {...STATUS_LOOK[status]} label={t(`onboarding.colours.${status}`)} />
+        ))}
+      </RowGroup>
+    </Panel>,
+    <Panel key="rating" icon="award" {...wording('rating')}>
+      <Text variant="noteStrong" className="text-center">
+        {t('onboarding.rating.camera')}
+      </Text>
+    </Panel>,
+  ];
+  const last = page === panels.length - 1;
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          label={t(last ? 'onboarding.finish' : 'onboarding.next')}
+          onPress={last ? onDone : () => setPage(page + 1)}
+        />
+      }
+    >
+      <Pager page={page} onPageChange={setPage}>
+        {panels}
+      </Pager>
+      <View
+        accessible
+        role="img"
+        aria-label={t('onboarding.step', { step: page + 1, steps: panels.length })}
+        className="flex-row justify-center gap-2 py-5"
+      >
+        {panels.map(({ key }, index) => (
+          <View
+            key={key}
+            className={`h-2 rounded-full ${index === page ? 'w-6 bg-action' : 'w-2 bg-grey'}`}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

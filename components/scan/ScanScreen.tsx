@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CameraUnavailable } from './CameraUnavailable';
+import { FailureSheet } from './FailureSheet';
+import { ScanTopBar } from './ScanTopBar';
+import { Viewfinder } from './Viewfinder';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+import { useCapture } from '@/hooks/useCapture';
+import { useIsVisible } from '@/hooks/useIsVisible';
+import { useWarmUp } from '@/hooks/useWarmUp';
+
+export function ScanScreen() {
+  const visible = useIsVisible();
+  const { granted, denied, askAgain } = useCameraAccess(visible);
+  const { failure, dismissFailure, pick, shoot } = useCapture();
+  const [broken, setBroken] = useState(false);
+  const showsCamera = !denied && !broken;
+  useWarmUp();
+
+  return (
+    <View className={`flex-1 ${showsCamera ? 'bg-backdrop' : 'bg-page'}`}>
+      {visible && showsCamera && <StatusBar style="light" />}
+      <ScanTopBar overCamera={showsCamera} />
+      {showsCamera ? (
+        <Viewfinder live={visible && granted} onShoot={shoot} onPick={pick} onError={() => setBroken(true)} />
+      ) : (
+        <CameraUnavailable
+          cause={denied ? 'denied' : 'broken'}
+          onPick={pick}
+          onRetry={denied ? askAgain : () => setBroken(false)}
+        />
+      )}
+      {failure && <FailureSheet failure={failure} onClose={dismissFailure} />}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+export const history = {
+  search: 'Search by name',
+  delete: 'Delete',
+  deleteNamed: 'Delete {{name}}',
+  deleted: 'Scan deleted',
+  deleteFailed: "Couldn't delete that scan. Try again.",
+  confirm: { title: 'Delete this scan?', message: '“{{name}}” and its photo will be removed for good.' },
+  empty: { title: 'No scans yet', message: 'Each label that you scan is saved here.' },
+  noMatch: { title: 'No scan has that name', message: 'Try fewer letters, or open a scan to name it.' },
+  failed: {
+    title: "Couldn't open your history",
+    message: 'Storage is unavailable. Nothing has been deleted.',
+  },
+} as const;
