@@ -1,0 +1,79 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createScanRepository } from '@/services/storage';
+import { launchApp, wait } from '../app';
+import { storedFiles } from '../native/files';
+import { sqlite } from '../native/sqlite';
+import { pick, press, storedTotals } from '../scanning';
+import { sampleScan } from '../scans';
+
+// Jest lays nothing out, so the list is told the size of its window and rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(50),
+  };
+});
+
+const rows = () => screen.queryAllByTestId('history-row');
+const photos = () => storedFiles().filter((file) => String(file).includes('.jp'));
+
+async function openWith(names) {
+  const scans = createScanRepository();
+  for (const [day, name] of names.entries()) {
+    const createdAt = new Date(2024, 0, day + 1).toISOString();
+    await scans.save(sampleScan({ name, createdAt }), { counted: false });
+  }
+  await launchApp({ url: '/history' });
+  await wait();
+}
+
+test('acceptance 1: an empty History says so and leads to Scan', async () => {
+  await launchApp();
+  await press('History');
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+  await press('Scan a label');
+  expect(screen).toHavePathname('/');
+});
+
+test('acceptance 11: the swipe’s Delete removes the scan and its photo', async () => {
+  await launchApp();
+  await pick(['Ingredients: sugar, whey, salt.']);
+  await press('Back');
+  await press('History');
+  expect(photos()).toHaveLength(1);
+  fireEvent.press(await screen.findByTestId('swipe-delete', { includeHiddenElements: true }));
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+  expect(photos()).toEqual([]);
+  expect(await storedTotals()).toEqual({ scans: 0, used: 1 });
+});
+
+test('a delete that fails says so and keeps the scan', async () => {
+  await openWith(['Soup']);
+  sqlite.failOn(/^delete/i);
+  await press('Delete Soup');
+  await press('Delete');
+  expect(await screen.findByText(/Couldn't delete/)).toBeOnTheScreen();
+  expect(rows()).toHaveLength(1);
+});
+
+test('search ignores case and accents, and takes every other character as text', async () => {
+  const found = {
+    CREME: 'Crème',
+    '%': '70% dark',
+    _: 'oat_bar',
+    '\'s "b': 'Jo\'s "best"',
+    '🌱': '<b>🌱</b>',
+  };
+  await openWith(Object.values(found));
+  expect(rows()).toHaveLength(5);
+  for (const [search, name] of Object.entries(found)) {
+    fireEvent.changeText(screen.getByLabelText('Search by name'), search);
+    await wait();
+    await wait();
+    expect(rows()).toHaveLength(1);
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  }
+});
