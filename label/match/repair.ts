@@ -116,6 +116,11 @@ function byKnownEnds(token: Token, lexicon: Lexicon): Token[] | undefined {
     for (const piece of pieces)
       if (piece.key !== rest) piece.repair = { word: piece.key, certainty: 'doubtful' };
   }
+  // Where words are not compounded, a rare animal inside one is chance: the `remol` of `remolturada`.
+  for (const piece of lexicon.joiners.length === 0 ? pieces : []) {
+    const food = lexicon.word(piece.key)?.ingredient;
+    if (food?.kind && !isEverydayAnimal(food)) piece.repair = { word: piece.key, certainty: 'doubtful' };
+  }
   // The unread piece keeps the whole word from being green, however short it is.
   if (!mended) pieces[before.length].key = token.key;
   return pieces;
