@@ -353,7 +353,7 @@ entries:
     origin: plant
     number: E316
     otherNumbers: E317 | E318
-    en: sodium erythorbate | sodium isoascorbate | potassium erythorbate | calcium erythorbate
+    en: sodium erythorbate | sodium isoascorbate | potassium erythorbate | calcium erythorbate | erythorbate
     fr: érythorbate de sodium | isoascorbate de sodium
     de: Natriumisoascorbat | Natriumerythorbat
     es: eritorbato de sodio | eritorbato sódico | isoascorbato de sodio
@@ -492,7 +492,7 @@ entries:
     origin: plant
     number: E331
     en: sodium citrate | trisodium citrate | monosodium citrate | disodium citrate | citrate
-    fr: citrate de sodium | citrates de sodium | citrate trisodique | citrate monosodique | citrate
+    fr: citrate de sodium | citrates de sodium | citrate trisodique | citrate monosodique | citrate | citrate sodique
     de: Natriumcitrat | Natriumzitrat | Trinatriumcitrat | Mononatriumcitrat | Citrat
     es: citrato de sodio | citratos de sodio | citrato sódico | citrato trisódico | citrato
     it: citrato di sodio | citrati di sodio | citrato trisodico | sodio citrato | citrato
@@ -522,7 +522,7 @@ entries:
     origin: plant
     number: E333
     en: calcium citrate | tricalcium citrate
-    fr: citrate de calcium | citrates de calcium | citrate tricalcique
+    fr: citrate de calcium | citrates de calcium | citrate tricalcique | citrate calcique
     de: Calciumcitrat | Tricalciumcitrat | Kalziumcitrat
     es: citrato de calcio | citratos de calcio | citrato cálcico | citrato tricálcico
     it: citrato di calcio | citrati di calcio | citrato tricalcico
@@ -555,7 +555,7 @@ entries:
     fr: crème de tartre | tartrate de potassium | tartrates de potassium | bitartrate de potassium | tartrate monopotassique
     de: Weinstein | Reinweinstein | Kaliumtartrat | Monokaliumtartrat | Kaliumhydrogentartrat
     es: cremor tártaro | crema de tártaro | tartrato de potasio | tartratos de potasio | tartrato potásico | bitartrato de potasio | tartrato monopotásico
-    it: cremor tartaro | cremore di tartaro | tartrato di potassio | tartrati di potassio | tartrato monopotassico | bitartrato di potassio
+    it: cremor tartaro | cremore di tartaro | tartrato di potassio | tartrati di potassio | tartrato monopotassico | bitartrato di potassio | tartrato acido di potassio
     nl: wijnsteen | kaliumtartraat | kaliumtartraten | monokaliumtartraat
     pt: cremor tártaro | creme de tártaro | tartarato de potássio | bitartarato de potássio
     pl: winian potasu | winiany potasu | kamień winny | wodorowinian potasu
@@ -843,10 +843,10 @@ entries:
     en: calcium disodium EDTA | calcium disodium ethylenediaminetetraacetate
     fr: EDTA de calcium disodique | EDTA calcio-disodique | éthylène-diamine-tétra-acétate de calcium disodium
     de: Calciumdinatrium-EDTA | Calciumdinatriumethylendiamintetraacetat
-    es: EDTA cálcico disódico | EDTA de calcio y disodio | etilendiaminotetraacetato de calcio y disodio
+    es: EDTA cálcico disódico | EDTA de calcio y disodio | etilendiaminotetraacetato de calcio y disodio | EDTA disódico cálcico
     it: EDTA di calcio disodico | calcio disodico EDTA
     nl: calciumdinatrium-EDTA
-    pt: EDTA cálcio dissódico | EDTA de cálcio dissódico
+    pt: EDTA cálcio dissódico | EDTA de cálcio dissódico | EDTA cálcico dissódico
     pl: sól wapniowo-disodowa EDTA
     short: A synthetic compound that locks up metal traces so that food keeps its colour and taste.
     more: It is standard in mayonnaise and tinned pulses. It is wholly man-made, and vegan mayonnaises use it as well.

@@ -527,7 +527,7 @@ entries:
     es: achiote | anato | bija | bixina | norbixina | norbixina de annato | annato | urucú
     it: bissina | norbissina | norbissina di annatto
     nl: anatto | bixine | norbixine | annatto norbixine
-    pt: urucum | anato | bixina | norbixina | urucu
+    pt: urucum | anato | bixina | norbixina | urucu | colorífico
     pl: annato | biksyna | norbiksyna | norbiksyna annato | arnota
     short: An orange colour washed from the seed coats of the tropical achiote shrub.
     more: It is what makes Red Leicester and custard powder golden. The colour is plant, so judge the food that it is in.
@@ -778,7 +778,7 @@ entries:
     name: Titanium dioxide
     origin: plant
     number: E171
-    en: titanium dioxide
+    en: titanium dioxide | titanium oxide
     fr: dioxyde de titane
     de: Titandioxid
     es: dióxido de titanio | bióxido de titanio

@@ -304,11 +304,11 @@ entries:
     en: polyglycerol polyricinoleate | polyglycerol esters of interesterified ricinoleic acid
     fr: polyricinoléate de polyglycérol
     de: Polyglycerin-Polyricinoleat
-    es: polirricinoleato de poliglicerol | polirricinoleato de poliglicerilo
+    es: polirricinoleato de poliglicerol | polirricinoleato de poliglicerilo | poliricinoleato de poliglicerol
     it: poliricinoleato di poliglicerolo
     nl: polyglycerolpolyricinoleaat
-    pt: polirricinoleato de poliglicerol | poliglicerol polirricinoleato | ésteres de ácido ricinoleico interesterificado com poliglicerol
-    pl: polirycynooleinian poliglicerolu
+    pt: polirricinoleato de poliglicerol | poliglicerol polirricinoleato | ésteres de ácido ricinoleico interesterificado com poliglicerol | polirricinoleato
+    pl: polirycynooleinian poliglicerolu | polirycynoleinian poliglicerolu
     short: An emulsifier made from castor oil that makes melted chocolate runnier.
     more: It lets makers use less cocoa butter. Its fatty acid comes only from the castor bean, and suppliers pair it with vegetable glycerol. In chocolate, milk is the thing to watch for.
 
@@ -324,7 +324,7 @@ entries:
     es: ésteres de propano-1,2-diol de ácidos grasos | ésteres de propilenglicol de ácidos grasos
     it: esteri dell'1,2-propandiolo degli acidi grassi
     nl: propyleenglycolesters van vetzuren | esters van propaan-1,2-diol met vetzuren
-    pt: ésteres de propilenoglicol de ácidos gordos | ésteres de ácidos graxos com propilenoglicol
+    pt: ésteres de propilenoglicol de ácidos gordos | ésteres de ácidos graxos com propilenoglicol | monoestearato de propilenoglicol
     pl: estry kwasów tłuszczowych i glikolu propylenowego
     short: A whipping aid made from synthetic propylene glycol and fatty acids.
     more: Boxed cake mixes and instant toppings rely on it for volume. The fatty acids may be from soya, palm or animal fat; ask if the pack makes no vegan claim.
@@ -387,7 +387,7 @@ entries:
     fr: stéaroyl-2-lactylate de sodium | stéaroyl lactylate de sodium
     de: Natriumstearoyl-2-lactylat | Natriumstearoyllactylat
     es: estearoil-2-lactilato de sodio | estearoil lactilato de sodio | estearoil-2-lactilato sódico
-    it: stearoil-2-lattilato di sodio | stearoil lattilato di sodio
+    it: stearoil-2-lattilato di sodio | stearoil lattilato di sodio | sodio stearoil-2-lattilato
     nl: natriumstearoyl-2-lactylaat | natriumstearoyllactylaat
     pt: estearoil-2-lactilato de sódio | estearoil-2-lactil lactato de sódio | estearoil lactilato de sódio
     pl: stearoilomleczan sodu | stearoilo-2-mleczan sodu
@@ -405,7 +405,7 @@ entries:
     es: estearoil-2-lactilato de calcio | estearoil lactilato de calcio | estearoil-2-lactilato cálcico
     it: stearoil-2-lattilato di calcio
     nl: calciumstearoyl-2-lactylaat | calciumstearoyllactylaat
-    pt: estearoil-2-lactilato de cálcio | estearoil-2-lactil lactato de cálcio
+    pt: estearoil-2-lactilato de cálcio | estearoil-2-lactil lactato de cálcio | estearoil lactato de cálcio
     pl: stearoilomleczan wapnia
     short: A calcium salt of stearic and lactic acids that helps dough stand up to machine mixing.
     more: It suits lean yeast breads and is also added to instant mash. The stearic acid can be plant or animal, so look for a note of vegetable origin.

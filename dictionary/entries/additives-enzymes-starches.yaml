@@ -134,10 +134,10 @@ entries:
   - id: lactase
     name: Lactase
     origin: plant
-    en: lactase | lactase enzyme | beta-galactosidase
-    fr: lactase | enzyme lactase
+    en: lactase | lactase enzyme | beta-galactosidase | beta-D-galactosidase
+    fr: lactase | enzyme lactase | bêta-galactosidase | bêta-D-galactosidase
     de: Laktase | Lactase
-    es: lactasa | enzima lactasa
+    es: lactasa | enzima lactasa | beta-galactosidasa | β-galactosidasa | enzima deslactosante
     it: lattasi | enzima lattasi
     nl: lactase | lactase-enzym
     pt: lactase | enzima lactase

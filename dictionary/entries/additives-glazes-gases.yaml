@@ -259,7 +259,7 @@ entries:
     number: E290
     en: carbon dioxide | carbonic acid | CO2
     fr: dioxyde de carbone | gaz carbonique | anhydride carbonique | acide carbonique
-    de: Kohlensäure | Kohlendioxid | Kohlenstoffdioxid | Quellkohlensäure
+    de: Kohlensäure | Kohlendioxid | Kohlenstoffdioxid | Quellkohlensäure | Gärungskohlensäure
     es: dióxido de carbono | anhídrido carbónico | gas carbónico
     it: anidride carbonica | biossido di carbonio | diossido di carbonio
     nl: koolzuur | koolzuurgas | kooldioxide | koolstofdioxide

@@ -19,7 +19,7 @@ entries:
     name: Ammonium carbonates
     origin: plant
     number: E503
-    en: ammonium carbonate | ammonium bicarbonate | ammonium hydrogen carbonate | baker's ammonia
+    en: ammonium carbonate | ammonium bicarbonate | ammonium hydrogen carbonate | baker's ammonia | ammonium acid carbonate
     fr: carbonate d'ammonium | carbonates d'ammonium | bicarbonate d'ammonium | carbonate acide d'ammonium | hydrogénocarbonate d'ammonium
     de: Ammoniumcarbonat | Ammoniumhydrogencarbonat | Ammoniumbicarbonat | Hirschhornsalz
     es: carbonato de amonio | carbonatos de amonio | carbonato amónico | bicarbonato de amonio | bicarbonato amónico | carbonato ácido de amonio
@@ -37,10 +37,10 @@ entries:
     en: potassium carbonate | potassium bicarbonate | potassium hydrogen carbonate | potash
     fr: carbonate de potassium | carbonates de potassium | bicarbonate de potassium | carbonate acide de potassium
     de: Kaliumcarbonat | Kaliumhydrogencarbonat | Kaliumbicarbonat | Pottasche
-    es: carbonato de potasio | carbonatos de potasio | carbonato potásico | bicarbonato de potasio | bicarbonato potásico
+    es: carbonato de potasio | carbonatos de potasio | carbonato potásico | bicarbonato de potasio | bicarbonato potásico | carbonato ácido de potasio
     it: carbonato di potassio | carbonati di potassio | bicarbonato di potassio | carbonato acido di potassio
     nl: kaliumcarbonaat | kaliumcarbonaten | kaliumbicarbonaat | kaliumwaterstofcarbonaat
-    pt: carbonato de potássio | carbonatos de potássio | bicarbonato de potássio
+    pt: carbonato de potássio | carbonatos de potássio | bicarbonato de potássio | hidrogenocarbonato de potássio
     pl: węglan potasu | węglany potasu | wodorowęglan potasu | potaż
     short: Mineral alkalis that darken cocoa and raise gingerbread.
     more: Once leached from wood ash, they are now made from mined potassium salts. The bicarbonate replaces baking soda in reduced-salt baking.
@@ -54,9 +54,9 @@ entries:
     fr: diphosphate | diphosphates | diphosphate disodique | diphosphate de sodium | diphosphates de sodium | diphosphate tétrasodique | pyrophosphate acide de sodium | pyrophosphate de sodium | pyrophosphate disodique
     de: Diphosphat | Diphosphate | Dinatriumdiphosphat | Natriumdiphosphat | Tetranatriumdiphosphat | Dinatriumdihydrogendiphosphat | Natriumpyrophosphat
     es: difosfato | difosfatos | difosfato disódico | difosfato de sodio | pirofosfato ácido de sodio | pirofosfato de sodio | pirofosfato disódico | pirofosfato tetrasódico
-    it: difosfato | difosfati | difosfato disodico | difosfato di sodio | pirofosfato acido di sodio | pirofosfato di sodio | pirofosfato disodico
+    it: difosfato | difosfati | difosfato disodico | difosfato di sodio | pirofosfato acido di sodio | pirofosfato di sodio | pirofosfato disodico | sodio pirofosfato
     nl: difosfaat | difosfaten | dinatriumdifosfaat | natriumdifosfaat | natriumpyrofosfaat | natriumzuurpyrofosfaat
-    pt: difosfato | difosfatos | difosfato dissódico | pirofosfato ácido de sódio | pirofosfato de sódio | pirofosfato dissódico | pirofosfato tetrassódico
+    pt: difosfato | difosfatos | difosfato dissódico | pirofosfato ácido de sódio | pirofosfato de sódio | pirofosfato dissódico | pirofosfato tetrassódico | difosfato tetrassódico
     pl: difosforan | difosforany | difosforan disodowy | pirofosforan sodu | pirofosforan disodowy | dwufosforany
     short: Mineral salts that supply the acid half of most baking powders.
     more: They also keep frozen chips from greying. They are made by heating phosphates refined from rock.
@@ -160,7 +160,7 @@ entries:
     es: trifosfato | trifosfato pentasódico | tripolifosfato de sodio | trifosfato de sodio
     it: trifosfato | trifosfati | tripolifosfato di sodio
     nl: trifosfaat | trifosfaten | pentanatriumtrifosfaat
-    pt: trifosfato | tripolifosfato de sódio | trifosfato pentassódico
+    pt: trifosfato | tripolifosfato de sódio | trifosfato pentassódico | tripolifosfato de potássio
     pl: trifosforany | trójfosforany | trifosforan pentasodowy
     short: Mineral salts that make protein foods hold on to water.
     more: They plump ham and frozen seafood and give instant noodles their chew. The salts come from rock whatever they are added to.

@@ -112,7 +112,7 @@ entries:
     en: sucralose
     fr: sucralose
     de: Sucralose
-    es: sucralosa
+    es: sucralosa | triclorogalactosacarosa
     it: sucralosio
     nl: sucralose
     pt: sucralose

@@ -97,7 +97,7 @@ entries:
     number: E407a
     en: processed eucheuma seaweed | semi-refined carrageenan
     fr: algues Eucheuma transformées | algue Euchema transformée
-    de: verarbeitete Eucheuma-Algen
+    de: verarbeitete Eucheuma-Algen | verarbeitete Euchema-Algen
     es: algas Eucheuma transformadas | alga Eucheuma procesada
     it: alghe Eucheuma trasformate | alga Eucheuma trasformata
     nl: verwerkt Eucheuma-wier
@@ -300,8 +300,9 @@ entries:
     name: Tara gum
     origin: plant
     number: E417
-    en: tara gum
-    fr: gomme tara | gomme de tara
+    all: Caesalpinia spinosa
+    en: tara gum | tara
+    fr: gomme tara | gomme de tara | tara
     de: Tarakernmehl
     es: goma tara | goma de tara
     it: gomma di tara | farina di semi di tara
@@ -437,7 +438,7 @@ entries:
     en: cellulose | microcrystalline cellulose | powdered cellulose | cellulose gel
     fr: cellulose | cellulose microcristalline | gel de cellulose
     de: Cellulose | Zellulose | mikrokristalline Cellulose
-    es: celulosa | celulosa microcristalina
+    es: celulosa | celulosa microcristalina | gel de celulosa
     it: cellulosa | cellulosa microcristallina
     nl: cellulose | microkristallijne cellulose
     pt: celulose | celulose microcristalina

@@ -84,7 +84,7 @@ entries:
     de: Lab | Labferment | Labenzym | Labextrakt | Labpulver
     es: cuajo | renina
     it: caglio | presame
-    nl: stremsel | leb
+    nl: stremsel | leb | stremmiddel
     pt: coalho | renina
     pl: podpuszczka | podpuszczki | podpuszczkowy
     short: The enzyme mixture that curdles milk for cheese, traditionally from a calf's stomach.

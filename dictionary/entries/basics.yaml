@@ -192,7 +192,7 @@ entries:
     origin: plant
     en: caramelised sugar | caramelized sugar | burnt sugar | caramelised sugar syrup | caramel sugar syrup
     fr: sucre caramélisé | caramel aromatique | sucre brûlé | sirop de sucre caramélisé
-    de: karamellisierter Zucker | Karamellzucker | Karamelzucker | Karamellzuckersirup | Karamellsirup
+    de: karamellisierter Zucker | Karamellzucker | Karamelzucker | Karamellzuckersirup | Karamellsirup | Caramelzucker
     es: azúcar caramelizado | azúcar quemado | caramelo líquido | caramelo natural
     it: zucchero caramellato | zucchero caramellizzato | zucchero bruciato
     nl: gekarameliseerde suiker | gebrande suiker | karamelsuikerstroop | karamelstroop | karamelsuiker
@@ -243,11 +243,11 @@ entries:
     name: Fructose
     origin: plant
     en: fructose | fruit sugar | levulose
-    fr: fructose | lévulose | sucre de fruits
+    fr: fructose | lévulose | sucre de fruits | sirop de maïs à haute teneur en fructose
     de: Fruktose | Fructose | Fruchtzucker | Fruchtsüße | Traubensüße | Apfelsüße
     es: fructosa | fructuosa | levulosa
     it: fruttosio
-    nl: fructose | vruchtensuiker | fruitsuiker
+    nl: fructose | vruchtensuiker | fruitsuiker | fructosestroop
     pt: frutose | fructose
     pl: fruktoza | fruktozowy | cukier owocowy
     short: The very sweet sugar of fruit, made commercially from starch or sucrose.
@@ -508,11 +508,11 @@ entries:
   - id: baking-powder
     name: Baking powder
     origin: plant
-    en: baking powder
+    en: baking powder | chemical yeast
     fr: levure chimique | poudre à lever | poudres à lever | poudre levante
     de: Backpulver | Weinsteinbackpulver
     es: levadura química | polvo de hornear | polvo para hornear | polvos de hornear
-    it: lievito chimico | polvere lievitante | lievito per dolci
+    it: lievito chimico | polvere lievitante | lievito per dolci | polveri da forno | polvere da forno
     nl: bakpoeder
     pt: fermento | fermento químico | fermento em pó | levedura química
     pl: proszek do pieczenia
@@ -642,7 +642,7 @@ entries:
     all: Lactobacillus | Lactobacillus acidophilus | Lactobacillus bulgaricus | Lactobacillus delbrueckii | Lactobacillus delbrueckii subsp bulgaricus | Lactobacillus casei | Lactobacillus paracasei | Lactobacillus rhamnosus | Lactobacillus plantarum | Lactobacillus reuteri | Lactobacillus helveticus | Lacticaseibacillus | Lactiplantibacillus | Lactococcus | Lactococcus lactis | Leuconostoc | Streptococcus thermophilus | Bifidobacterium | Bifidobacterium lactis | Bifidobacterium animalis | Bifidobacterium bifidum | Bifidobacterium longum | Bacillus coagulans | Bacillus subtilis | Pediococcus | Propionibacterium | bifidus | acidophilus | bulgaricus | thermophilus | rhamnosus | paracasei | L acidophilus | L bulgaricus | L casei | L paracasei | L rhamnosus | L plantarum | S thermophilus | B lactis | B bifidum
     en: culture | lactic culture | lactic acid culture | lactic acid bacteria | lactic acid starter culture | lactic ferment | starter culture | starter | live culture | active culture | live and active cultures | bacterial culture | bacteria | yogurt culture | yoghurt culture | live yogurt culture | kefir culture | ripening culture | probiotic | probiotic culture | ferment
     fr: ferment | ferment lactique | ferments lactiques | ferments du yaourt | ferments de yaourt | ferments d'affinage | ferments de maturation | bactéries lactiques | culture lactique | cultures lactiques | culture bactérienne | cultures bactériennes | cultures | levains lactiques | probiotique | flore de surface
-    de: Kultur | Kulturen | Milchsäurebakterien | Milchsäurekulturen | Milchsäurebakterienkulturen | Starterkulturen | Joghurtkulturen | Kefirkulturen | Reifekulturen | Reifungskulturen | Säuerungskulturen | Bakterienkulturen | Bakterien | Säurewecker | Bifidobakterien
+    de: Kultur | Kulturen | Milchsäurebakterien | Milchsäurekulturen | Milchsäurebakterienkulturen | Starterkulturen | Joghurtkulturen | Kefirkulturen | Reifekulturen | Reifungskulturen | Säuerungskulturen | Bakterienkulturen | Bakterien | Säurewecker | Bifidobakterien | Jogurtkulturen
     es: fermento | fermento láctico | fermentos lácticos | fermentos del yogur | cultivo láctico | cultivos lácticos | cultivos | cultivos iniciadores | cultivo iniciador | bacterias lácticas | bacterias ácido lácticas | probiótico | bifidobacterias | fermento lácteo | fermentos lácteos | cultivo lácteo | cultivos lácteos
     it: fermenti | fermenti lattici | fermenti lattici vivi | fermenti dello yogurt | colture starter | colture batteriche | colture | batteri lattici | probiotici | bifidobatteri
     nl: zuursel | cultuur | culturen | melkzuurbacteriën | melkzuurcultuur | melkzuurculturen | melkzuurfermenten | yoghurtcultuur | yoghurtculturen | yoghurtfermenten | startercultuur | starterculturen | fermenten | bacteriën | probiotica

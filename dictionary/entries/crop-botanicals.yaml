@@ -66,25 +66,26 @@ entries:
   - id: stevia-leaf
     name: Stevia leaf
     origin: plant
-    all: Stevia rebaudiana
+    all: Stevia rebaudiana | stevia
     en: stevia leaf | stevia leaves
     fr: feuille de stévia
     de: Steviablatt | Steviablätter
-    es: hoja de estevia | hoja de stevia
+    es: hoja de estevia | hoja de stevia | estevia
     it: foglie di stevia
     nl: steviablad | steviabladeren
-    pt: folha de estévia | folha de stevia
-    pl: liście stewii | liść stewii
+    pt: folha de estévia | folha de stevia | estévia
+    pl: liście stewii | liść stewii | stewia | stewii
     short: The very sweet leaf of a Paraguayan herb.
     more: The whole leaf sweetens herbal teas and leaves a liquorice aftertaste.
   - id: aloe-vera
     name: Aloe vera
     origin: plant
     all: aloe vera | aloe | Aloe barbadensis
-    fr: aloès
+    fr: aloès | gel d'aloe vera | aloe vera gel
     es: sábila
     pt: babosa
     pl: aloes | aloesowy
+    en: aloe vera gel
     short: A desert succulent whose leaves are filled with clear gel.
     more: The bitter yellow sap under the skin is removed before the gel is diced into drinks.
   - id: chamomile

@@ -638,7 +638,7 @@ entries:
     origin: plant
     all: Lithothamnium | Lithothamnium calcareum | Phymatolithon calcareum
     en: calcified seaweed
-    fr: lithothamne | maërl
+    fr: lithothamne | maërl | algue marine calcaire | algue calcaire
     de: Kalkalge | Calciumalge
     es: litotamnio
     it: litotamnio

@@ -19,9 +19,9 @@ entries:
     all: Triticum aestivum | Triticum vulgare
     en: wheat | wholewheat | wheatgerm | wheatflour | wheatmeal | wheat berries | maida | gehun | graham flour | red fife
     fr: blé | blés | froment
-    de: Weizen | Weichweizen | Grahammehl
+    de: Weizen | Weichweizen | Grahammehl | Ruchmehl
     es: trigo | trigo candeal
-    it: frumento | grano | grano tenero | manitoba
+    it: frumento | grano | grano tenero | manitoba | farina bigia
     nl: tarwe | tarwebloem | patentbloem
     pt: trigo
     pl: pszenica | pszenny | pszeniczny | graham | krupczatka
@@ -51,7 +51,7 @@ entries:
     it: semola | semolino | semolato
     nl: griesmeel | gries
     pt: sêmola | semolina
-    pl: semolina | kasza manna | kaszy manny | kaszka | grysik
+    pl: semolina | kasza manna | kaszy manny | kaszka | grysik | kaszka manna
     short: The gritty inner part of a grain, most often durum wheat, milled coarsely.
     more: It is the base of pasta and couscous, and is dusted under pizza to stop it sticking.
   - id: bulgur

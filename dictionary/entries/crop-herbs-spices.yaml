@@ -289,7 +289,7 @@ entries:
     origin: plant
     all: Pimenta dioica
     en: allspice
-    fr: piment de la Jamaïque
+    fr: piment de la Jamaïque | piment de Jamaïque
     de: Piment | Nelkenpfeffer
     es: pimienta de Jamaica | pimienta gorda
     it: pimento | pepe della Giamaica
@@ -404,7 +404,7 @@ entries:
     de: Schwarzkümmel
     es: neguilla | comino negro
     it: nigella | cumino nero
-    nl: nigelle | zwarte komijn
+    nl: nigelle | zwarte komijn | nigellazaad
     pt: nigela | cominho-preto
     pl: czarnuszka
     short: A matt black seed with a taste of onion and oregano.

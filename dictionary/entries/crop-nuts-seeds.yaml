@@ -72,7 +72,7 @@ entries:
     name: Hazelnut
     origin: plant
     all: Corylus avellana
-    en: hazelnut | hazel | filbert | cobnut
+    en: hazelnut | hazel | filbert | cobnut | hazelnut mass
     fr: noisette | aveline
     de: Haselnuss | Haselnüsse
     es: avellana
@@ -170,7 +170,7 @@ entries:
     origin: plant
     all: Castanea sativa
     en: chestnut | sweet chestnut
-    fr: châtaigne | marron | châtaignier
+    fr: châtaigne | marron | châtaignier | marron glacé | marrons glacés
     de: Kastanie | Esskastanie | Edelkastanie | Marone | Maroni
     es: castaña
     it: castagna | castagne | marroni
@@ -280,6 +280,7 @@ entries:
     nl: sesampasta
     pt: tahine
     pl: pasta sezamowa | pasty sezamowej
+    es: pasta de sésamo | pasta de semillas de sésamo
     short: Sesame seeds ground to a pourable paste.
     more: It gives hummus and halva their richness, with no dairy involved.
   - id: flax
@@ -292,7 +293,7 @@ entries:
     es: lino | linaza
     it: lino
     nl: lijnzaad | vlas | vlaszaad | lijnolie
-    pt: linhaça | linho
+    pt: linhaça | linho | linhaça dourada
     pl: len | lnu | lniany | siemię lniane | siemienia lnianego | siemię
     short: The glossy seed of the plant that linen is made from.
     more: Ground and mixed with water it forms a gel, which bakers use in place of egg.
@@ -347,7 +348,7 @@ entries:
   - id: psyllium
     name: Psyllium
     origin: plant
-    all: psyllium | Plantago ovata
+    all: psyllium | Plantago ovata | Plantago psyllium
     en: ispaghula | isabgol | psyllium husk
     fr: ispaghul
     de: Flohsamen | Flohsamenschalen

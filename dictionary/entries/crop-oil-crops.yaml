@@ -170,10 +170,10 @@ entries:
     origin: plant
     all: Carthamus | Carthamus tinctorius
     en: safflower | kardi
-    fr: carthame
-    de: Saflor | Färberdistel | Distel | Safflor
+    fr: carthame | safran bâtard | faux safran
+    de: Saflor | Färberdistel | Distel | Safflor | Bastardsafran
     es: cártamo | alazor
-    it: cartamo
+    it: cartamo | zafferano bastardo
     nl: saffloer | distel
     pt: cártamo
     pl: krokosz | krokoszowy | krokosz barwierski

@@ -34,7 +34,7 @@ entries:
     fr: tomate | tomate cerise | tomate cœur de bœuf | tomates cœur de bœuf | chair de tomate | tomate grappe
     de: Tomate | Fleischtomate | Eiertomate | Kirschtomate | Cherrytomate | Ochsenherztomate | Strauchtomate | Tomatenfruchtfleisch | Tomatenfleisch | Paradeiser
     es: tomate | jitomate | tomate cherry | tomate pera | tomate corazón de buey | carne de tomate
-    it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro
+    it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro | pomodorini
     nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori
     pt: tomate | tomate cereja | tomate coração de boi | tomate chucha
     pl: pomidor | pomidorowy | pomidorki | pomidor bawole serce | pomidory bawole serce | pomidory koktajlowe | pomidorki koktajlowe
@@ -1025,10 +1025,10 @@ entries:
   - id: konjac
     name: Konjac
     origin: plant
-    all: Amorphophallus konjac
+    all: Amorphophallus konjac | konjac
     en: konjac root | konnyaku | shirataki | elephant foot yam | elephant yam
     fr: racine de konjac | shirataki
-    de: Konjakwurzel | Teufelszunge | Shirataki
+    de: Konjakwurzel | Teufelszunge | Shirataki | Konjak
     es: raíz de konjac | shirataki
     it: radice di konjac | shirataki
     nl: konjacwortel | shirataki

@@ -106,3 +106,16 @@ entries:
     pl: nasiona | ziarno | ziaren | pestka | pestek | zarodki | otręby | kiełki
     short: The seeds or grains of a plant, whole, sprouted or parted into bran and germ.
     more: Sunflower, pumpkin, flax and sesame are the usual ones in a mix. They are harvested and cleaned with nothing animal added.
+  - id: by-product
+    name: By-products
+    origin: either
+    en: by-product
+    fr: sous-produit | coproduit
+    de: Nebenerzeugnis | Nebenerzeugnisse | Nebenprodukt
+    es: subproducto
+    it: sottoprodotto
+    nl: bijproduct
+    pt: subproduto
+    pl: produkty uboczne | produktów ubocznych
+    short: What is left over when a crop or a carcass is processed for something else.
+    more: The word is common on pet food, where it can mean bran and beet pulp or offal and bone. Only a stated source tells which.

@@ -148,7 +148,7 @@ entries:
     origin: either
     en: seasoning | seasoning mix | seasoning blend | condiment | flavour base | rub
     fr: assaisonnement | condiment | base aromatisante
-    de: Würzmischung | Würzung | Würzmittel | Gewürzzubereitung | Würzzubereitung
+    de: Würzmischung | Würzung | Würzmittel | Gewürzzubereitung | Würzzubereitung | Streuwürze
     es: condimento | sazonador | sazón | aderezo | preparado aromatizante
     it: condimento | insaporitore | preparazione aromatica
     nl: kruiderij | smaakmaker | seasoning

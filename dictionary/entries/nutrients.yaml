@@ -95,7 +95,7 @@ entries:
     es: vitamina B9 | ácido fólico | folato | ácido pteroilmonoglutámico
     it: vitamina B9 | acido folico | folato | acido pteroilmonoglutammico
     nl: vitamine B9 | vitamine B11 | foliumzuur | folaat | B11
-    pt: vitamina B9 | ácido fólico | folato
+    pt: vitamina B9 | ácido fólico | folato | ácido N-pteroil-L-glutâmico
     pl: witamina B9 | kwas foliowy | folian | kwas pteroilomonoglutaminowy
     short: The synthetic form of folate, the B vitamin of green leaves.
     more: It is added to flour and cereals because it lowers the risk of spinal defects in early pregnancy.
@@ -158,15 +158,15 @@ entries:
   - id: vitamin-k
     name: Vitamin K
     origin: plant
-    all: K1
-    en: vitamin K | vitamin K1 | phylloquinone | phytonadione | phytomenadione
-    fr: vitamine K | vitamine K1 | phylloquinone | phytoménadione
-    de: Vitamin K | Vitamin K1 | Phyllochinon | Phytomenadion
-    es: vitamina K | vitamina K1 | filoquinona | fitomenadiona
-    it: vitamina K | vitamina K1 | fillochinone | fitomenadione
-    nl: vitamine K | vitamine K1 | fyllochinon | fytomenadion
-    pt: vitamina K | vitamina K1 | filoquinona | fitomenadiona
-    pl: witamina K | witamina K1 | filochinon | fitomenadion
+    all: K1 | K3
+    en: vitamin K | vitamin K1 | phylloquinone | phytonadione | phytomenadione | menadione | menadione sodium bisulfite | vitamin K3
+    fr: vitamine K | vitamine K1 | phylloquinone | phytoménadione | ménadione | vitamine K3
+    de: Vitamin K | Vitamin K1 | Phyllochinon | Phytomenadion | Menadion | Vitamin K3
+    es: vitamina K | vitamina K1 | filoquinona | fitomenadiona | menadiona | vitamina K3
+    it: vitamina K | vitamina K1 | fillochinone | fitomenadione | menadione | vitamina K3
+    nl: vitamine K | vitamine K1 | fyllochinon | fytomenadion | menadion | vitamine K3
+    pt: vitamina K | vitamina K1 | filoquinona | fitomenadiona | menadiona | vitamina K3
+    pl: witamina K | witamina K1 | filochinon | fitomenadion | menadion | witamina K3
     short: The vitamin that blood needs in order to clot.
     more: The added kind is a synthetic copy of the one in kale and spinach.
   - id: vitamin-k2
@@ -420,7 +420,7 @@ entries:
   - id: zinc-citrate
     name: Zinc citrate and chelates
     origin: plant
-    en: zinc citrate | zinc picolinate | zinc bisglycinate | zinc lactate
+    en: zinc citrate | zinc picolinate | zinc bisglycinate | zinc lactate | zinc glycinate
     fr: citrate de zinc | bisglycinate de zinc | lactate de zinc
     de: Zinkcitrat | Zinkbisglycinat | Zinklactat
     es: citrato de zinc | lactato de zinc
@@ -511,20 +511,20 @@ entries:
   - id: manganese
     name: Manganese
     origin: plant
-    en: manganese | manganese sulphate | manganese sulfate | manganese gluconate | manganese chloride | manganese citrate
-    fr: manganèse | sulfate de manganèse | gluconate de manganèse
-    de: Mangan | Mangansulfat | Mangangluconat
-    es: manganeso | sulfato de manganeso | gluconato de manganeso
-    it: manganese | solfato di manganese | gluconato di manganese
-    nl: mangaan | mangaansulfaat | mangaangluconaat
-    pt: manganês | sulfato de manganês
-    pl: mangan | siarczan manganu
+    en: manganese | manganese sulphate | manganese sulfate | manganese gluconate | manganese chloride | manganese citrate | manganese oxide | manganous oxide | manganous sulphate | manganous sulfate
+    fr: manganèse | sulfate de manganèse | gluconate de manganèse | oxyde de manganèse | sulfate manganeux
+    de: Mangan | Mangansulfat | Mangangluconat | Manganoxid
+    es: manganeso | sulfato de manganeso | gluconato de manganeso | óxido de manganeso
+    it: manganese | solfato di manganese | gluconato di manganese | ossido di manganese
+    nl: mangaan | mangaansulfaat | mangaangluconaat | mangaanoxide
+    pt: manganês | sulfato de manganês | óxido de manganês
+    pl: mangan | siarczan manganu | tlenek manganu
     short: A trace metal from ore that several of the body's enzymes need.
     more: Wholegrains and tea are rich in it, so it is added mainly to foods meant as a whole diet.
   - id: chromium
     name: Chromium
     origin: plant
-    en: chromium | chromium chloride | chromium picolinate | chromic chloride
+    en: chromium | chromium chloride | chromium picolinate | chromic chloride | chromium polynicotinate | chromium nicotinate
     fr: chrome | chlorure de chrome | picolinate de chrome
     de: Chrom | Chromchlorid | Chrom-III-chlorid | Chrompicolinat
     es: cromo | cloruro de cromo | picolinato de cromo
@@ -1006,7 +1006,7 @@ entries:
   - id: beta-glucan
     name: Beta-glucan
     origin: plant
-    en: beta-glucan
+    en: beta-glucan | b-glucan | β-glucan
     fr: bêta-glucane
     de: Beta-Glucan
     es: betaglucano

@@ -71,10 +71,10 @@ entries:
   - id: glazing-agent
     name: Glazing agent, not named
     origin: either
-    en: glazing agent
+    en: glazing agent | coating agent
     fr: agent d'enrobage
-    de: Überzugsmittel
-    es: agente de recubrimiento
+    de: Überzugsmittel | Beschichtungsmittel
+    es: agente de recubrimiento | glaseante
     it: agente di rivestimento
     nl: glansmiddel
     pt: agente de revestimento | glaceante
