@@ -419,10 +419,10 @@ entries:
     en: sea bream | bream | gilthead | porgy
     fr: dorade | daurade | pageot | pagre | sar commun
     de: Dorade | Goldbrasse | Meerbrasse | Brasse
-    es: besugo | sargo | pargo | dentón | filete de dorada | breca
+    es: besugo | sargo | pargo | dentón | dorada | breca
     it: orata | orate | dentice | sarago | pagello | pagro
     nl: dorade | zeebrasem | goudbrasem
-    pt: besugo | sargo | pargo | goraz | filete de dourada
+    pt: besugo | sargo | pargo | goraz | dourada
     pl: dorada | dorady | morlesz
     short: A deep-bodied fish of warm seas, much farmed in Greece and Turkey.
     more: It is normally sold whole for grilling or baking in salt. Whole beetroot or celeriac bakes in a salt crust just as well.

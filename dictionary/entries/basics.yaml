@@ -112,7 +112,7 @@ entries:
     en: sugar | sucrose | saccharose | cane sugar | beet sugar | caster sugar | castor sugar | granulated sugar | pearl sugar | nib sugar | liquid sugar | sugar syrup | evaporated cane juice | evaporated cane syrup | cane syrup | rock sugar | candy sugar
     fr: sucre | saccharose | sucre de canne | sucre de betterave | sucre semoule | sucre perlé | sucre candi | sirop de sucre
     de: Zucker | Saccharose | Rohrzucker | Rübenzucker | Kristallzucker | Hagelzucker | Kandiszucker | Kandis | Zuckersirup | Flüssigzucker | Raffinade
-    es: azúcar | azúcares | sacarosa | azúcar de caña | azúcar de remolacha | azúcar blanquilla
+    es: azúcar | azúcares | sacarosa | azúcar de caña | azúcar de remolacha | azúcar blanquilla | azúcar dorada
     it: zucchero | zuccheri | saccarosio | zucchero di canna | zucchero di barbabietola | zucchero semolato
     nl: suiker | sacharose | saccharose | sucrose | rietsuiker | bietsuiker | kristalsuiker | parelsuiker | kandij | kandijsuiker | suikerstroop | kandijstroop | kandijsiroop
     pt: açúcar | açúcares | sacarose | açúcar de cana | açúcar cristal | açúcar de beterraba

@@ -290,7 +290,7 @@ entries:
     en: flax | flaxseed | linseed | flaxmeal | alsi
     fr: lin
     de: Lein | Leinsamen | Leinsaat | Leinöl | Goldleinsamen | Flachs
-    es: lino | linaza
+    es: lino | linaza | linaza dorada
     it: lino
     nl: lijnzaad | vlas | vlaszaad | lijnolie
     pt: linhaça | linho | linhaça dourada

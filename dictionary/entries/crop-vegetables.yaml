@@ -134,10 +134,10 @@ entries:
     en: onion | pyaz | Vidalia
     fr: oignon | ognon
     de: Zwiebel | Zwiebeln | Silberzwiebel | Speisezwiebel | Gemüsezwiebel
-    es: cebolla | cebollita
+    es: cebolla | cebollita | cebolla dorada
     it: cipolla | cipolline | borettane
     nl: ui | uien | uitjes | ajuin | zilveruitjes | zilverui
-    pt: cebola
+    pt: cebola | cebola dourada
     pl: cebula | cebulka | cebulowy
     short: A layered bulb that is the starting point of most savoury cooking.
     more: Its sharp sulphur compounds turn sweet when it is cooked slowly.

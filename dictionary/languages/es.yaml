@@ -89,6 +89,7 @@ places: >
   país vasco | la vera | módena | sicilia | provenza | mediterráneo | cantábrico | atlántico | pacífico | océano | himalaya | andino |
   patagonia
 modifiers: >
+  dorado | dorados | doradas |
   eco | bio | ecológico | biológico | orgánico | agricultura ecológica | de agricultura ecológica |
   procedente de la agricultura ecológica | procedentes de la agricultura ecológica | procedentes de agricultura ecológica |
   ingredientes procedentes de la agricultura ecológica | ingredientes ecológicos | cultivo ecológico | producción ecológica |

@@ -83,6 +83,7 @@ places: >
   alentejo | douro | trás-os-montes | alcobaça | amazónia | bahia | sicília | modena | provença | mediterrâneo | atlântico | pacífico |
   oceano | himalaia | himalaias
 modifiers: >
+  dourado | dourados | douradas |
   bio | biológico | orgânico | ecológico | agricultura biológica | de agricultura biológica | proveniente de agricultura biológica |
   provenientes de agricultura biológica | ingredientes provenientes de agricultura biológica | ingredientes biológicos |
   ingredientes orgânicos | produção biológica | modo de produção biológico | biodinâmico | comércio justo | fairtrade |
