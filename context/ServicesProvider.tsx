@@ -4,6 +4,7 @@ import { createPhotoStore } from '@/services/photos';
 import { createRecogniser } from '@/services/recognition';
 import { createSessionService } from '@/services/session';
 import { createSettingsStore } from '@/services/settings';
+import { createSharing } from '@/services/sharing';
 import { createScanRepository } from '@/services/storage';
 import { createSubscriptionService } from '@/services/subscription';
 import { sweep } from '@/services/sweep';
@@ -16,6 +17,7 @@ function createServices() {
     settings,
     session: createSessionService(settings),
     subscription: createSubscriptionService(),
+    sharing: createSharing(),
     recogniser: createRecogniser(),
     reportError,
   };

@@ -6,6 +6,7 @@ import { camera } from './native/camera';
 import { readPhoto, resetFiles } from './native/files';
 import { gallery } from './native/gallery';
 import './native/manipulator';
+import { shareSheet } from './native/sharing';
 import { sqlite } from './native/sqlite';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,6 +27,7 @@ jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 beforeEach(async () => {
   camera.reset();
   gallery.reset();
+  shareSheet.reset();
   sqlite.reset();
   resetFiles();
   mlKit.recognizeText.mockReset().mockImplementation(async (uri) => mlKitResult(readPhoto(uri)));

@@ -1,13 +1,17 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AvoidCard } from '@/components/result/AvoidCard';
+import { DeleteAction } from '@/components/result/DeleteAction';
 import { IncompleteCard } from '@/components/result/IncompleteCard';
 import { IngredientGroups } from '@/components/result/IngredientGroups';
 import { NoteCards } from '@/components/result/NoteCards';
 import { PhotoCard } from '@/components/result/PhotoCard';
 import { RatingBanner } from '@/components/result/RatingBanner';
+import { RenameAction } from '@/components/result/RenameAction';
+import { RerunCard } from '@/components/result/RerunCard';
 import { ScanUnavailable } from '@/components/result/ScanUnavailable';
 import { VegetarianCard } from '@/components/result/VegetarianCard';
+import { ShareAction } from '@/components/share/ShareAction';
 import { Entrance } from '@/components/ui/Entrance';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
@@ -31,10 +35,18 @@ export default function ResultRoute() {
       leave="back"
       title={scan.name ?? t('result.title')}
       subtitle={t('result.date', { date: new Date(scan.createdAt) })}
+      actions={
+        <>
+          <ShareAction scan={scan} photoUri={photoUri} />
+          {saved && <RenameAction scan={scan} />}
+          {saved && <DeleteAction scan={scan} />}
+        </>
+      }
     >
       <Entrance>
         <RatingBanner reading={reading} />
       </Entrance>
+      <RerunCard scan={scan} />
       {!saved && (
         <NoticeCard
           icon="hard-drive"

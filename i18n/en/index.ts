@@ -1,4 +1,5 @@
 import { account } from './account';
+import { actions } from './actions';
 import { common } from './common';
 import { crash } from './crash';
 import { diet } from './diet';
@@ -17,6 +18,7 @@ import { terms } from './terms';
 
 export const en = {
   account,
+  actions,
   common,
   crash,
   diet,

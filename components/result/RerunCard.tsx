@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '@/context/ToastProvider';
+import { dictionaryVersion } from '@/dictionary';
+import { useReinterpret } from '@/hooks/useReinterpret';
+import type { Scan } from '@/services/storage/types';
+import { Button } from '../ui/Button';
+import { NoticeCard } from '../ui/NoticeCard';
+
+/** A stored scan never changes by itself: after a dictionary update, the user is offered a new rating. */
+export function RerunCard({ scan }: { scan: Scan }) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutateAsync, isPending } = useReinterpret(scan);
+  if (scan.dictVersion === dictionaryVersion()) return null;
+
+  async function rerun() {
+    const reading = await mutateAsync(scan.corrections).catch(() => undefined);
+    if (!reading) {
+      const message = t(reading === null ? 'actions.rerun.noList' : 'common.saveFailed');
+      return showToast({ kind: 'error', message });
+    }
+    const rating = t(`common.rating.${reading.rating}`);
+    showToast({ kind: 'success', message: t('actions.rerun.done', { rating }) });
+  }
+
+  return (
+    <NoticeCard
+      icon="refresh-cw"
+      tint="accent"
+      title={t('actions.rerun.title')}
+      message={t('actions.rerun.message')}
+    >
+      <Button variant="secondary" label={t('actions.rerun.confirm')} busy={isPending} onPress={rerun} />
+    </NoticeCard>
+  );
+}

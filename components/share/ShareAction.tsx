@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/context/ServicesProvider';
+import type { Scan } from '@/services/storage/types';
+import { IconButton } from '../ui/IconButton';
+import { ShareSheet } from './ShareSheet';
+
+export function ShareAction({ scan, photoUri }: { scan: Scan; photoUri: string | null }) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const [open, setOpen] = useState(false);
+  // The image holds the photo, so it goes when its Result closes.
+  useEffect(() => () => sharing.discard(), [sharing]);
+
+  return (
+    <>
+      <IconButton icon="share" label={t('actions.share.title')} onPress={() => setOpen(true)} />
+      {open && <ShareSheet scan={scan} photoUri={photoUri} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import type { Scan } from '@/services/storage/types';
+import { frameAround } from '../photo/framing';
+import { MarkedPhoto } from '../photo/MarkedPhoto';
+import { uprightView } from '../photo/upright';
+import { useFramedPhoto } from '../photo/useFramedPhoto';
+import { Card } from '../ui/Card';
+
+const HEIGHTS = { min: 150, max: 300 };
+
+export function SharePhoto({ scan, uri }: { scan: Scan; uri: string }) {
+  const { turns, photo, items } = uprightView(scan.label, scan.reading.items);
+  const { view, placement, onLayout } = useFramedPhoto(photo, frameAround(items, photo), HEIGHTS);
+  return (
+    <Card>
+      {/* The image's renderer in a browser knows `overflow: hidden`, but not `clip`. */}
+      <View aria-hidden className="overflow-hidden" onLayout={onLayout}>
+        <MarkedPhoto uri={uri} items={items} view={view} placement={placement} turns={turns} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '@/context/ServicesProvider';
+import { useShowToast } from '@/context/ToastProvider';
+import type { Scan } from '@/services/storage/types';
+import { RatingBanner } from '../result/RatingBanner';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { SharePhoto } from './SharePhoto';
+import { summaryText } from './summary';
+
+interface Props {
+  scan: Scan;
+  photoUri: string | null;
+  onClose(): void;
+}
+
+/** Shows the image that will leave the device. It holds the summary too, as some apps drop the text. */
+export function ShareSheet({ scan, photoUri, onClose }: Props) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const showToast = useShowToast();
+  const image = useRef<View>(null);
+  const summary = summaryText(t, scan);
+  const { mutate, isPending, isError, variables } = useMutation({
+    mutationFn: ({ view, text }: { view: View; text: string | null }) => sharing.share(view, text),
+    onSuccess(outcome) {
+      onClose();
+      if (outcome !== 'offered') showToast({ kind: 'success', message: t(`actions.share.${outcome}`) });
+    },
+  });
+  const sending = isPending ? variables.text : undefined;
+
+  function share(text: string | null) {
+    if (image.current && !isPending) mutate({ view: image.current, text });
+  }
+
+  return (
+    <BottomSheet title={t('actions.share.title')} onClose={onClose}>
+      <View className="mb-2 overflow-hidden rounded-2xl">
+        <View ref={image} collapsable={false} testID="share-image" className="gap-3 bg-page p-3">
+          <RatingBanner reading={scan.reading} />
+          {photoUri && <SharePhoto scan={scan} uri={photoUri} />}
+          <Text variant="note" className="px-1">
+            {summary}
+          </Text>
+        </View>
+      </View>
+      {isError && (
+        <Text role="alert" variant="note" color="red-ink">
+          {t('actions.share.failed')}
+        </Text>
+      )}
+      <Button label={t('actions.share.withText')} busy={sending === summary} onPress={() => share(summary)} />
+      <Button
+        variant="secondary"
+        label={t('actions.share.imageOnly')}
+        busy={sending === null}
+        onPress={() => share(null)}
+      />
+      <Button variant="quiet" label={t('common.cancel')} onPress={onClose} />
+    </BottomSheet>
+  );
+}
