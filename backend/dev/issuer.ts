@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import Provider from 'oidc-provider';
+import OidcProvider from 'oidc-provider';
 
 const CLIENT_ID = 'vegan-scanner';
 const TEN_MINUTES = 600;
@@ -17,7 +17,7 @@ form,label{display:grid;gap:.7em}</style>
 <form method="post"><label>Name <input name="name" required autofocus></label>
 <button>Continue</button><button name="cancel" formnovalidate>Cancel</button></form></html>`;
 
-async function logIn(provider: Provider, request: IncomingMessage, response: ServerResponse) {
+async function logIn(provider: OidcProvider, request: IncomingMessage, response: ServerResponse) {
   if (request.method !== 'POST') return response.setHeader('content-type', 'text/html').end(LOGIN_PAGE);
   const form = new URLSearchParams(await text(request));
   const accountId = form.get('name');
@@ -36,7 +36,7 @@ export async function startIssuer(port: number, redirectUris: string[]) {
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
-  const provider = new Provider(url, {
+  const provider = new OidcProvider(url, {
     clients: [
       {
         client_id: CLIENT_ID,
