@@ -7,9 +7,15 @@ const MARKS = ['green:rice', 'green:salt', 'green:sugar', 'orange:lecithin', 're
 
 const widthOf = async (locator) => (await locator.boundingBox()).width;
 
+/** Points at the element once it is still. `hover` would scroll the page while it waits, and move what is measured. */
 async function centreOf(locator) {
-  await locator.hover();
+  await expect(async () => {
+    const before = await locator.boundingBox();
+    await locator.page().waitForTimeout(400);
+    expect(await locator.boundingBox()).toEqual(before);
+  }).toPass();
   const { x, y, width, height } = await locator.boundingBox();
+  await locator.page().mouse.move(x + width / 2, y + height / 2);
   return { x: x + width / 2, y: y + height / 2, height };
 }
 
