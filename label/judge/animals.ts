@@ -1,5 +1,5 @@
 import { isImitated, lexiconOf } from '@/dictionary/lexicon';
-import { isAnimal, isHead, type IngredientTerm, type Term } from '../match/term';
+import { hasRole, isAnimal, isHead, type IngredientTerm, type Term } from '../match/term';
 import { formsImitation, namesCheeseFlavour } from './pairs';
 
 /** Why an animal word does not mean the animal: the food is `plant`, or an `imitation` of unstated make. */
@@ -51,7 +51,7 @@ export function excuseFor(terms: Term[], at: number): Excuse | undefined {
   const flavouring = terms.find(
     (term) => isHead(term) && namesCheeseFlavour(term.ingredient, food.ingredient),
   );
-  if (flavouring && !terms.some(({ role }) => role === 'from')) return { kind: 'imitation', by: flavouring };
+  if (flavouring && !hasRole(terms, 'from')) return { kind: 'imitation', by: flavouring };
   const marker = terms.find(
     (term) =>
       term.role === 'imitation' ||

@@ -1,4 +1,4 @@
-import { isHead, isUnknown, type Term } from '../match/term';
+import { hasRole, isHead, isUnknown, type Term } from '../match/term';
 
 /** Each footnote mark whose note states a plant source and nothing else (`*of plant origin`, `**from palm`). */
 export function footnoteSources(footnotes: Term[][]): Map<string, Term> {
@@ -8,7 +8,7 @@ export function footnoteSources(footnotes: Term[][]): Map<string, Term> {
     const isMixed = foods.some(({ ingredient }) => ingredient.category !== 'crop');
     if (isMixed || terms.some((term) => term.role === 'without' || isUnknown(term))) continue;
     const stated = terms.find(({ role }) => role === 'plantSource' || role === 'vegan');
-    const source = stated ?? (terms.some(({ role }) => role === 'from') ? foods[0] : undefined);
+    const source = stated ?? (hasRole(terms, 'from') ? foods[0] : undefined);
     if (source) sources.set(mark.key, source);
   }
   return sources;

@@ -1,5 +1,5 @@
 import type { Ingredient } from '@/dictionary/types';
-import { isHead, isUnknown, namesIngredient, type IngredientTerm, type Term } from '../match/term';
+import { hasRole, isHead, isUnknown, namesIngredient, type IngredientTerm, type Term } from '../match/term';
 import { startsLine } from '../text/tokens';
 import type { Range, Reason, Status } from '../types';
 import { excuseFor, isCertain } from './animals';
@@ -47,7 +47,7 @@ function sourceOf(
   const { ingredient } = head;
   const vegan = terms.find(({ role }) => role === 'vegan');
   if (vegan || ingredient.category === 'made') return vegan;
-  const isFrom = terms.some(({ role }) => role === 'from');
+  const isFrom = hasRole(terms, 'from');
   return (
     terms.find(({ role }) => role === 'plantSource') ??
     heads.find((other) => {

@@ -1,6 +1,6 @@
 import { lexiconOf } from '@/dictionary/lexicon';
 import { formsImitation, namesCheeseFlavour, takesSource } from '../judge/pairs';
-import { isConjunction, isHead, isUnknown, type IngredientTerm, type Term } from '../match/term';
+import { hasRole, isConjunction, isHead, isUnknown, type IngredientTerm, type Term } from '../match/term';
 import { startsLine } from '../text/tokens';
 
 const isForm = (term: Term) => term.ingredient?.category === 'form' || term.ingredient?.sources === 'any';
@@ -11,7 +11,7 @@ const MOST_FOODS_IN_A_NAME = 2;
 /** `natural and artificial flavours` and `vegetable oils and fats` are one item each. */
 function sharesWords(left: Term[], right: Term[]): boolean {
   if (!left.some(isContent) || !right.some(isContent)) return true;
-  if (left.some(({ role }) => role === 'without')) return !right.some(({ role }) => role === 'modifiers');
+  if (hasRole(left, 'without')) return !hasRole(right, 'modifiers');
   const isBareForm = (part: Term[]) =>
     part.every((term) => isForm(term) || !isContent(term)) && !part.some(hasSource);
   const hasForm = (part: Term[]) => part.some((term) => isForm(term) && term.ingredient?.id !== 'flavouring');
@@ -55,8 +55,7 @@ function isPair(first: IngredientTerm, second: IngredientTerm): boolean {
 function standApart(terms: Term[], from: number, to: number, foods: number): boolean {
   const [first, second] = [terms[from], terms[to]];
   const between = terms.slice(from + 1, to + 1);
-  if (between.every(({ gap }) => gap === 'inside') || between.some(({ role }) => role === 'without'))
-    return false;
+  if (between.every(({ gap }) => gap === 'inside') || hasRole(between, 'without')) return false;
   if (isHead(first) && isHead(second) && isPair(first, second)) return false;
   const isLinked = between.some(
     ({ role }) => role === 'links' || role === 'from' || role === 'free' || role === 'likeness',

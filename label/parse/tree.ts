@@ -1,5 +1,5 @@
 import { endsAbbreviation } from '../locate/clauses';
-import type { Term } from '../match/term';
+import { hasRole, type Term } from '../match/term';
 import { closingBrackets } from './brackets';
 import { splitItems } from './split';
 
@@ -34,7 +34,7 @@ function colonGoesOn(frame: Frame, terms: Term[], commaAt: number): boolean {
   let end = commaAt + 1;
   while (terms[end]?.kind === 'word') end++;
   const next = terms.slice(commaAt + 1, end);
-  return next.some(isAdditive) && !next.some(({ role }) => role === 'classes');
+  return next.some(isAdditive) && !hasRole(next, 'classes');
 }
 
 /** `stabilisers - E415` */
