@@ -33,3 +33,27 @@ export function regionUnder(guide: Box, screen: Size, photo: Size, fit: 'cover' 
   const [top, bottom] = span(guide.y, guide.h, screen.height, photo.height);
   return { x: left, y: top, w: right - left, h: bottom - top };
 }
+
+/** EXIF's orientation for a phone held upright, whose sensor lies on its side. From 5 up, width and height swap. */
+const HELD_UPRIGHT = 6;
+const FIRST_SWAPPING = 5;
+
+/**
+ * The same for a phone's camera, which turns its photo with gravity while the screen stays as it is. Some
+ * cameras do not say which way they turned, so a turned photo keeps what the guide would cover either way.
+ */
+export function regionInShot(guide: Box, screen: Size, { width, height }: Size, orientation = 1): Box {
+  const screenIsWide = screen.width > screen.height;
+  const previewed = width > height === screenIsWide ? { width, height } : { width: height, height: width };
+  const region = regionUnder(guide, screen, previewed, 'cover');
+  if (orientation === HELD_UPRIGHT && !screenIsWide) return region;
+
+  const across = Math.min(region.x, 1 - region.x - region.w);
+  const down = Math.min(region.y, 1 - region.y - region.h);
+  // Android gives the size before the turn, and iOS the size after it.
+  const photoIsWide = width > height && orientation < FIRST_SWAPPING;
+  const [x, y] = (photoIsWide === screenIsWide ? [across, down] : [down, across]).map((edge) =>
+    Math.max(0, edge),
+  );
+  return { x, y, w: 1 - 2 * x, h: 1 - 2 * y };
+}

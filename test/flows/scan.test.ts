@@ -49,6 +49,14 @@ describe('the camera', () => {
     expect(photo.blocks[0].lines[0].words[0].box.h).toBeGreaterThan((90 * 1600) / 4000);
   });
 
+  test('crops to the guide when held sideways too', async () => {
+    const shelf = scene({ 1500: 'Ingredients: rice, salt.', 2850: 'Ingredients: pork, milk.' });
+    camera.scene = { ...shelf, width: 4000, height: 3000 };
+    await launchApp();
+    await press('Take photo');
+    await expectRating('Vegan');
+  });
+
   test('takes one photo for a double tap', async () => {
     camera.scene = scene({ 1800: WHEY[0] });
     await launchApp();

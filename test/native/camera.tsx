@@ -1,6 +1,6 @@
 // Stands in for expo-camera's native module and native view.
 import { useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { writePhoto } from './files';
 
 export const camera = {
@@ -33,13 +33,17 @@ globalThis.expo.modules.ExpoCamera = {
 
 export function NativeCameraView({ ref, onCameraReady, enableTorch, zoom }) {
   useImperativeHandle(ref, () => ({
-    async takePicture() {
+    async takePicture({ exif }) {
       if (!camera.scene) throw new Error('Failed to capture image');
       camera.shots++;
+      const { width, height } = camera.scene;
+      const heldUpright = height > width;
+      // Asked for EXIF, Android leaves the pixels as the sensor gave them, and reports their size.
+      const isUnturned = heldUpright && exif && Platform.OS === 'android';
       return {
         uri: writePhoto('Camera', camera.scene),
-        width: camera.scene.width,
-        height: camera.scene.height,
+        ...(isUnturned ? { width: height, height: width } : { width, height }),
+        exif: exif ? { Orientation: heldUpright ? 6 : 1 } : undefined,
       };
     },
   }));
