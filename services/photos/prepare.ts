@@ -2,7 +2,13 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { PreparedPhoto } from '../recognition/types';
 import { checkPhotoSize, JPEG_QUALITY, planPhoto, refuseUndecodable } from './plan';
-import { UnusableImageError, type PhotoSource } from './types';
+import { UnusableImageError, type PhotoSource, type Size } from './types';
+
+/** Android scales from the four nearest pixels, which breaks thin print unless no step shrinks by more than half. */
+function halvings(fromWidth: number, size: Size): Size[] {
+  const twice = { width: 2 * size.width, height: 2 * size.height };
+  return twice.width < fromWidth ? [...halvings(fromWidth, twice), size] : [size];
+}
 
 /** Turns a photo upright, crops and scales it, and always encodes it anew, which drops its GPS data. */
 export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> {
@@ -21,7 +27,8 @@ export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> 
     const upright = hold(await decoding.renderAsync().catch(refuseUndecodable));
     const { crop, size } = planPhoto(upright, source.region);
     const editing = hold(ImageManipulator.manipulate(upright));
-    editing.crop({ originX: crop.x, originY: crop.y, width: crop.w, height: crop.h }).resize(size);
+    editing.crop({ originX: crop.x, originY: crop.y, width: crop.w, height: crop.h });
+    for (const step of halvings(crop.w, size)) editing.resize(step);
     const edited = hold(await editing.renderAsync());
     const { uri, width, height } = await edited.saveAsync({
       format: SaveFormat.JPEG,

@@ -1,4 +1,5 @@
 // Stands in for expo-image-manipulator's native module: it moves a photo's words as it would move pixels.
+import { Platform } from 'react-native';
 import { readPhoto, writePhoto } from './files';
 
 function moveWords(page, size, move) {
@@ -31,6 +32,8 @@ function manipulate(source) {
     resize({ width, height }) {
       steps.push((page) => {
         const [across, down] = [width / page.width, height / page.height];
+        // Android's scaling skips pixels beyond this, and small print with them.
+        if (Platform.OS === 'android' && across < 0.5) return { width, height, blocks: [] };
         const scale = ({ x, y, w, h }) => ({ x: x * across, y: y * down, w: w * across, h: h * down });
         return moveWords(page, { width, height }, scale);
       });
