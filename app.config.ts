@@ -23,6 +23,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     googleServicesFile: firebase?.ios,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's Save Image needs it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Saves the picture of a scan that you chose to share.' },
   },
   android: {
     package: APP_ID,
@@ -39,6 +41,9 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_COARSE_LOCATION',
+      // The system's picker hands over the one photo without these.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
