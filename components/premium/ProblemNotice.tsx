@@ -20,6 +20,7 @@ const LOOKS: Record<Problem, [IconName, Tint]> = {
   interrupted: ['alert-circle', 'orange'],
   grace: ['credit-card', 'orange'],
   suspended: ['credit-card', 'red'],
+  doubled: ['credit-card', 'red'],
   refused: ['credit-card', 'red'],
 };
 

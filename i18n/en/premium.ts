@@ -65,6 +65,10 @@ export const premium = {
       title: 'Your last payment failed',
       message: 'Update your payment method in {{store}} to keep Premium.',
     },
+    doubled: {
+      title: 'You have both plans',
+      message: 'One is enough. Cancel the other in {{store}}, where you can also ask for a refund.',
+    },
     unconfirmed: {
       title: 'Connect to confirm Premium',
       message: 'The store has been out of reach for over {{days}} days. Premium returns once it answers.',

@@ -26,11 +26,19 @@ function reached(plan: PlanId, entitlement: Entitlement): PurchaseOutcome | unde
   return entitlement.plan === plan ? 'purchased' : undefined;
 }
 
+/** On a phone `performance.now()` counts from boot, so neither a changed clock nor a restart of the app moves it. */
+function isRecentByUptime(then?: number): boolean {
+  if (then === undefined) return false;
+  const now = performance.now();
+  const hasRebooted = now < then;
+  return (hasRebooted ? now : now - then) < UNANSWERED_ATTEMPT_MS;
+}
+
 /** Play replaces only a purchase that it lists. Until then, the other plan would be billed beside it. */
 function mayHoldUnlisted({ unlisted, attempt, holding }: Standing, plan: PlanId, now: number): boolean {
   if (unlisted) return true;
   if (!attempt || attempt.plan === plan || attempt.plan === holding?.plan) return false;
-  return Math.abs(now - attempt.at) < UNANSWERED_ATTEMPT_MS;
+  return Math.abs(now - attempt.at) < UNANSWERED_ATTEMPT_MS || isRecentByUptime(attempt.uptime);
 }
 
 async function pay({ billing, ledger, refresh }: Checkout, plan: PlanId): Promise<PurchaseOutcome> {
@@ -54,7 +62,7 @@ async function pay({ billing, ledger, refresh }: Checkout, plan: PlanId): Promis
 
 /** Opens the payment sheet only once the store has shown that it would not be a second subscription. */
 export async function checkOut(checkout: Checkout, plan: PlanId): Promise<PurchaseOutcome> {
-  const { ledger, read } = checkout;
+  const { billing, ledger, read } = checkout;
   const wasPremium = (await ledger.entitlement()).isPremium;
   const current = await read();
   const isCovered = !wasPremium || current.source === 'family' || reached(plan, current);
@@ -67,10 +75,10 @@ export async function checkOut(checkout: Checkout, plan: PlanId): Promise<Purcha
   await ledger.update((standing, now) => ({
     ...standing,
     boughtHere: before.boughtHere || !current.isPremium,
-    attempt: { plan, at: now },
+    attempt: { plan, at: now, uptime: billing.store === 'play' ? performance.now() : undefined },
   }));
   const outcome = await pay(checkout, plan);
-  if (outcome === 'interrupted') return outcome;
+  if (outcome === 'interrupted' || outcome === 'purchased') return outcome;
   const isVoid = outcome === 'cancelled' || outcome === 'refused';
   await ledger.update((standing) => ({
     ...standing,

@@ -11,7 +11,7 @@ import { LISTING_LAG_MS } from './premium-rule';
 const phone = phoneForEachTest(createSubscriptionService);
 const isIos = Platform.OS === 'ios';
 const whenOwn = (states, act) => () => states.includes(store.own()?.state) && act();
-/** Only its own records and the clock let the app bridge the minutes before a store lists a purchase. */
+/** Only its own records let the app bridge the minutes before a store lists a purchase. */
 const onceListed = (act) => () => (phone.pass(LISTING_DELAY), act());
 const isLagging = () => store.live().some((held) => held.listedAt > store.now());
 
@@ -54,8 +54,8 @@ const STEPS = {
   '2 hours': () => phone.pass(120 * MINUTE),
   '4 days': () => phone.pass(4 * DAY),
   '40 days': () => phone.pass(40 * DAY),
-  'clock back': onceListed(() => phone.setClock(-3 * DAY)),
-  'clock forward': onceListed(() => store.clockSkew < DAY && phone.setClock(DAY)),
+  'clock back': () => phone.setClock(-3 * DAY),
+  'clock forward': () => store.clockSkew < DAY && phone.setClock(DAY),
 };
 
 /** The library judges an App Store date by the phone's clock, so a wrong clock can blur the last day. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OFFLINE_DAYS } from '@/config/subscription';
 import { bestOf, grantsPremium, holdingSchema, type Holding } from './billing';
-import type { Entitlement } from './types';
+import type { Entitlement, PlanId } from './types';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
@@ -19,8 +19,12 @@ export const standingSchema = z.object({
   unlisted: z.boolean(),
   /** Neither store says "restored", so that is any subscription not bought on this install. */
   boughtHere: z.boolean(),
-  /** A payment sheet that the store has not accounted for. */
-  attempt: z.object({ plan: holdingSchema.shape.plan, at: z.number() }).optional(),
+  /** A payment sheet whose plan the store has not listed since, by the clock and by the phone's uptime. */
+  attempt: z
+    .object({ plan: holdingSchema.shape.plan, at: z.number(), uptime: z.number().optional() })
+    .optional(),
+  /** The user's own account renews both plans. */
+  doubled: z.boolean().optional(),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -51,9 +55,16 @@ function confirmed(standing: Standing, holding: Holding | undefined, now: number
 
 /** Only for a read that succeeded while online. */
 export function afterRead(standing: Standing, holdings: Holding[], now: number): Standing {
-  const isListed = holdings.some(({ plan, state }) => plan === standing.holding?.plan && state !== 'pending');
-  const isLagging = standing.unlisted && !isListed && aged(standing, now).ageMs < LISTING_LAG_MS;
-  return isLagging && isPremium(standing, now) ? standing : confirmed(standing, bestOf(holdings), now);
+  const lists = (plan?: PlanId) => holdings.some((held) => held.plan === plan && held.state !== 'pending');
+  const isLagging =
+    standing.unlisted && !lists(standing.holding?.plan) && aged(standing, now).ageMs < LISTING_LAG_MS;
+  if (isLagging && isPremium(standing, now)) return standing;
+  const renewing = holdings.filter((held) => grantsPremium(held) && held.willRenew && !held.shared);
+  return {
+    ...confirmed(standing, bestOf(holdings), now),
+    attempt: lists(standing.attempt?.plan) ? undefined : standing.attempt,
+    doubled: new Set(renewing.map(({ plan }) => plan)).size > 1,
+  };
 }
 
 /** A delivery grants at once, but one that repeats what is known does not extend it. */
@@ -85,6 +96,6 @@ export function entitlementAt(standing: Standing, now: number): Entitlement {
     checkedAt,
     willRenew: holding.willRenew,
     nextPlan: holding.nextPlan,
-    notice,
+    notice: standing.doubled ? 'doubled' : notice,
   };
 }

@@ -23,9 +23,10 @@ export interface Plan {
  * - `grace`: a renewal failed, and premium goes on while the store retries.
  * - `suspended`: on hold after a failed renewal, or paused.
  * - `pending`: waiting for a parent's approval or a slow payment.
+ * - `doubled`: Play renews both plans, as when each was bought before the other was listed.
  * - `unconfirmed`: the store has been out of reach for too long.
  */
-export type Notice = 'grace' | 'suspended' | 'pending' | 'unconfirmed';
+export type Notice = 'grace' | 'suspended' | 'pending' | 'doubled' | 'unconfirmed';
 
 export interface Entitlement {
   isPremium: boolean;

@@ -51,6 +51,8 @@ export function phoneForEachTest(createService) {
   const phone = createPhone(createService);
   beforeEach(async () => {
     jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
+    // A phone's uptime keeps true time whatever its clock is set to.
+    performance.now = () => store.now();
     await phone.reinstall();
   });
   afterEach(() => {

@@ -210,6 +210,29 @@ onlyOn('ios', () => {
 });
 
 onlyOn('android', () => {
+  it.each(['pay', 'payThenKill'])(
+    'does not sell the other plan when the clock jumps after %s',
+    async (sheet) => {
+      store.quirks.listsLate = true;
+      store.sheet = sheet;
+      await phone.buy('monthly');
+      phone.setClock(DAY);
+      await phone.launch();
+      expect([await phone.buy('yearly'), store.charges]).toEqual(['busy', ['monthly']]);
+    },
+  );
+
+  it('says so when both plans renew, as after a reinstall before the first was listed', async () => {
+    store.quirks.listsLate = true;
+    await phone.buy('monthly');
+    await phone.reinstall();
+    await phone.buy('yearly');
+    phone.pass(10 * MINUTE);
+    expect(await phone.read()).toMatchObject({ isPremium: true, notice: 'doubled' });
+    store.turnOffRenewal();
+    expect(await phone.read()).toMatchObject({ isPremium: true, notice: undefined });
+  });
+
   it('buys the trial that it showed, and otherwise the base plan', async () => {
     store.trialDays = 7;
     await phone.buy('monthly');
