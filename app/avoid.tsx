@@ -36,7 +36,7 @@ export default function AvoidRoute() {
         <IngredientChoices title={t('diet.avoid.chosen')} ingredients={chosen} />
       )}
       <Text variant="note" color="muted">
-        {t('diet.avoid.exactOnly')}
+        {t('diet.avoid.covers')}
       </Text>
       <KindChoices />
     </Screen>

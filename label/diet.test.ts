@@ -2,7 +2,12 @@ import { readLabel } from '.';
 import { findAvoided, judgeVegetarian } from './diet';
 
 const read = (list) => readLabel({ text: `Ingredients: ${list}` });
-const avoided = (list, choices) => findAvoided(read(list), { avoidedIds: [], avoidedKinds: [], ...choices });
+
+function avoided(list, choices, heading = 'Ingredients') {
+  const label = { text: `${heading}: ${list}` };
+  const scan = { label, corrections: [], reading: readLabel(label) };
+  return findAvoided(scan, { avoidedIds: [], avoidedKinds: [], ...choices });
+}
 
 describe('the avoid list', () => {
   test('finds an entry that an item only mentions', () => {
@@ -14,8 +19,42 @@ describe('the avoid list', () => {
       'whey',
       'butter',
     ]);
-    const german = readLabel({ text: 'Zutaten: Zucker, Honig, Salz.' });
-    expect(findAvoided(german, { avoidedIds: [], avoidedKinds: ['bee'] }).listed).toEqual(['honey']);
+    expect(avoided('Zucker, Honig, Salz.', { avoidedKinds: ['bee'] }, 'Zutaten').listed).toEqual(['honey']);
+  });
+
+  test.each([
+    ['peanut', 'peanut butter', 'peanut-butter'],
+    ['peanut', 'groundnut oil', 'peanut'],
+    ['wheat', 'wheat flour', 'wheat'],
+    ['wheat', 'semolina', 'semolina'],
+    ['gluten', 'barley malt extract', 'malt'],
+    ['soya', 'lecithin (soya)', 'soya'],
+    ['soya', 'tofu', 'tofu'],
+    ['nut', 'marzipan', 'marzipan'],
+    ['hazelnut', 'nuts', 'nut'],
+    ['sulphites', 'E223', 'e223'],
+    ['milk', 'whey', 'whey'],
+    ['egg', 'egg white', 'egg-white'],
+    ['pork', 'pancetta', 'pancetta'],
+    ['barley', 'flavouring (contains barley), rice', 'barley'],
+    ['soya', 'lecithin. Contains: wheat, soya', 'soya'],
+  ])('avoiding %s warns of %s', (id, list, found) => {
+    expect(avoided(`sugar, ${list}.`, { avoidedIds: [id] }).listed).toEqual([found]);
+  });
+
+  test.each([
+    ['wheat', 'buckwheat flour'],
+    ['nut', 'nutmeg, coconut, water chestnuts'],
+    ['peanut-butter', 'peanuts'],
+    ['hazelnut', 'almonds'],
+    ['gluten', 'gluten free rice flour. Contains no gluten'],
+    ['peanut', 'rice. Serve with peanuts'],
+  ])('avoiding %s does not warn of %s', (id, list) => {
+    expect(avoided(`sugar, ${list}.`, { avoidedIds: [id] }).listed).toEqual([]);
+  });
+
+  test('a trace under a general name may be the avoided food', () => {
+    expect(avoided('rice, salt. May contain nuts.', { avoidedIds: ['cashew'] }).traces).toEqual(['nut']);
   });
 
   test('keeps traces apart, without what the list already names', () => {

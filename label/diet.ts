@@ -1,12 +1,20 @@
 import { findIngredient } from '@/dictionary';
+import { GENERAL_NAMES, withFamilies } from '@/dictionary/families';
 import type { AnimalKind, Ingredient } from '@/dictionary/types';
-import type { LabelItem, Reading } from './types';
+import { declaredIds } from './declared';
+import type { Correction, LabelItem, LabelText, Reading } from './types';
 
 export type VegetarianAnswer = NonNullable<Ingredient['vegetarian']>;
 
 export interface AvoidList {
   avoidedIds: string[];
   avoidedKinds: AnimalKind[];
+}
+
+interface ReadLabel {
+  label: LabelText;
+  corrections: Correction[];
+  reading: Reading;
 }
 
 const VEGETARIAN_KINDS: (AnimalKind | undefined)[] = ['dairy', 'egg', 'bee'];
@@ -20,17 +28,23 @@ function contentsOf({ mentionedIds, ingredientId, status }: LabelItem): Ingredie
   );
 }
 
+function avoidanceTest({ avoidedIds, avoidedKinds }: AvoidList): (entry: Ingredient) => boolean {
+  const avoided = withFamilies(avoidedIds);
+  const mayStandForOne = (id: string) =>
+    GENERAL_NAMES.includes(id) && [...withFamilies([id])].some((member) => avoidedIds.includes(member));
+  return ({ id, kind }) =>
+    avoided.has(id) || (kind !== undefined && avoidedKinds.includes(kind)) || mayStandForOne(id);
+}
+
 /** The ids of avoided entries in the list, and of further ones in "may contain". None found proves nothing. */
-export function findAvoided({ items, notes }: Reading, { avoidedIds, avoidedKinds }: AvoidList) {
-  const avoidedAmong = (entries: Ingredient[]) => [
-    ...new Set(
-      entries
-        .filter(({ id, kind }) => avoidedIds.includes(id) || (kind && avoidedKinds.includes(kind)))
-        .map(({ id }) => id),
-    ),
-  ];
-  const listed = avoidedAmong(items.flatMap(contentsOf));
-  const traceIds = notes.flatMap(({ kind, ingredientIds }) => (kind === 'may_contain' ? ingredientIds : []));
+export function findAvoided({ label, corrections, reading }: ReadLabel, avoidList: AvoidList) {
+  const isAvoided = avoidanceTest(avoidList);
+  const avoidedAmong = (entries: Ingredient[]) => [...new Set(entries.filter(isAvoided).map(({ id }) => id))];
+  const declared = avoidList.avoidedIds.length > 0 ? entriesOf(declaredIds(label, corrections)) : [];
+  const listed = avoidedAmong([...reading.items.flatMap(contentsOf), ...declared]);
+  const traceIds = reading.notes.flatMap(({ kind, ingredientIds }) =>
+    kind === 'may_contain' ? ingredientIds : [],
+  );
   return { listed, traces: avoidedAmong(entriesOf(traceIds)).filter((id) => !listed.includes(id)) };
 }
 

@@ -56,7 +56,7 @@ export default function ResultRoute() {
         />
       )}
       <IncompleteCard reading={reading} />
-      <AvoidCard reading={reading} />
+      <AvoidCard scan={scan} />
       {photoUri && (
         <Entrance order={1}>
           <PhotoCard scan={scan} uri={photoUri} onOpenItem={openItem} />

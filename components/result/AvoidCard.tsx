@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/hooks/useSettings';
 import { findAvoided } from '@/label/diet';
-import type { Reading } from '@/label/types';
+import type { Scan } from '@/services/storage/types';
 import { NoticeCard } from '../ui/NoticeCard';
 import { namesOf } from './wording';
 
 /** Says nothing without a hit: a label can be misread, so no product is ever called safe. */
-export function AvoidCard({ reading }: { reading: Reading }) {
+export function AvoidCard({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
-  const hits = findAvoided(reading, useSettings().settings);
+  const hits = findAvoided(scan, useSettings().settings);
   const lines = (['listed', 'traces'] as const)
     .filter((place) => hits[place].length > 0)
     .map((place) => t(`diet.warning.${place}`, { names: namesOf(hits[place]).join(', ') }));

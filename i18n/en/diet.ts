@@ -8,8 +8,7 @@ export const diet = {
     matches: 'Matches',
     noMatch: 'Nothing in the dictionary matches. Try another spelling or a shorter word.',
     chosen: 'Ingredients',
-    exactOnly:
-      'Each ingredient stands for itself alone. To cover whey and butter as well as milk, pick Milk below.',
+    covers: 'A food also covers what is made of it: peanuts cover peanut butter, and wheat covers semolina.',
     kinds: 'Anything that comes from',
     otherKind: 'Other animal sources',
     otherKindNote: 'Gelatine, rennet, lanolin and the like',

@@ -1,0 +1,31 @@
+import { withoutNegated } from './judge/negation';
+import { locate } from './locate/lists';
+import { isHead, type Term } from './match/term';
+import { matchTerms } from './match/terms';
+import { applyCorrections } from './text/corrections';
+import { assignLanguages } from './text/languages';
+import { tokenise } from './text/tokens';
+import type { Correction, LabelText } from './types';
+
+/** The words from each `contains` inside a list to the end of its bracket. */
+function warningsIn(terms: Term[]): Term[] {
+  let isWarning = false;
+  return terms.filter(({ kind, role }) => {
+    isWarning = role === 'contains' || (isWarning && kind !== 'close' && kind !== 'stop');
+    return isWarning;
+  });
+}
+
+/**
+ * The ids of the foods that a label says it contains: `Contains: soya`, `flavouring (contains barley)`.
+ * A reading leaves out the plants among them, since they are no items and cannot change a rating.
+ */
+export function declaredIds({ text, photo }: LabelText, corrections: Correction[]): string[] {
+  const tokens = applyCorrections(tokenise(text), corrections);
+  assignLanguages(tokens);
+  const { lists, allergenStatements } = locate(matchTerms(tokens), photo !== undefined);
+  return [...lists.map(({ terms }) => warningsIn(terms)), ...allergenStatements]
+    .flatMap(withoutNegated)
+    .filter(isHead)
+    .flatMap(({ ingredient }) => (ingredient.origin === 'animal' ? [] : ingredient.id));
+}
