@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { z } from 'zod';
 import { EntryFacts } from '@/components/ingredient/EntryFacts';
 import { ItemVerdict } from '@/components/ingredient/ItemVerdict';
 import { OnTheLabel } from '@/components/ingredient/OnTheLabel';
@@ -8,12 +9,17 @@ import { Screen } from '@/components/ui/Screen';
 import { findIngredient } from '@/dictionary';
 import { useShownScan } from '@/hooks/useShownScan';
 
+/** A link can leave a parameter out, repeat it or put anything in it. */
+const paramsSchema = z
+  .object({ scan: z.string(), item: z.string().regex(/^\d+$/).transform(Number) })
+  .catch({ scan: '', item: 0 });
+
 export default function IngredientRoute() {
-  const params = useLocalSearchParams<{ scan?: string; item?: string }>();
-  const shown = useShownScan(params.scan ?? '');
+  const params = paramsSchema.parse(useLocalSearchParams());
+  const shown = useShownScan(params.scan);
   if (shown.status !== 'ready') return <ScanUnavailable state={shown} />;
 
-  const item = shown.scan.reading.items[Number(params.item)];
+  const item = shown.scan.reading.items[params.item];
   if (!item) return <ScanUnavailable state={{ status: 'missing' }} />;
 
   const ingredient = item.ingredientId ? findIngredient(item.ingredientId) : undefined;

@@ -2,6 +2,9 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 
+/** Far past any field's own limit, which its error explains. A longer paste would stall the screen. */
+const MOST_CHARACTERS = 1000;
+
 interface Props extends TextInputProps {
   label: string;
   error?: string;
@@ -17,6 +20,7 @@ export function TextField({ label, error, ...input }: Props) {
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
+        maxLength={MOST_CHARACTERS}
         keyboardAppearance={scheme}
         className={`min-h-[52px] rounded-2xl border bg-page px-4 text-[16px] text-ink ${error ? 'border-red-ink' : 'border-grey'}`}
         {...input}

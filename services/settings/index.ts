@@ -7,14 +7,21 @@ const KEY = 'settings';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
+/** A damaged value is dropped, and the rest of its list stays. */
+const listOf = <T extends string>(value: z.ZodType<T>) =>
+  z
+    .array(value.nullable().catch(null))
+    .transform((values) => values.filter((kept) => kept !== null))
+    .catch([]);
+
 /** A missing or damaged field takes its default and leaves the others alone. */
 const schema = z.object({
   onboardingDone: z.boolean().catch(false),
   keepPhotos: z.boolean().catch(true),
   userId: z.string().nullable().catch(null),
   theme: z.enum(THEME_CHOICES).catch('system'),
-  avoidedIds: z.array(z.string()).catch([]),
-  avoidedKinds: z.array(z.enum(ANIMAL_KINDS)).catch([]),
+  avoidedIds: listOf(z.string()),
+  avoidedKinds: listOf(z.enum(ANIMAL_KINDS)),
 });
 
 export type Settings = z.infer<typeof schema>;
@@ -22,9 +29,11 @@ export type Settings = z.infer<typeof schema>;
 export type SettingsChanges = Partial<Settings> | ((stored: Settings) => Partial<Settings>);
 export const DEFAULT_SETTINGS: Settings = schema.parse({});
 
+/** Rejects when storage does, so that a change never replaces settings that merely could not be read. */
 async function read(): Promise<Settings> {
+  const stored = await AsyncStorage.getItem(KEY);
   try {
-    return schema.parse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
+    return schema.parse(JSON.parse(stored ?? '{}'));
   } catch {
     return DEFAULT_SETTINGS;
   }
@@ -34,7 +43,7 @@ export function createSettingsStore() {
   const inTurn = createQueue();
   return {
     /** Never rejects: unreadable settings must not block the app. */
-    read: () => inTurn(read),
+    read: () => inTurn(read).catch(() => DEFAULT_SETTINGS),
     update: (changes: SettingsChanges) =>
       inTurn(async () => {
         const stored = await read();

@@ -20,3 +20,16 @@ test('one damaged field leaves the others alone', async () => {
   await AsyncStorage.setItem('settings', JSON.stringify({ theme: 7, keepPhotos: false }));
   expect(await createSettingsStore().read()).toMatchObject({ keepPhotos: false, theme: 'system' });
 });
+
+test('one damaged choice leaves the rest of the avoid list', async () => {
+  await AsyncStorage.setItem('settings', '{"avoidedIds":["peanut",7],"avoidedKinds":["moon","egg"]}');
+  expect(await createSettingsStore().read()).toMatchObject({ avoidedIds: ['peanut'], avoidedKinds: ['egg'] });
+});
+
+test('a change is refused when the stored settings could not be read, and they stay', async () => {
+  const settings = createSettingsStore();
+  await settings.update({ avoidedIds: ['peanut'] });
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Database is locked'));
+  await expect(settings.update({ theme: 'dark' })).rejects.toThrow();
+  expect((await settings.read()).avoidedIds).toEqual(['peanut']);
+});

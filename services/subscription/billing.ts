@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { PLAN_IDS, type Plan, type PlanId, type StoreName } from './types';
 
+/** Milliseconds since 1970, within the range of a Date. */
+export const timeSchema = z.number().min(0).max(8.64e15);
+
 /** A subscription as a store reports it. */
 export const holdingSchema = z.object({
   plan: z.enum(PLAN_IDS),
   state: z.enum(['active', 'grace', 'suspended', 'pending']),
   shared: z.boolean(),
-  expiresAt: z.number().optional(),
+  expiresAt: timeSchema.optional(),
   willRenew: z.boolean().optional(),
   nextPlan: z.enum(PLAN_IDS).optional(),
 });

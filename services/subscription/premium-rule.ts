@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { OFFLINE_DAYS } from '@/config/subscription';
-import { bestOf, grantsPremium, holdingSchema, type Holding } from './billing';
+import { bestOf, grantsPremium, holdingSchema, timeSchema, type Holding } from './billing';
 import type { Entitlement, PlanId } from './types';
 
 const HOUR = 3_600_000;
@@ -11,10 +11,10 @@ export const LISTING_LAG_MS = HOUR;
 /** The store's last answer, and how old it is. */
 export const standingSchema = z.object({
   holding: holdingSchema.optional(),
-  checkedAt: z.number(),
+  checkedAt: timeSchema,
   /** Summed over every look at the clock, so that setting it back wins no time. */
   ageMs: z.number().nonnegative(),
-  agedAt: z.number(),
+  agedAt: timeSchema,
   /** Delivered by the store, but not in its list yet. */
   unlisted: z.boolean(),
   /** Neither store says "restored", so that is any subscription not bought on this install. */

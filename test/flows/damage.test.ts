@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createScanRepository } from '@/services/storage';
+import { DATABASE_NAME } from '@/services/storage/database';
+import { launchApp, wait } from '../app';
+import { sqlite } from '../native/sqlite';
+import { setConnection } from '../network';
+import { press } from '../scanning';
+import { sampleScan } from '../scans';
+import { store } from '../store/simulator';
+
+const MILLION = 'whey '.repeat(200_000);
+
+const storeScan = () => createScanRepository().save(sampleScan({ id: 'a', name: 'Soup' }), { counted: true });
+
+test.each([
+  ['/result/a', 'Rename', 'Use 60 characters or fewer.'],
+  ['/ingredient?scan=a&item=0', /Correct/, /120 characters/],
+  ['/history', null, 'No scan has that name'],
+  ['/avoid', null, /Nothing in the dictionary matches/],
+])('a million characters typed at %s get a message and change nothing', async (url, opener, message) => {
+  await storeScan();
+  const before = await createScanRepository().find('a');
+  await launchApp({ url });
+  if (opener) await press(opener);
+  const field = await screen.findByDisplayValue(/.*/);
+  expect(field).toHaveProp('maxLength', 1000);
+  fireEvent.changeText(field, MILLION);
+  fireEvent(field, 'submitEditing');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(await createScanRepository().find('a')).toEqual(before);
+});
+
+const standing = (changes) =>
+  JSON.stringify({ checkedAt: 0, ageMs: 0, agedAt: 0, unlisted: false, boughtHere: true, ...changes });
+
+test.each([
+  ['cut short', '{"holding":{"plan":"yea'],
+  ['with an impossible date', standing({ checkedAt: 1e20 })],
+  ['with an unknown plan', standing({ holding: { plan: 'forever', state: 'active', shared: false } })],
+])('a stored entitlement %s gives the free plan until the store answers', async (_, stored) => {
+  store.boughtEarlier('yearly');
+  await AsyncStorage.setItem('subscription.standing', stored);
+  setConnection('offline');
+  await launchApp();
+  expect(await screen.findByText('5 left')).toBeOnTheScreen();
+  setConnection('online');
+  await wait();
+  await wait();
+  expect(screen.queryByText('5 left')).toBeNull();
+});
+
+test('a scan whose stored row is damaged says so, and can still be deleted', async () => {
+  await storeScan();
+  sqlite.file(DATABASE_NAME).exec("UPDATE scans SET words = '[{'");
+  await launchApp({ url: '/history' });
+  await press(/^Soup/);
+  expect(await screen.findByText("Couldn't open this scan")).toBeOnTheScreen();
+  await press('Back');
+  await press('Delete Soup');
+  await press('Delete');
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+});
