@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FailureSheet } from './FailureSheet';
@@ -12,10 +11,9 @@ import { useWarmUp } from '@/hooks/useWarmUp';
 
 export function ScanScreen() {
   const visible = useIsVisible();
-  const { granted, denied, askAgain } = useCameraAccess(visible);
+  const { granted, problem, retry, reportBroken } = useCameraAccess(visible);
   const { failure, dismissFailure, pick, shoot } = useCapture();
-  const [broken, setBroken] = useState(false);
-  const showsCamera = !denied && !broken;
+  const showsCamera = problem === null;
   useWarmUp();
 
   return (
@@ -23,13 +21,9 @@ export function ScanScreen() {
       {visible && showsCamera && <StatusBar style="light" />}
       <ScanTopBar overCamera={showsCamera} />
       {showsCamera ? (
-        <Viewfinder live={visible && granted} onShoot={shoot} onPick={pick} onError={() => setBroken(true)} />
+        <Viewfinder live={visible && granted} onShoot={shoot} onPick={pick} onError={reportBroken} />
       ) : (
-        <CameraUnavailable
-          cause={denied ? 'denied' : 'broken'}
-          onPick={pick}
-          onRetry={denied ? askAgain : () => setBroken(false)}
-        />
+        <CameraUnavailable cause={problem} onPick={pick} onRetry={retry} />
       )}
       {failure && <FailureSheet failure={failure} onClose={dismissFailure} />}
     </View>

@@ -110,6 +110,15 @@ describe('the camera', () => {
     expect(marksOver(gallery.choice)).toEqual(['green:salt', 'green:sugar', 'red:whey']);
   });
 
+  test('explains itself when the permission is withdrawn while the app runs', async () => {
+    await launchApp();
+    act(sendToBackground);
+    camera.permission = 'denied';
+    act(returnToForeground);
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    expect(screen.queryByTestId('native-camera')).toBeNull();
+  });
+
   test('opens when the user comes back from allowing it in the settings', async () => {
     camera.permission = 'denied';
     await launchApp();
