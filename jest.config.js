@@ -18,7 +18,12 @@ const phone = (platform) => ({
     '!**/*.node.test.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/store/install.ts'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/stylesheet.js', ...alias },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/stylesheet.js',
+    // Metro takes the source. In the compiled copy, the worklets plugin cannot find the gesture's callbacks.
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+    ...alias,
+  },
 });
 
 // With a cold cache, the first test of a flow waits for the whole app to compile.

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createScanRepository } from '@/services/storage';
 import { launchApp, wait } from '../app';
@@ -5,6 +6,7 @@ import { storedFiles } from '../native/files';
 import { sqlite } from '../native/sqlite';
 import { pick, press, storedTotals } from '../scanning';
 import { sampleScan } from '../scans';
+import { store } from '../store/simulator';
 
 // Jest lays nothing out, so the list is told the size of its window and rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -76,4 +78,36 @@ test('search ignores case and accents, and takes every other character as text',
     expect(rows()).toHaveLength(1);
     expect(screen.getByText(name)).toBeOnTheScreen();
   }
+});
+
+const numbered = (count) => Array.from({ length: count }, (_, at) => `Pack ${at + 1}`);
+const list = () => screen.UNSAFE_getByType(FlashList);
+const listedNames = () => list().props.data.map(({ name }) => name);
+
+test('a subscriber reaches every scan once, a page at a time, also after deleting one', async () => {
+  store.boughtEarlier('yearly');
+  await openWith(numbered(120));
+  await wait();
+  expect(listedNames()).toHaveLength(50);
+  await press('Delete Pack 120');
+  await press('Delete');
+  for (const length of [100, 119, 119]) {
+    fireEvent(list(), 'endReached');
+    await wait();
+    expect(listedNames()).toHaveLength(length);
+  }
+  expect(listedNames()).toEqual(numbered(119).reverse());
+});
+
+test('a free user sees ten scans, cannot search the others, and is told how many premium brings back', async () => {
+  await openWith(numbered(13));
+  expect(listedNames()).toEqual(numbered(13).slice(3).reverse());
+  fireEvent.changeText(screen.getByLabelText('Search by name'), 'Pack 2');
+  expect(await screen.findByText('No scan has that name')).toBeOnTheScreen();
+
+  await press(/^3 older scans/);
+  await wait();
+  await press('Subscribe');
+  expect(await screen.findByText('Pack 2')).toBeOnTheScreen();
+  expect(screen.queryByText(/older scan/)).toBeNull();
 });

@@ -42,6 +42,38 @@ test('acceptance 6: after 5 scans either button opens the Paywall, until local m
   await expectRating('Not vegan');
 });
 
+describe('a flight with the app open', () => {
+  /** Jest's sandbox cannot change the process's zone, so the calendar's getters are moved instead. */
+  function moveTo(hoursFromUtc) {
+    for (const part of ['FullYear', 'Month', 'Date']) {
+      jest.spyOn(Date.prototype, `get${part}`).mockImplementation(function () {
+        return new Date(this.getTime() + hoursFromUtc * 3_600_000)[`getUTC${part}`]();
+      });
+    }
+    return wait(61_000);
+  }
+  afterEach(() =>
+    ['FullYear', 'Month', 'Date'].forEach((part) => Date.prototype[`get${part}`].mockRestore()),
+  );
+
+  test('gives the scans of the new local day, and the way back gives none twice', async () => {
+    jest.setSystemTime(new Date('2027-03-27T20:00Z'));
+    await moveTo(0);
+    await scansToday(5);
+    await launchApp();
+    await moveTo(2);
+    expect(await screen.findByText('0 left')).toBeOnTheScreen();
+    await moveTo(9);
+    expect(await screen.findByText('5 left')).toBeOnTheScreen();
+    await pick(WHEY);
+    await press('Back');
+    await moveTo(0);
+    expect(await screen.findByText('0 left')).toBeOnTheScreen();
+    await moveTo(9);
+    expect(await screen.findByText('4 left')).toBeOnTheScreen();
+  });
+});
+
 test('acceptance 8: gelatine has one sentence and Unlock, and the full text after buying', async () => {
   const { shortDesc, longDesc } = detailsOf('gelatine');
   await launchApp();
