@@ -3,6 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSettings } from '@/hooks/useSettings';
+import { useStrayClickGuard } from '@/hooks/useStrayClickGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { ThemeScope } from './ui/ThemeScope';
 import { ToastHost } from './ui/ToastHost';
@@ -11,6 +12,7 @@ import { ToastHost } from './ui/ToastHost';
 export function RootNavigator() {
   const { loaded } = useSettings();
   const { scheme, colors } = useTheme();
+  useStrayClickGuard();
 
   useEffect(() => {
     if (loaded) void hideAsync();

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { reportError } from '@/services/crash-reports';
 import { createPhotoStore } from '@/services/photos';
+import { joinedWhileRunning } from '@/services/queue';
 import { createRecogniser } from '@/services/recognition';
 import { createSessionService } from '@/services/session';
 import { createSettingsStore } from '@/services/settings';
@@ -11,13 +12,14 @@ import { sweep } from '@/services/sweep';
 
 function createServices() {
   const settings = createSettingsStore();
+  const sharing = createSharing();
   return {
     scans: createScanRepository(),
     photos: createPhotoStore(),
     settings,
     session: createSessionService(settings),
     subscription: createSubscriptionService(),
-    sharing: createSharing(),
+    sharing: { ...sharing, share: joinedWhileRunning(sharing.share) },
     recogniser: createRecogniser(),
     reportError,
   };

@@ -1,7 +1,13 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
-/** Goes back, or to Scan when the screen was opened by a link or a reload. */
+/** Leaves this screen, for Scan when it was opened by a link or a reload. Once it is left, this does nothing. */
 export function useGoBack() {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  // The router queues its actions, so it cannot tell that an earlier tap has already left.
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  };
 }

@@ -7,3 +7,9 @@ export function createQueue() {
     return result;
   };
 }
+
+/** Returns `task` such that a call made while it runs joins that run, as the second tap of a double tap must. */
+export function joinedWhileRunning<Args extends unknown[], T>(task: (...args: Args) => Promise<T>) {
+  let running: Promise<T> | undefined;
+  return (...args: Args): Promise<T> => (running ??= task(...args).finally(() => (running = undefined)));
+}

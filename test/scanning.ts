@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createScanRepository } from '@/services/storage';
 import { localDay } from '@/services/storage/localDay';
 import { wait } from './app';
@@ -7,6 +7,14 @@ import { gallery } from './native/gallery';
 
 export async function press(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await wait();
+}
+
+/** Both taps arrive before anything is drawn, as they do when the app is busy. */
+export async function doubleTap(name) {
+  const button = await screen.findByRole('button', { name });
+  act(() => [1, 2].forEach(() => fireEvent.press(button)));
+  await wait();
   await wait();
 }
 

@@ -17,11 +17,12 @@ export function HistoryList({ scans, searching }: Props) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const deletion = useDeleteScan();
+  // The callbacks of `mutate` would tell only of the last of several quick deletions.
   const remove = (scan: ScanSummary) =>
-    deletion.mutate(scan, {
-      onSuccess: () => showToast({ kind: 'success', message: t('history.deleted') }),
-      onError: () => showToast({ kind: 'error', message: t('history.deleteFailed') }),
-    });
+    deletion.mutateAsync(scan).then(
+      () => showToast({ kind: 'success', message: t('history.deleted') }),
+      () => showToast({ kind: 'error', message: t('history.deleteFailed') }),
+    );
 
   return (
     <FlashList

@@ -16,14 +16,14 @@ export function ScanTopBar({ overCamera }: { overCamera: boolean }) {
         variant={variant}
         icon="clock"
         label={t('scan.history')}
-        onPress={() => router.push('/history')}
+        onPress={() => router.navigate('/history')}
       />
       <ScansLeftBadge />
       <IconButton
         variant={variant}
         icon="settings"
         label={t('scan.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from './Entrance';
+import { TapShield } from './TapShield';
 import { ThemeScope } from './ThemeScope';
 
 interface Props extends PropsWithChildren {
@@ -37,6 +38,7 @@ export function Overlay({ label, position, onClose, children }: Props) {
             <View className="w-full max-w-lg shrink self-center">
               <Entrance>{children}</Entrance>
             </View>
+            <TapShield />
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>

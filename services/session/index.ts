@@ -1,4 +1,4 @@
-import { createQueue } from '../queue';
+import { createQueue, joinedWhileRunning } from '../queue';
 import type { SettingsStore } from '../settings';
 import type { Entitlement } from '../subscription/types';
 import { takeReturnedCredential } from './authorize';
@@ -86,7 +86,7 @@ export function createSessionService(settings: SettingsStore) {
       }),
 
     /** Never rejects: a failure becomes the state's notice. */
-    signIn: () => inTurn(() => signInWith((server) => server.authorize())),
+    signIn: joinedWhileRunning(() => inTurn(() => signInWith((server) => server.authorize()))),
 
     /** Acts at once, and again after any call in flight, whose answer could sign the user back in. */
     async signOut() {
@@ -95,11 +95,12 @@ export function createSessionService(settings: SettingsStore) {
       inTurn(forget).catch(() => {});
     },
 
-    deleteAccount: () =>
+    deleteAccount: joinedWhileRunning(() =>
       inTurn(async () => {
         await whileSignedIn((server) => server.deleteAccount());
         await forget();
       }),
+    ),
 
     /** Never rejects. A write that fails is made again at the next call. */
     mirror: ({ isPremium, plan, source, expiresAt, checkedAt }: Entitlement) =>

@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
 import { isOnline, onNetworkChange } from '../network';
-import { createQueue } from '../queue';
+import { createQueue, joinedWhileRunning } from '../queue';
 import type { Billing } from './billing';
 import { checkOut, PAYMENT_DEADLINE_MS, reasonOf } from './checkout';
 import { withDeadline } from './deadline';
 import { createLedger } from './ledger';
 import { afterDelivery, afterRead } from './premium-rule';
-import { StoreError, type Entitlement, type PurchaseOutcome, type SubscriptionService } from './types';
+import { StoreError, type Entitlement, type SubscriptionService } from './types';
 
 export const READ_DEADLINE_MS = 15_000;
 
@@ -23,7 +23,6 @@ async function whileOnline<T>(ask: () => Promise<T>, deadlineMs: number): Promis
 export function createService(billing: Billing): SubscriptionService {
   const ledger = createLedger();
   const inTurn = createQueue();
-  let purchasing: Promise<PurchaseOutcome> | undefined;
   let stopWatching: (() => void) | undefined;
 
   /** Reads take turns, so that an older answer never replaces a newer one. */
@@ -61,14 +60,11 @@ export function createService(billing: Billing): SubscriptionService {
         throw new StoreError(reasonOf(error));
       }),
 
-    purchase(planId) {
-      purchasing ??= checkOut({ billing, ledger, read, refresh }, planId)
-        .catch(reasonOf)
-        .finally(() => (purchasing = undefined));
-      return purchasing;
-    },
+    purchase: joinedWhileRunning((planId) =>
+      checkOut({ billing, ledger, read, refresh }, planId).catch(reasonOf),
+    ),
 
-    async restore() {
+    restore: joinedWhileRunning(async () => {
       try {
         await whileOnline(() => billing.sync(), PAYMENT_DEADLINE_MS);
         const { isPremium, notice } = await read();
@@ -77,7 +73,7 @@ export function createService(billing: Billing): SubscriptionService {
       } catch (error) {
         return reasonOf(error);
       }
-    },
+    }),
 
     async manage() {
       const { holding } = await ledger.standing();

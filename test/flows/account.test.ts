@@ -7,6 +7,7 @@ import { printedPage } from '../mlkit';
 import { backend, SESSION } from '../native/backend';
 import { gallery } from '../native/gallery';
 import { keychain, signInBrowser } from '../native/sign-in';
+import { doubleTap } from '../scanning';
 
 const FAULTS = ['slow', 'unreachable', 'portal', 401, 500, 503];
 
@@ -126,6 +127,25 @@ test('signing out does not wait for a slow backend, and lasts', async () => {
   await relaunch();
   await expectSignedOut();
   expect(backend.sent('GET /auth/session')).toEqual([]);
+});
+
+test('Delete all data signs out for good, and leaves the account', async () => {
+  await signIn();
+  await press('Delete all data');
+  await press('Delete everything');
+  await expectSignedOut();
+  await relaunch();
+  await expectSignedOut();
+  expect(backend.sent('DELETE /account')).toEqual([]);
+});
+
+test('a double tap signs in once, and deletes the account once', async () => {
+  await openSettings();
+  await doubleTap(/^Sign in/);
+  await press(/^Delete account/);
+  await doubleTap('Delete my account');
+  expect(screen.getByText(/^Account deleted/)).toBeOnTheScreen();
+  expect([backend.sent('POST /auth/session').length, backend.sent('DELETE /account').length]).toEqual([1, 1]);
 });
 
 test('deleting the account asks first, and says that the subscription goes on', async () => {

@@ -5,7 +5,7 @@ import { launchApp, wait } from '../app';
 import { cachedFiles, storedFiles } from '../native/files';
 import { shareSheet } from '../native/sharing';
 import { sqlite } from '../native/sqlite';
-import { expectRating, pick, press, storedTotals } from '../scanning';
+import { doubleTap, expectRating, pick, press, storedTotals } from '../scanning';
 import { sampleScan } from '../scans';
 
 const IMAGE = { content: 'captured jpg', type: 'image/jpeg' };
@@ -41,7 +41,7 @@ test('acceptance 10: Share offers the marked image with a summary of the red ite
   const image = within(screen.getByTestId('share-image'));
   expect(image.getByTestId('mark:red:whey', { includeHiddenElements: true })).toBeTruthy();
   expect(image.getByTestId('rating')).toHaveTextContent('Not vegan');
-  await press('Share image and text');
+  await doubleTap('Share image and text');
   expect(shareSheet.offers).toEqual([
     { ...IMAGE, message: 'Rating: Not vegan. Red: whey, gelatine. Orange: lecithin.' },
   ]);
