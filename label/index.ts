@@ -63,9 +63,10 @@ function toNotes({ notes }: Located, text: string): LabelNote[] {
 }
 
 function spanOf({ terms, items, headed, endedByStatement }: JudgedList) {
-  const own = terms.filter(({ language }) => language === items[0].terms[0].language);
+  const { language } = items[0].terms[0];
+  const own = terms.filter((term) => term.language === language);
   const first = own.find(({ kind }) => kind !== 'colon') ?? own[0];
-  return { start: first.start, end: own[own.length - 1].end, headed, endedByStatement };
+  return { start: first.start, end: own[own.length - 1].end, language, headed, endedByStatement };
 }
 
 /** Reads a label's text into coloured items and a rating, or gives `null` where it holds no ingredient list. */

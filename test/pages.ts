@@ -113,3 +113,19 @@ export function crop(lines, { left = 0, top = 0, right = 1200, bottom = 900 }) {
   );
   return pageOf(kept, right - left, bottom - top);
 }
+
+/** Takes out the letters whose middles lie in the box, as glare does. */
+export const wipe = (lines, { x, y, w, h }) =>
+  lines.map((words) =>
+    words.flatMap(({ text, box }) => {
+      const isHidden = (at) => {
+        const [across, down] = [box.x + (at + 0.5) * LETTER - x, box.y + box.h / 2 - y];
+        return across > 0 && across < w && down > 0 && down < h;
+      };
+      const seen = [...text].map((letter, at) => (isHidden(at) ? ' ' : letter)).join('');
+      return [...seen.matchAll(/\S+/g)].map(({ 0: part, index }) => ({
+        text: part,
+        box: { ...box, x: box.x + index * LETTER, w: part.length * LETTER },
+      }));
+    }),
+  );

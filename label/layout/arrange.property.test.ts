@@ -101,7 +101,7 @@ test('on any page, no word is lost or repeated and every box lies on the photo',
       );
       expect(strays).toEqual([]);
       expect(() =>
-        findIncompleteness(label, [{ ...whole, headed: false, endedByStatement: false }]),
+        findIncompleteness(label, [{ ...whole, language: 'en', headed: false, endedByStatement: false }]),
       ).not.toThrow();
     }),
   );

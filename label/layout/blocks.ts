@@ -4,9 +4,9 @@ import { dropBetween, type Line } from './line';
 import { bracketsLeftOpen, endsOpen, endsSentence, hasSeparator } from './wording';
 
 /** In line heights. */
-export const USUAL_SPACING = 1.35;
+const USUAL_SPACING = 1.35;
 
-export const isSpacing = (drop: number, size: number) => drop > size * 0.7 && drop < size * 2.6;
+const isSpacing = (drop: number, size: number) => drop > size * 0.7 && drop < size * 2.6;
 
 /** The line spacing round a gap: one of the smaller drops near it, or one that suits the letters. */
 function spacingNear(drops: number[], index: number, size: number): number {
@@ -14,8 +14,7 @@ function spacingNear(drops: number[], index: number, size: number): number {
   return near.length ? median(near) : size * USUAL_SPACING;
 }
 
-export const dropsIn = (lines: Line[]) =>
-  lines.slice(1).map((line, index) => dropBetween(lines[index], line));
+const dropsIn = (lines: Line[]) => lines.slice(1).map((line, index) => dropBetween(lines[index], line));
 
 function startsBlock(upper: Line, lower: Line, spacings: number): boolean {
   const resized = ratio(upper.size, lower.size) > 1.4 && ratio(upper.letter, lower.letter) > 1.4;

@@ -1,17 +1,10 @@
-import { BISCUIT, crop, line, pageOf, paragraph, pour, SPACING, STORAGE, turn } from '@/test/pages';
+import { readLabel } from '@/label';
+import { BISCUIT, crop, line, pageOf, paragraph, pour, SPACING, STORAGE, turn, wipe } from '@/test/pages';
 import { arrangePage } from './arrange';
-import { findIncompleteness } from './completeness';
 
-/** Takes the list to be everything after any heading, up to any statement. */
-function check(page) {
-  const label = arrangePage(page);
-  const start = /^Ingredients:\s/.exec(label.text)?.[0].length ?? 0;
-  const statement = label.text.search(/Store|Contains/);
-  const end = label.text.slice(0, statement < 0 ? undefined : statement).replace(/[.,\s]+$/, '').length;
-  return findIncompleteness(label, [{ start, end, headed: start > 0, endedByStatement: statement >= 0 }]);
-}
+const check = (page) => readLabel(arrangePage(page)).incomplete;
 
-/** Seven lines, from 100 to 520 across and from 100 to 276 down. */
+/** Six lines, from 100 to 520 across and from 100 to 250 down. */
 const list = paragraph(BISCUIT);
 const without = (...rows) => list.filter((_, row) => !rows.includes(row));
 const tightly = (lines, margin = 5) => {
@@ -75,8 +68,94 @@ test('the room left for a logo is no loss', () => {
   expect(check(pageOf(lines))).toBeNull();
 });
 
+const storage = (row) => paragraph(STORAGE, { y: 100 + row * SPACING });
+
+describe('a whole list is complete', () => {
+  test.each([
+    [
+      'in lower case, cropped tightly',
+      tightly(paragraph('sugar, oats, cocoa mass, salt, palm oil, maize starch, water'), 8),
+    ],
+    ['in the corner of a screenshot', crop([line('sugar, flour, salt', 100, 100)], { left: 90, top: 90 })],
+    [
+      'with an item to a line',
+      tightly(
+        ['Ingredients:', '• Whole grain oats', '• Salt', '• Barley malt extract', '• Sunflower oil'].map(
+          (text, row) => line(text, 100, 100 + row * SPACING),
+        ),
+      ),
+    ],
+    [
+      'with a comma at the end of its second line',
+      pageOf([line('Ingredients: oats, sugar,', 100, 100), line('sunflower oil, sea salt,', 100, 126)]),
+    ],
+    ['well below its heading', pageOf([line('Ingredients', 100, 40), ...paragraph(BISCUIT.slice(13))])],
+    [
+      'with words split between lines',
+      pageOf(
+        ['Ingredients: sugar, sunfl', 'ower oil, cocoa mass, gluc', 'ose syrup, salt.'].map((text, row) =>
+          line(text, 100, 100 + row * SPACING),
+        ),
+      ),
+    ],
+    [
+      'with a full last line and no full stop, cropped evenly',
+      tightly([line('Ingredients: oats, sugar,', 100, 100), line('sunflower oil, sea salt', 100, 126)], 8),
+    ],
+    [
+      'with a comma on its short last line, cropped tightly',
+      tightly(paragraph(BISCUIT.replace('vanilla flavouring.', 'vanilla,'))),
+    ],
+    ['justified in a narrow column', pageOf(paragraph(BISCUIT, { width: 230, align: 'justify' }))],
+  ])('%s', (_, page) => {
+    expect(check(page)).toBeNull();
+  });
+});
+
+describe('a list has missing lines', () => {
+  test.each([
+    ['without its first line and heading', [...without(0), ...storage(8)]],
+    ['that ends on "and"', paragraph('Ingredients: wheat flour, sugar, palm oil, cocoa mass and')],
+    [
+      'that ends on a class name and its colon',
+      paragraph('Ingredients: wheat flour, sugar, palm oil, emulsifier:'),
+    ],
+    ['whose full lines end on a comma', list.slice(0, 3)],
+    ['without its last line, above other text', [...without(5), ...storage(6)]],
+    ['with glare in its middle', wipe(list, { x: 250, y: 150, w: 90, h: 50 })],
+    ['with glare on the start of its last line', wipe(list, { x: 100, y: 229, w: 105, h: 25 })],
+    ['with glare on the end of its first line', wipe(list, { x: 375, y: 100, w: 200, h: 22 })],
+  ])('%s', (_, lines) => {
+    expect(check(pageOf(lines))).toBe('missing_lines');
+  });
+});
+
+describe('a list is cut off', () => {
+  test('where it runs out of sight round a can', () => {
+    const hidden = [100, 445].map((x) => ({ x, y: 0, w: 75, h: 900 }));
+    expect(check(pageOf(hidden.reduce(wipe, list)))).toBe('cut_off');
+  });
+
+  test('between two words', () => {
+    expect(check(crop([line('Ingredients: oats, sugar, milk, salt.', 100, 100)], { right: 345 }))).toBe(
+      'cut_off',
+    );
+  });
+
+  test('below words that the reader cannot make out', () => {
+    const lines = [
+      line('Ingredients: oats, sugar, palm oil.', 100, 100),
+      line('xqzt, wvvhy pwdxr, kkrm, zzlt qq,', 100, 126),
+    ];
+    expect(check(crop(lines, { bottom: 152 }))).toBe('cut_off');
+  });
+
+  test('after the first of its parts', () => {
+    const lines = paragraph('Ingredients: Dough: wheat flour, water, sunflower oil, yeast, sugar, salt.');
+    expect(check(crop(lines, { bottom: 152 }))).toBe('cut_off');
+  });
+});
+
 test('typed text is complete', () => {
-  expect(
-    findIncompleteness({ text: 'oats (' }, [{ start: 0, end: 6, headed: false, endedByStatement: false }]),
-  ).toBeNull();
+  expect(readLabel({ text: 'oats, sugar and' }).incomplete).toBeNull();
 });

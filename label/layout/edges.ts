@@ -1,100 +1,181 @@
-import { bundledLexicon } from '@/dictionary';
-import { fold } from '@/dictionary/fold';
-import { headingWords, languagesOfWord, lexiconOf } from '@/dictionary/lexicon';
-import { once } from '@/dictionary/once';
-import { LANGUAGES } from '@/dictionary/types';
-import { widthOf, type ListShape } from './list-shape';
-import { marginAcross, marginBeside } from './margins';
+import { isBroken, type Side, type Wholeness } from './fragments';
+import { isParagraph, type LineEnd, type ListShape } from './list-shape';
+import { marginAcross, marginBeside, marginOverEnd } from './margins';
 import { last } from './maths';
 import type { PrintedLine } from './printed-lines';
-import { hasSeparator, isHeading } from './wording';
+
+import { endsSentence, hasSeparator, isHeading } from './wording';
 
 /** Margins, in letters. Recognisers drop a half-hidden letter, and the space before it. */
-const TOUCHING = 0.3;
+const TOUCHING = 0.15;
+const SPACE = 1;
 const HIDDEN_LETTER = 1.5;
 const HIDDEN_WORD = 3;
 const SHORT_WORD = 5;
+const LONGEST_WORD = 15;
+/** The margin of a crop, at its widest. */
+const CROP_MARGIN = 7;
 
-type Side = 'left' | 'right';
+/** How near the edge an outermost word must be to show a cut by itself. */
+const CUT_WITHIN: Record<Wholeness, number> = {
+  torn: HIDDEN_LETTER,
+  clipped: SPACE,
+  unknown: TOUCHING,
+  whole: -Infinity,
+};
 
-const spacedWords = once(() => ` ${headingWords().join(' ')} ${bundledLexicon().words.keys} `);
+const OPPOSITE = { left: 'right', right: 'left' } as const;
 
-/** A tight crop leaves whole words along the edge, or misread ones. A cut leaves the start or the end of a word. */
-function showsPartOfWord({ text }: PrintedLine, side: Side, margin: number, previous?: PrintedLine): boolean {
-  if (margin >= HIDDEN_LETTER || (side === 'left' && previous?.text.endsWith('-'))) return false;
-  const letters = (side === 'left' ? /^[a-z]+(?![a-z\d'’])/ : /[a-z]+$/).exec(fold(text))?.[0];
-  if (!letters) return side === 'left' && /^[,.)\]]/.test(text);
-  if (letters.length <= 2 && margin < TOUCHING) return true;
-  if (languagesOfWord().has(letters)) return false;
-  if (spacedWords().includes(side === 'left' ? `${letters} ` : ` ${letters}`)) return true;
-  return margin < TOUCHING / 2 && !LANGUAGES.some((language) => lexiconOf(language).word(letters));
-}
-
-function runsOffSide(list: ListShape, side: Side): boolean {
-  const { lines, photo, headed, startsAbruptly, ending, endsFull } = list;
-  const margins = lines.map((line) => marginBeside(line, side, photo));
-  const within = (letters: number) => margins.filter((margin) => margin < letters).length;
-  const broken = lines.filter((line, index) =>
-    showsPartOfWord(line, side, margins[index], lines[index - 1]),
-  ).length;
-  const mostAreNear = within(HIDDEN_WORD) >= lines.length * 0.7;
-  if (broken > 0 && within(TOUCHING) > 0) return true;
-  if (broken > 0 && mostAreNear && broken >= lines.length / 4) return true;
-  if (!mostAreNear) return false;
-
-  if (side === 'left') return !headed && (startsAbruptly || within(TOUCHING) >= lines.length / 2);
-  if (within(TOUCHING) > Math.max(2, lines.length / 2)) return true;
-  if (!endsFull || last(margins) >= HIDDEN_WORD) return false;
-  return (
-    ending === 'open' || (ending === 'bare' && last(margins) < (lines.length > 1 ? HIDDEN_LETTER : TOUCHING))
-  );
-}
+const nearestTo = (side: Side, lines: PrintedLine[], { photo }: ListShape) =>
+  Math.min(...lines.map((line) => marginBeside(line, side, photo)));
 
 /** Whether a further line would have been seen whole, had there been one. */
-const hasRoomForLine = (line: PrintedLine, way: 'above' | 'below', { photo, spacing }: ListShape) =>
-  marginAcross(line, way, photo) > spacing + line.size * 0.6;
+const hasRoomForLine = (line: PrintedLine, way: 'above' | 'below', { photo, spacing, size }: ListShape) =>
+  marginAcross(line, way, photo) > spacing + size * 0.6;
+
+const isSliced = (line: PrintedLine | undefined, way: 'above' | 'below', { photo }: ListShape) =>
+  !!line && marginAcross(line, way, photo) < line.size * 0.5;
+
+/** After a comma, a last line that had room for any word was not broken: the comma is a misread full stop. */
+const isUnfinished = ({ ending, shortfall, lines }: ListShape) =>
+  ending === 'torn' || (ending === 'open' && (shortfall < LONGEST_WORD || !isParagraph(lines)));
+
+const topOf = ({ lines, above }: ListShape) => (above && isHeading(above.text) ? above : lines[0]);
 
 /** Close on all four sides, so someone chose these edges. */
 function isCroppedToList(list: ListShape): boolean {
-  const { lines, above, headed, photo } = list;
-  const top = headed && above && isHeading(above.text) ? above : lines[0];
-  const isClose = (side: Side) => lines.some((line) => marginBeside(line, side, photo) < SHORT_WORD);
+  const { lines, page, standsAlone } = list;
+  const text = standsAlone ? page : lines;
   return (
-    isClose('left') &&
-    isClose('right') &&
-    !hasRoomForLine(top, 'above', list) &&
+    nearestTo('left', text, list) < CROP_MARGIN &&
+    nearestTo('right', text, list) < CROP_MARGIN &&
+    !hasRoomForLine(topOf(list), 'above', list) &&
     !hasRoomForLine(last(lines), 'below', list)
   );
 }
 
-const isSliced = (line: PrintedLine | undefined, way: 'above' | 'below', { photo, size }: ListShape) =>
-  !!line && marginAcross(line, way, photo) < size * 0.5;
+/** Text on a screen starts in the top left corner, however much room that leaves elsewhere. */
+const startsInCorner = (list: ListShape) =>
+  list.standsAlone &&
+  nearestTo('left', [list.lines[0]], list) < CROP_MARGIN &&
+  !hasRoomForLine(list.page[0], 'above', list);
 
-function runsOffBottom(list: ListShape): boolean {
-  const { lines, below, ending, endsFull, endedByStatement, end } = list;
-  const final = last(lines);
-  if (ending === 'stop' || hasRoomForLine(final, 'below', list)) return false;
-  if (isSliced(final, 'below', list)) return true;
-  // A sliced line reads as nonsense, which passes for other text.
-  const belowIsSliced = isSliced(below, 'below', list);
-  if (endedByStatement && (final.end > end + 3 || !belowIsSliced)) return false;
-  if (ending === 'open') return true;
-  if (lines.length === 1 && !hasSeparator(final.text)) return false;
-  if (belowIsSliced || !isCroppedToList(list)) return true;
-  const shortfall = Math.max(...lines.map(widthOf)) - widthOf(final);
-  return ending === 'bare' && endsFull && lines.length > 1 && shortfall < SHORT_WORD * final.letter;
+/** A tight crop leaves whole words along the edge. A cut leaves parts of words. */
+function cutsWords({ ends, photo }: ListShape, side: Side): boolean {
+  const marginOf = ({ line }: LineEnd) => marginBeside(line, side, photo);
+  const near = ends[side].filter((end) => marginOf(end) < HIDDEN_WORD);
+  const broken = near.filter(({ word }) => isBroken(word));
+  const isCut = (end: LineEnd) => marginOf(end) < CUT_WITHIN[end.word] / (end.isInList ? 1 : 2);
+  const showsCut = near.some(isCut) || broken.length >= Math.max(2, ends[side].length / 2);
+  return showsCut && near.some(({ isInList }) => isInList);
 }
 
-function runsOffTop(list: ListShape): boolean {
-  const { lines, above, headed, startsAbruptly } = list;
-  if (headed || hasRoomForLine(lines[0], 'above', list)) return false;
+/** A slanted line may leave by the top or the bottom, and so stop short of the others. */
+function slantsOut({ lines, ends, photo }: ListShape, side: Side): boolean {
+  const reach = ({ left, right }: PrintedLine) => (side === 'left' ? -left : right);
+  const furthest = Math.max(...lines.map(reach));
+  return ends[side].some(({ line, word, isInList }) => {
+    if (!isInList || marginOverEnd(line, side, photo) > line.size * 0.6) return false;
+    const isEnd = side === 'right' && line === last(lines);
+    return word === 'torn' || (!isEnd && furthest - reach(line) > LONGEST_WORD * line.letter);
+  });
+}
+
+/** A cut may fall between words. It shows then in a far wider margin on the other side. */
+function isLopsided(list: ListShape, side: Side): boolean {
+  const { ends, page, photo } = list;
+  const margins = ends[side].flatMap(({ line, isInList }) =>
+    isInList ? marginBeside(line, side, photo) : [],
+  );
+  const within = (letters: number) => margins.filter((margin) => margin < letters).length;
+  const nearest = Math.min(...margins);
+  if (nearest >= SPACE) return false;
+  const opposite = nearestTo(OPPOSITE[side], page, list);
+  if (within(2 * TOUCHING) > Math.max(2, margins.length / 2) && nearest < TOUCHING) return opposite > SPACE;
+  return opposite > 2 + 4 * nearest;
+}
+
+function runsOffRight(list: ListShape): boolean {
+  const endsAtEdge = nearestTo('right', [last(list.lines)], list) < HIDDEN_WORD;
+  return cutsWords(list, 'right') || isLopsided(list, 'right') || (isUnfinished(list) && endsAtEdge);
+}
+
+function runsOffLeft(list: ListShape): boolean {
+  const { lines, headed, opening } = list;
+  if (cutsWords(list, 'left')) return true;
+  const nearest = nearestTo('left', lines, list);
+  if (headed)
+    return isLopsided(list, 'left') && nearestTo('left', [topOf(list)], list) > nearest + HIDDEN_WORD;
+  if (opening === 'torn') return nearest < HIDDEN_WORD;
+  if (startsInCorner(list)) return false;
   return (
-    startsAbruptly ||
-    !!above ||
-    isSliced(lines[0], 'above', list) ||
-    hasRoomForLine(last(lines), 'below', list)
+    isLopsided(list, 'left') || (opening === 'lowercase' && nearest < HIDDEN_LETTER && !isCroppedToList(list))
   );
 }
 
+/** A crop leaves as much room below the list as above it. */
+function hasEvenMargins(list: ListShape): boolean {
+  const { lines, photo, size } = list;
+  const difference = marginAcross(topOf(list), 'above', photo) - marginAcross(last(lines), 'below', photo);
+  return Math.abs(difference) < size * 0.3;
+}
+
+function runsOffBottom(list: ListShape): boolean {
+  const { lines, below, ending, endedByStatement, end, photo, spacing } = list;
+  const final = last(lines);
+  if (ending === 'stop') return false;
+  const margin = marginAcross(final, 'below', photo);
+  // A sliced line reads as nonsense, which passes for other text.
+  const belowIsSliced = isSliced(below, 'below', list);
+  // A line that the edge comes close to is often not read.
+  if (isUnfinished(list) && (below ? belowIsSliced : margin < 2.2 * spacing)) return true;
+  if (hasRoomForLine(final, 'below', list)) return false;
+  if (endedByStatement && (final.end > end + 3 || (below && !belowIsSliced))) return false;
+  if (isUnfinished(list) || isSliced(final, 'below', list)) return true;
+  if (lines.length === 1 && !hasSeparator(final.text)) return false;
+
+  const isCropped = isCroppedToList(list);
+  if (!isParagraph(lines)) return !isCropped;
+  if (list.shortfall > LONGEST_WORD && margin > final.size * 1.5) return false;
+  if (belowIsSliced) return list.endsFull || !isCropped;
+  if (lines.length === 1) return !isCropped && !startsInCorner(list);
+  return !isCropped || (ending === 'bare' && list.shortfall < SHORT_WORD && !hasEvenMargins(list));
+}
+
+/** Where the list goes on in another column, the foot of the first may be out of the picture. */
+function losesFootOfColumn(list: ListShape): boolean {
+  const { lines, page } = list;
+  const isFoot = (line: PrintedLine, index: number) =>
+    lines[index + 1].y < line.y - line.size &&
+    !endsSentence(line.text) &&
+    !hasRoomForLine(line, 'below', list);
+  return lines.slice(0, -1).some(isFoot) && page.every((line) => hasRoomForLine(line, 'above', list));
+}
+
+function runsOffTop(list: ListShape): boolean {
+  const { lines, above, below, headed, opening, photo } = list;
+  const [first] = lines;
+  if (headed || hasRoomForLine(first, 'above', list)) return false;
+  if (opening === 'torn' || above || isSliced(first, 'above', list)) return true;
+  const margin = marginAcross(first, 'above', photo) - first.size / 2;
+  if (below && (opening === 'lowercase' || margin < first.size / 2)) return true;
+  if (!isCroppedToList(list) && !startsInCorner(list)) return hasRoomForLine(last(lines), 'below', list);
+  return opening === 'lowercase' && margin < (nearestTo('left', lines, list) * first.letter) / 2;
+}
+
+/** Round a can or under a fold, many lines stop in the middle of a word, however far off the photo's edge is. */
+function runsOutOfSight({ ends }: ListShape): boolean {
+  const inList = [...ends.left, ...ends.right].filter(({ isInList }) => isInList);
+  const count = (wholeness: Wholeness) => inList.filter(({ word }) => word === wholeness).length;
+  return count('torn') > 0 && count('torn') + count('clipped') / 2 >= Math.max(1.5, inList.length / 4);
+}
+
 export const isCutOff = (list: ListShape) =>
-  runsOffSide(list, 'right') || runsOffSide(list, 'left') || runsOffBottom(list) || runsOffTop(list);
+  runsOffRight(list) ||
+  runsOffLeft(list) ||
+  runsOffBottom(list) ||
+  runsOffTop(list) ||
+  slantsOut(list, 'left') ||
+  slantsOut(list, 'right') ||
+  losesFootOfColumn(list) ||
+  runsOutOfSight(list);

@@ -1,88 +1,146 @@
+import type { Language } from '@/dictionary/types';
 import type { LabelText, PhotoGeometry, Range } from '@/label/types';
-import { dropsIn, isSpacing, USUAL_SPACING } from './blocks';
-import { dropBetween, overlapOf } from './line';
-import { last, median } from './maths';
+import { sharesWord, wholenessOf, type Side, type Wholeness } from './fragments';
+import { dropBetween } from './line';
+import { endingOf, openingOf, type Ending, type Opening } from './list-ends';
+import { last, sum } from './maths';
 import { linesTouching, printedLines, type PrintedLine } from './printed-lines';
-import { bracketsLeftOpen, endsOpen, endsSentence } from './wording';
+import { isBeneath, spacingOf, typeHeightOf } from './spacing';
+import { endsSentence, hasSeparator, isHeading, isTabular, opensSentence } from './wording';
 
 export interface FoundList extends Range {
+  language: Language;
   /** It followed a heading, which lies just before `start`. */
   headed: boolean;
   /** An allergen, storage or nutrition statement follows it directly. */
   endedByStatement: boolean;
 }
 
+/** Where one of a list's lines begins or ends. */
+export interface LineEnd {
+  line: PrintedLine;
+  word: Wholeness;
+  /** False where it is other text that begins or ends the line, or the list's own full stop. */
+  isInList: boolean;
+}
+
 /** A list as it lies on the photo. */
 export interface ListShape extends FoundList {
   photo: PhotoGeometry;
+  /** Every line on the photo. */
+  page: PrintedLine[];
   lines: PrintedLine[];
+  ends: Record<Side, LineEnd[]>;
   /** The lines before and after it in the same column. */
   above?: PrintedLine;
   below?: PrintedLine;
-  /** The height of a line, in pixels. */
+  /** The height of its type, in pixels. */
   size: number;
   /** From one line to the next, in pixels. */
   spacing: number;
-  /** It begins as no list does: in lower case, or inside a bracket. */
-  startsAbruptly: boolean;
-  /** `open`: after a comma, or inside a bracket on a full line. `doubtful`: with a stop that may be a misread comma. */
-  ending: 'open' | 'bare' | 'doubtful' | 'stop';
+  opening: Opening;
+  ending: Ending;
+  /** In letters: how much shorter its last line is than those before it. */
+  shortfall: number;
   /** Its last line is about as long as the rest, so more could follow. */
   endsFull: boolean;
+  /** The photo shows little else, as a screenshot or a crop does, and a pack does not. */
+  standsAlone: boolean;
 }
 
 /** In letters: the room that a long word leaves at the end of a line when it moves to the next. */
 export const LONG_WORD = 11;
+/** In line spacings. One lost line makes two. */
+export const LOST_LINE = 1.65;
+/** A heading and a sentence about allergens. */
+const FEW_WORDS = 12;
 
 export const widthOf = ({ left, right }: PrintedLine) => right - left;
 
-export const isBeneath = (upper: PrintedLine, lower: PrintedLine) =>
-  upper.angle === lower.angle && overlapOf(upper, lower) > 0 && dropBetween(upper, lower) > 0;
+/** Running text, whose lines are filled before the next begins, rather than an item to a line. */
+export const isParagraph = (lines: PrintedLine[]) =>
+  lines.filter(({ text }) => /[^\s][,;] ?[^\s\d]|[^\s] [·•–-] /.test(text)).length >= lines.length / 3;
 
-function spacingOf(lines: PrintedLine[], surroundings: PrintedLine[], size: number): number {
-  const spacingsIn = (some: PrintedLine[]) => dropsIn(some).filter((drop) => isSpacing(drop, size));
-  const spacings = [lines, surroundings].map(spacingsIn).find((found) => found.length > 1);
-  return spacings ? median(spacings) : size * USUAL_SPACING;
+/** The reader may take in a stray phrase from elsewhere on the pack, which says nothing of where the list ends. */
+function withoutStrays(lines: PrintedLine[], text: string): PrintedLine[] {
+  let count = lines.length;
+  const isStray = (line: PrintedLine, before: PrintedLine) =>
+    !isBeneath(before, line) && text[line.start - 2] === '\n' && !/[,;.]/.test(line.text);
+  while (count > 1 && isStray(lines[count - 1], lines[count - 2])) count--;
+  return lines.slice(0, count);
 }
 
-function endingOf(text: string, endsFull: boolean): ListShape['ending'] {
-  const inBracket = bracketsLeftOpen(text.slice(text.search(/[^)\]}]*$/))) > 0;
-  if (!endsSentence(text)) return endsOpen(text) || (inBracket && endsFull) ? 'open' : 'bare';
-  const hasStopsForCommas = /[a-z)]\.\s?[a-z]|,\.$/i.test(text);
-  return endsFull && (inBracket || hasStopsForCommas) ? 'doubtful' : 'stop';
+/** The reader leaves out what it cannot make sense of, so the list is followed as far as its sentence is printed. */
+function rangeInPrint(list: FoundList, lines: PrintedLine[], page: PrintedLine[], text: string): Range {
+  const reach = spacingOf(lines, page) * LOST_LINE;
+  const runsInto = (upper?: PrintedLine, lower?: PrintedLine) =>
+    !!upper && !!lower && isBeneath(upper, lower) && dropBetween(upper, lower) < reach;
+  const isListLike = ({ text: printed }: PrintedLine) => hasSeparator(printed) && !isTabular(printed);
+
+  let [start, end] = [list.start, Math.min(list.end, last(lines).end)];
+  for (let at = page.indexOf(lines[0]) - 1; !list.headed && runsInto(page[at], page[at + 1]); at--) {
+    const { text: printed } = page[at];
+    const leadsOn = isListLike(page[at]) || openingOf(page[at + 1].text, list.language) === 'torn';
+    if (!leadsOn || endsSentence(printed) || isHeading(printed)) break;
+    start = page[at].start;
+  }
+  const takePunctuation = () =>
+    (end += /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*%.,;:]))*/.exec(text.slice(end, end + 20))![0].length);
+  takePunctuation();
+  for (let at = page.indexOf(last(lines)); !list.endedByStatement && page[at]; at++) {
+    const rest = text.slice(end, page[at].end).trimStart();
+    if (rest && endsSentence(text.slice(end - 3, end)) && opensSentence(rest)) break;
+    const stop = /[^\d]\.(?=\s+[A-ZÀ-Þ][a-z]|$)/.exec(rest);
+    end = stop ? page[at].end - rest.length + stop.index + 2 : Math.max(end, page[at].end);
+    if (stop || !runsInto(page[at], page[at + 1]) || !isListLike(page[at + 1])) break;
+  }
+  return { start, end };
 }
 
-function closesUnopenedBracket(text: string): boolean {
-  let depth = 0;
-  return [...text].some((letter) => (depth += bracketsLeftOpen(letter)) < 0);
+function endsOf(lines: PrintedLine[], { start, end, language }: FoundList): ListShape['ends'] {
+  const isSplit = lines.map((line, index) => index > 0 && sharesWord(lines[index - 1].text, line.text));
+  const endAt = (side: Side) => (line: PrintedLine, index: number) => ({
+    line,
+    word: isSplit[side === 'left' ? index : index + 1] ? 'whole' : wholenessOf(line.text, side, language),
+    isInList:
+      side === 'left'
+        ? line.start >= start - 2
+        : line.end < end || (line.end <= end + 2 && !endsSentence(line.text)),
+  });
+  return { left: lines.map(endAt('left')), right: lines.map(endAt('right')) };
 }
 
-export function shapeOf(list: FoundList, label: LabelText): ListShape | undefined {
-  const all = printedLines(label);
-  const lines = linesTouching(list, all);
-  if (!label.photo || !lines.length) return undefined;
+/** `pieces` are one list, which a table or a statement may interrupt. */
+export function shapeOf(pieces: FoundList[], label: LabelText): ListShape | undefined {
+  const page = printedLines(label);
+  const read = withoutStrays([...new Set(pieces.flatMap((piece) => linesTouching(piece, page)))], label.text);
+  if (!label.photo || !read.length) return undefined;
 
-  const first = all.indexOf(lines[0]);
-  const [before, after] = [all[first - 1], all[first + lines.length]];
+  const found = { ...pieces[0], end: last(pieces).end, endedByStatement: last(pieces).endedByStatement };
+  const list = { ...found, ...rangeInPrint(found, read, page, label.text) };
+  const lines = linesTouching(list, page).filter(
+    (line) => line.start < read[0].start || line.start > last(read).start || read.includes(line),
+  );
   const final = last(lines);
-  const size = median(lines.map((line) => line.size));
-  const punctuation = /^(?: ?(?:\(?\d[\d.,]* ?%|[)\]*%.,;:]))*/.exec(
-    label.text.slice(list.end, final.end),
-  )![0];
-  const text = label.text.slice(list.start, list.end).trim() + punctuation;
-  const fillsLine = final.end - list.end - punctuation.length < 3;
+  const [before, after] = [page[page.indexOf(lines[0]) - 1], page[page.indexOf(final) + 1]];
+  const text = label.text.slice(list.start, list.end).trim();
   const widest = Math.max(...lines.slice(-3).map(widthOf));
-  const endsFull = fillsLine && widest - widthOf(final) < Math.min(LONG_WORD * final.letter, widest * 0.3);
+  const endsFull =
+    final.end - list.end < 3 && widest - widthOf(final) < Math.min(LONG_WORD * final.letter, widest * 0.3);
   return {
     ...list,
     photo: label.photo,
+    page,
     lines,
+    ends: endsOf(lines, list),
     above: before && isBeneath(before, lines[0]) ? before : undefined,
     below: after && isBeneath(final, after) ? after : undefined,
-    size,
-    spacing: spacingOf(lines, all.slice(Math.max(0, first - 2), first + lines.length + 2), size),
-    startsAbruptly: /^[a-zà-ÿ]/.test(text) || closesUnopenedBracket(text.split('\n')[0]),
-    ending: endingOf(text, endsFull),
+    size: typeHeightOf(lines),
+    spacing: spacingOf(lines, page),
+    opening: openingOf(text, list.language),
+    ending: endingOf(text, endsFull, list.language),
+    shortfall: (widest - widthOf(final)) / final.letter,
     endsFull,
+    standsAlone: label.photo.words.length - sum(lines, ({ words }) => words.length) <= FEW_WORDS,
   };
 }

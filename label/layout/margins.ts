@@ -24,3 +24,10 @@ export function marginBeside(line: PrintedLine, way: 'left' | 'right', photo: Ph
   const word = way === 'left' ? line.words[0] : last(line.words);
   return distanceToEdge(word[way], word, line.angle, way, photo) / line.letter;
 }
+
+/** In pixels, from one end of the line to the nearer of the edges above and below it. */
+export function marginOverEnd(line: PrintedLine, end: 'left' | 'right', photo: PhotoGeometry): number {
+  const word = end === 'left' ? line.words[0] : last(line.words);
+  const distanceTo = (way: 'above' | 'below') => distanceToEdge(word[end], word, line.angle, way, photo);
+  return Math.min(distanceTo('above'), distanceTo('below'));
+}

@@ -38,3 +38,6 @@ export const isScrap = (text: string) => !/[^\s.,:;-]{3}/.test(text);
 export function bracketsLeftOpen(text: string): number {
   return text.replace(/[^([{]/g, '').length - text.replace(/[^)\]}]/g, '').length;
 }
+
+/** `Filling: …` */
+export const opensPart = (text: string) => /^[A-ZÀ-Þ*][^,(]{2,25}:/.test(text);

@@ -1,0 +1,39 @@
+import { dropBetween, overlapOf } from './line';
+import { median, ratio } from './maths';
+import type { PrintedLine } from './printed-lines';
+
+/** In letter widths. Some recognisers' boxes hug the letters, so their height alone understates the type. */
+const TYPE_HEIGHT = { capitals: 1.5, mixed: 2 };
+/** In heights of the type. */
+const USUAL_SPACING = 1.25;
+const [CLOSEST, FURTHEST] = [0.7, 2.1];
+/** How many lines on each side of a list may show its spacing. */
+const NEIGHBOURS = 3;
+
+export const isBeneath = (upper: PrintedLine, lower: PrintedLine) =>
+  upper.angle === lower.angle && overlapOf(upper, lower) > 0 && dropBetween(upper, lower) > 0;
+
+export const typeHeightOf = (lines: PrintedLine[]) =>
+  median(
+    lines.map(({ size, letter, text }) =>
+      Math.max(size, letter * TYPE_HEIGHT[/[a-z]{3}/.test(text) ? 'mixed' : 'capitals']),
+    ),
+  );
+
+/** From one line of a list to the next, in pixels. A short list may have lost a line, so like text near it has a say. */
+export function spacingOf(lines: PrintedLine[], page: PrintedLine[]): number {
+  const height = typeHeightOf(lines);
+  const dropsIn = (some: PrintedLine[]) =>
+    some.slice(1).flatMap((lower, index) => {
+      const upper = some[index];
+      if (!isBeneath(upper, lower) || ratio(upper.letter, lower.letter) > 1.3) return [];
+      const drop = dropBetween(upper, lower);
+      return drop > height * CLOSEST && drop < height * FURTHEST ? drop : [];
+    });
+  const own = dropsIn(lines);
+  if (own.length > 2) return median(own);
+  const first = page.indexOf(lines[0]);
+  const around = dropsIn(page.slice(Math.max(0, first - NEIGHBOURS), first + lines.length + NEIGHBOURS));
+
+  return around.length ? median(around) : height * USUAL_SPACING;
+}
