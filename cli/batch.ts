@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { warmUpReader } from '@/label';
@@ -10,14 +11,23 @@ export type Answer = { id: unknown } & (
   ({ ms: number } & (Reading | { rating: 'none'; items: [] })) | { error: string }
 );
 
-function parseRow(line: string): Row {
+function parseRow(line: Buffer): Row {
+  // Decoded loosely, "œufs" from another encoding would lose its first letter, and the eggs with it.
+  if (!isUtf8(line)) throw new InputError('This is not UTF-8. Save the file with that encoding.');
   try {
-    return Object(JSON.parse(line));
+    return Object(JSON.parse(new TextDecoder().decode(line)));
   } catch {
     throw new InputError(
       'This is not JSON. Each line must be one object, such as {"id":"a","text":"sugar, whey"}.',
     );
   }
+}
+
+/** Only an id that will be printed as it was given. */
+function idOf({ id = null }: Row) {
+  const isExactNumber = typeof id === 'number' && Math.abs(id) <= Number.MAX_SAFE_INTEGER;
+  if (id === null || typeof id === 'string' || isExactNumber) return id;
+  throw new InputError('An "id" must be a string, or a number of at most 15 digits.');
 }
 
 async function scanRow(
@@ -38,24 +48,23 @@ async function scanRow(
 
 /** One answer for each row. A bad row gets an `error`, and the rows after it still run. */
 export async function* scanBatch(path: string): AsyncGenerator<Answer> {
-  const bytes = await readFile(path).catch(() => {
+  // Latin-1 keeps every byte, so that each row is decoded by itself.
+  const content = await readFile(path, 'latin1').catch(() => {
     throw new InputError(`Cannot read ${path}.`);
   });
+  if (content.trim() === '') throw new InputError(`${path} has no rows.`);
   warmUpReader();
-  for (const [index, line] of new TextDecoder()
-    .decode(bytes)
-    .split(/\r\n?|\n/)
-    .entries()) {
+  for (const [index, line] of content.split(/\r\n?|\n/).entries()) {
     if (line.trim() === '') continue;
     let id: unknown = null;
     try {
-      const row = parseRow(line);
-      id = row.id ?? null;
+      const row = parseRow(Buffer.from(line, 'latin1'));
+      id = idOf(row);
       const { reading, ms } = await scanRow(row, dirname(path));
       yield { id, ms, ...(reading ?? { rating: 'none', items: [] }) };
     } catch (error) {
-      if (!(error instanceof InputError)) throw error;
-      yield { id, error: `Line ${index + 1}: ${error.message}` };
+      const cause = error instanceof InputError ? error.message : `It could not be scanned (${error}).`;
+      yield { id, error: `Line ${index + 1}: ${cause}` };
     }
   }
 }

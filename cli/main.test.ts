@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 const ROOT = join(__dirname, '..');
 const folder = mkdtempSync(join(tmpdir(), 'vegan-cli-'));
+writeFileSync(join(folder, 'empty.jsonl'), '\n');
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const scan = (...args) =>
@@ -31,15 +32,19 @@ test('a batch answers each row in order, and a bad row stops no other', () => {
     '{"id":"a","text":"sugar, whey"}',
     'not JSON',
     '{"id":"b","file":"broken.jpg"}',
+    '{"id":"eggs","text":"sucre, \x9cufs"}',
+    '{"id":12345678901234567890,"text":"salt"}',
     '{"id":"c","text":""}',
   ];
-  writeFileSync(join(folder, 'cases/rows.jsonl'), rows.join('\n'));
+  writeFileSync(join(folder, 'cases/rows.jsonl'), `\xef\xbb\xbf${rows.join('\r\n')}`, 'latin1');
   const { status, stdout } = scan('--batch', 'cases/rows.jsonl');
   expect(status).toBe(1);
   expect(JSON.parse(`[${stdout.trim().split('\n')}]`)).toMatchObject([
     { id: 'a', rating: 'not_vegan', items: [{ status: 'green' }, { rawText: 'whey', status: 'red' }] },
     { id: null, error: expect.stringMatching(/^Line 2: This is not JSON/) },
     { id: 'b', error: expect.stringContaining('it is damaged') },
+    { id: null, error: expect.stringMatching(/^Line 4: This is not UTF-8/) },
+    { id: null, error: expect.stringMatching(/^Line 5: An "id" must be/) },
     { id: 'c', rating: 'none', items: [] },
   ]);
 });
@@ -47,6 +52,7 @@ test('a batch answers each row in order, and a bad row stops no other', () => {
 test.each([
   ['a missing photo', ['gone.jpg'], 1, 'no such file'],
   ['a missing batch', ['--batch', 'gone.jsonl'], 1, 'Cannot read gone.jsonl'],
+  ['an empty batch', ['--batch', 'empty.jsonl'], 1, 'has no rows'],
   ['too much text', ['--text', 'salt, '.repeat(9000)], 1, 'longer than 50000 characters'],
   ['no input', [], 2, 'Usage:'],
   ['an unquoted list', ['--text', 'sugar,', 'whey'], 2, 'in quotes'],

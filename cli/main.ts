@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 import { version } from '../package.json';
 import { scanBatch } from './batch';
-import { report } from './report';
+import { report, withoutControls } from './report';
 import { InputError, scanPhoto, scanText } from './scan';
 
 const HELP = `Rates an ingredient list: Vegan, Possibly vegan, Not vegan or Unknown.
@@ -40,7 +40,7 @@ async function printBatch(path: string) {
   for await (const answer of scanBatch(path)) {
     console.log(JSON.stringify(answer));
     if (!('error' in answer)) continue;
-    console.error(answer.error);
+    console.error(withoutControls(answer.error));
     process.exitCode = 1;
   }
 }

@@ -40,4 +40,4 @@ export function report(reading: Reading | null): string {
 }
 
 /** A terminal would obey control characters in a label's text. */
-const withoutControls = (line: string) => line.replace(/\p{Cc}/gu, '');
+export const withoutControls = (line: string) => line.replace(/\p{Cc}/gu, '');
