@@ -1,3 +1,4 @@
+import { parseArgs } from 'node:util';
 import type { ExpoConfig } from 'expo/config';
 import { firebase } from './config/firebase';
 import { version } from './package.json';
@@ -10,6 +11,13 @@ const CRASH_REPORT_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
 ];
+
+// `expo export` copies public/, which holds the browser's recogniser, whatever the platform.
+const { platform: platforms } = parseArgs({
+  strict: false,
+  options: { platform: { type: 'string', short: 'p', multiple: true } },
+}).values;
+if (platforms?.every((name) => name === 'ios' || name === 'android')) process.env.EXPO_PUBLIC_FOLDER = 'none';
 
 const config: ExpoConfig = {
   name: 'Vegan Scanner',

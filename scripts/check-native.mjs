@@ -12,6 +12,8 @@ const UNWANTED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'ACCESS_FINE_LOCATION',
   'ACCESS_COARSE_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const project = mkdtempSync(join(tmpdir(), 'vegan-native-'));
@@ -52,6 +54,7 @@ function checkAndroid() {
 function checkIos() {
   const info = read('ios/VeganScanner/Info.plist');
   assert.match(info, /NSCameraUsageDescription/);
+  assert.match(info, /NSPhotoLibraryAddUsageDescription/);
   assert.doesNotMatch(info, /NSMicrophone|NSLocation|UIFileSharingEnabled/);
 
   const autolinking = join(ROOT, 'node_modules/expo/bin/autolinking');
@@ -67,4 +70,6 @@ function checkIos() {
 generateProjects();
 checkAndroid();
 checkIos();
-console.log('Backups exclude scans, and no microphone, location or overlay permission is asked for.');
+console.log(
+  'Backups exclude scans, and no microphone, location, storage or overlay permission is asked for.',
+);
