@@ -57,6 +57,11 @@ function checkIos() {
   assert.match(info, /NSPhotoLibraryAddUsageDescription/);
   assert.doesNotMatch(info, /NSMicrophone|NSLocation|UIFileSharingEnabled/);
 
+  const mlKit = read(
+    'node_modules/@infinitered/react-native-mlkit-text-recognition/ios/RNMLKitTextRecord.swift',
+  );
+  assert.doesNotMatch(mlKit, /: Text\)/, "ML Kit's wrapper lacks its patch, and would not compile");
+
   const autolinking = join(ROOT, 'node_modules/expo/bin/autolinking');
   const { modules } = JSON.parse(
     execFileSync(process.execPath, [autolinking, 'resolve', '--platform', 'apple', '--json'], {
