@@ -5,3 +5,5 @@ allergens: >
   walnut | cashew | pecan | brazil-nut | pistachio | macadamia | sesame | celery | mustard | sulphites | e220
 # Rows of a nutrition table, which are no sign of an ingredient list. Every vitamin counts too.
 tableNutrients: protein | fat | fibre | cholesterol | sodium | potassium | calcium | iron | magnesium | phosphorus | zinc | omega-3
+# What imitations of meat are built on. An animal name whose bracket starts with one, and holds no animal, is doubtful.
+imitationBases: tofu | tempeh | seitan | gluten

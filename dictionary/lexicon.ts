@@ -68,7 +68,7 @@ export function lexiconOf(language: Language): Lexicon {
   return (lexicons[language] ??= new Lexicon(language));
 }
 
-/** Every word of every phrase, with a bit set for each language that uses it. */
+/** Every word of every phrase, with the bits of `BundledLexicon.words`. */
 export const languagesOfWord = once(() => unpackMap(bundledLexicon().words));
 
 const numbers = once(() => unpackMap(bundledLexicon().numbers));
@@ -93,6 +93,11 @@ export function isTableNutrient({ id }: Ingredient): boolean {
 /** Whether plants are sold under this animal food's name. */
 export function isImitated(food: Ingredient): boolean {
   return food.id in bundledLexicon().imitations;
+}
+
+/** Whether imitations of meat are built on it. */
+export function isImitationBase({ id }: Ingredient): boolean {
+  return bundledLexicon().imitationBases.includes(id);
 }
 
 /** Whether the pair names a plant food, as `oat milk` does and `garlic butter` does not. */

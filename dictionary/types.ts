@@ -57,6 +57,8 @@ export const ROLES = [
   'modifiers',
   'nutrition',
   'stops',
+  'tips',
+  'addresses',
 ] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -80,10 +82,11 @@ export interface BundledLexicon {
   ingredients: Ingredient[];
   /** `e160a` to an index into `ingredients`. */
   numbers: PackedMap;
-  /** Each word of any phrase, to one bit for each language that uses it. */
+  /** Each word of any phrase, to one bit for each language that uses it, then one for each where its only food is an animal. */
   words: PackedMap;
   headings: string[];
   imitations: Record<string, string[]>;
+  imitationBases: string[];
   allergens: string[];
   tableNutrients: string[];
   languages: Record<Language, BundledLanguage>;

@@ -3,6 +3,7 @@ import { LANGUAGES } from '@/dictionary/types';
 import { footnoteSources } from './judge/footnotes';
 import { judgeNodes, type Context } from './judge/items';
 import { allergenItems, type Judged } from './judge/judged';
+import { lastOf } from './lastOf';
 import { boxesOf } from './layout/boxes';
 import { findIncompleteness } from './layout/completeness';
 import { locate, type Located } from './locate/lists';
@@ -14,7 +15,7 @@ import { countStatuses, rate } from './rate';
 import { applyCorrections, overlaps } from './text/corrections';
 import { assignLanguages } from './text/languages';
 import { tokenise } from './text/tokens';
-import { mergeTranslations, newWarnings, type JudgedList } from './translations';
+import { mergeTranslations, newWarnings, revealedBy, type JudgedList } from './translations';
 import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
 
 export const MAX_TEXT_LENGTH = 50_000;
@@ -57,7 +58,7 @@ function toItem(judged: Judged, label: LabelText, corrections: Correction[]): La
 function toNotes({ notes }: Located, text: string): LabelNote[] {
   return notes.map(({ kind, terms }) => ({
     kind,
-    text: text.slice(terms[0].start, terms[terms.length - 1].end).replace(/\s+/g, ' '),
+    text: text.slice(terms[0].start, lastOf(terms).end).replace(/\s+/g, ' '),
     ingredientIds: idsOf(terms),
   }));
 }
@@ -66,7 +67,7 @@ function spanOf({ terms, items, headed, endedByStatement }: JudgedList) {
   const { language } = items[0].terms[0];
   const own = terms.filter((term) => term.language === language);
   const first = own.find(({ kind }) => kind !== 'colon') ?? own[0];
-  return { start: first.start, end: own[own.length - 1].end, language, headed, endedByStatement };
+  return { start: first.start, end: lastOf(own).end, language, headed, endedByStatement };
 }
 
 /** Reads a label's text into coloured items and a rating, or gives `null` where it holds no ingredient list. */
@@ -94,7 +95,8 @@ export function readLabel(label: LabelText, corrections: Correction[] = []): Rea
   if (listed.length === 0 && !isLoneStatement) return null;
 
   const stated = statements.flatMap((statement) => allergenItems(judge(statement)));
-  const judged = [...listed, ...newWarnings(listed, [...others, ...stated])].sort(
+  const remarked = revealedBy(located.remarks.flatMap(judge), listed);
+  const judged = [...listed, ...newWarnings(listed, [...others, ...stated, ...remarked])].sort(
     (a, b) => a.start - b.start,
   );
   if (judged.length === 0) return null;

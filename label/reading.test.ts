@@ -41,6 +41,30 @@ describe('ratings and colours', () => {
     ['oats, salt. Great with milk!', 'vegan', {}],
     ['oats. salt. skimmed milk. sugar', 'not_vegan', { red: ['skimmed milk'] }],
     ['Contains: milk', 'not_vegan', { red: ['milk'] }],
+    ['sugar, cocoa & butter', 'not_vegan', { red: ['butter'] }],
+    ['sugar, cocoa butter milk powder', 'not_vegan', { red: ['milk powder'] }],
+    ['rice, British turkey', 'not_vegan', { red: ['British turkey'] }],
+    ['figs from Greece and Turkey, rice', 'vegan', {}],
+    ['arroz, peru, sal', 'not_vegan', { red: ['peru'] }],
+    ['cacao', 'vegan', {}],
+    ['rice, milk, vegan', 'not_vegan', { red: ['milk'] }],
+    ['rice, honey VEGAN', 'possibly', { orange: ['honey VEGAN'] }],
+    ['rice, chicken flavour (vegan)', 'vegan', {}],
+    ['rice, E471 (non-vegan)', 'possibly', { orange: ['E471'] }],
+    ['rice, No 1 honey', 'not_vegan', { red: ['No 1 honey'] }],
+    ['rice, gelatine type B', 'not_vegan', { red: ['gelatine type B'] }],
+    ['rice, ham (water, wheat gluten, onion, salt)', 'possibly', { orange: ['ham'] }],
+    ['rice, ham (water, salt, sugar, dextrose)', 'not_vegan', { red: ['ham'] }],
+    ['rice, dark chocolate (70% cocoa)', 'possibly', { orange: ['dark chocolate'] }],
+    ['rice, caramel (with sea salt)', 'possibly', { orange: ['caramel'] }],
+    ['rice, caramel (E150d)', 'vegan', {}],
+    ['rice, wine (preservative: E224)', 'possibly', { orange: ['wine'] }],
+    ['rice, emulsifier (E322 - soya)', 'vegan', {}],
+    ['Zucker, Kakaomasse und -butter', 'vegan', {}],
+    ['Zucker, Kakaomasse und Butter', 'not_vegan', { red: ['Butter'] }],
+    ['sucre, pâte et beurre de cacao', 'vegan', {}],
+    ['azúcar\nlecitina de\nsoja\nsal', 'vegan', {}],
+    ['oats, salt, 牛乳', 'unknown', { unknown: ['牛乳'] }],
     ['oats, Why, salt', 'not_vegan', { red: ['Why'] }],
     ['oats, soylecithin, W heat', 'vegan', {}],
     ['oats, sunflowr oil', 'unknown', { unknown: ['sunflowr oil'] }],
@@ -68,6 +92,28 @@ test.each([
 ])('%j gives its reason', (text, reason) => {
   expect(read(text).items.at(-1).reasons).toContainEqual(reason);
 });
+
+test.each([
+  'E.120',
+  'E: 120',
+  'E – 120',
+  'E1 20',
+  '£120',
+  '\u0415120',
+  'F120',
+  'E100E120',
+  'colourE120',
+  'colour120',
+])('%s is carmine', (written) => {
+  expect(read(`sugar, ${written}, salt`).items.map((item) => item.ingredientId)).toContain('carmine');
+});
+
+test.each(['M|LK', 'MI|K', 'M!LK', '\u041cIL\u041a', 'ch€ese', 'cre@m', 'GELA - TIN', 'whe.y'])(
+  '%s is red',
+  (word) => {
+    expect(coloured(read(`sugar, ${word}, salt`), 'red')).toEqual([word]);
+  },
+);
 
 test('traces and the vegan claim are notes, and change nothing', () => {
   const reading = read('Suitable for vegans. Ingredients: oats, honey. May contain egg.');

@@ -7,7 +7,7 @@ export interface JudgedList extends List {
 
 /** Below this share of known items, a list is in a language that the dictionary lacks, or is no list. */
 const LEGIBLE = 0.4;
-/** How much better a later translation must read to be shown in place of the first. */
+/** How much better another translation must read to be shown in place of the first that has its heading. */
 const FIRST_LIST_ADVANTAGE = 1.6;
 
 const knownIn = (items: Judged[]) => items.filter(({ status }) => status !== 'unknown').length;
@@ -34,9 +34,14 @@ function byLanguage(lists: JudgedList[]): Map<string, JudgedList[]> {
  */
 export function mergeTranslations(lists: JudgedList[]): { shown: JudgedList[]; others: Judged[] } {
   const versions = [...byLanguage(lists).values()];
+  // With no heading, a list's start may be lost.
+  const first = Math.max(
+    0,
+    versions.findIndex((version) => version.some(({ headed }) => headed)),
+  );
   const scores = versions.map((version, at) => {
     const items = itemsOf(version);
-    return (knownIn(items) ** 2 / items.length) * (at === 0 ? FIRST_LIST_ADVANTAGE : 1);
+    return (knownIn(items) ** 2 / items.length) * (at === first ? FIRST_LIST_ADVANTAGE : 1);
   });
   const shown = versions[scores.indexOf(Math.max(...scores))] ?? [];
   return { shown, others: versions.filter((version) => version !== shown).flatMap(itemsOf) };
@@ -51,4 +56,14 @@ export function newWarnings(items: Judged[], extra: Judged[]): Judged[] {
     seen.add(keyOf(item));
     return isNew;
   });
+}
+
+/** What counts of a remark on the list: a kind of animal food that the list lacks, or a doubtful substance. */
+export function revealedBy(remarked: Judged[], items: Judged[]): Judged[] {
+  const kinds = new Set(
+    items.filter(({ status }) => status === 'red').map(({ ingredient }) => ingredient?.kind),
+  );
+  return remarked.filter(({ ingredient }) =>
+    ingredient?.kind ? !kinds.has(ingredient.kind) : ingredient?.category === 'substance',
+  );
 }

@@ -16,6 +16,7 @@ export interface Sources {
   entries: Entry[];
   vocabularies: Record<Language, Vocabulary>;
   imitations: Record<string, string[]>;
+  imitationBases: string[];
   allergens: string[];
   tableNutrients: string[];
 }
@@ -28,20 +29,33 @@ function toIngredient({ id, name, origin, category, kind, number, vegetarian, so
   return { id, name, origin, category, kind, eNumber: number, vegetarian, sources };
 }
 
+function oneWordNames(entries: Entry[], language: Language): string[] {
+  return entries
+    .flatMap((entry) => aliasesOf(entry, language).map(wordsOf))
+    .flatMap((words) => (words.length === 1 ? words : []));
+}
+
 function indexWords({ entries, vocabularies }: Sources): Map<string, number> {
   const words = new Map<string, number>();
+  const mark = (word: string, bit: number) => words.set(word, (words.get(word) ?? 0) | (1 << bit));
+  const animals = entries.filter(({ origin }) => origin === 'animal');
+  const others = entries.filter(({ origin }) => origin !== 'animal');
+  // `cacao` is cocoa nearly everywhere, though Portuguese `cação` is a shark.
+  const otherFoods = new Set(LANGUAGES.flatMap((language) => oneWordNames(others, language)));
   LANGUAGES.forEach((language, bit) => {
     const phrases = [
       ...entries.flatMap((entry) => aliasesOf(entry, language)),
       ...ROLES.flatMap((role) => vocabularies[language][role]),
     ];
-    for (const word of phrases.flatMap(wordsOf)) words.set(word, (words.get(word) ?? 0) | (1 << bit));
+    for (const word of phrases.flatMap(wordsOf)) mark(word, bit);
+    for (const word of oneWordNames(animals, language))
+      if (!otherFoods.has(word)) mark(word, LANGUAGES.length + bit);
   });
   return words;
 }
 
 export function bundleLexicon(sources: Sources): BundledLexicon {
-  const { entries, vocabularies, imitations, allergens, tableNutrients } = sources;
+  const { entries, vocabularies, imitations, imitationBases, allergens, tableNutrients } = sources;
   const headings = LANGUAGES.flatMap((language) => vocabularies[language].headings.map(wordsOf));
   const content = {
     ingredients: entries.map(toIngredient),
@@ -53,6 +67,7 @@ export function bundleLexicon(sources: Sources): BundledLexicon {
     words: packMap(indexWords(sources)),
     headings: [...new Set(headings.filter((words) => words.length === 1).flat())],
     imitations,
+    imitationBases,
     allergens,
     tableNutrients,
     languages: byLanguage((language) => indexLanguage(language, vocabularies[language], entries)),

@@ -16,6 +16,7 @@ const INFLECTED_ROLES: Role[] = [
   'free',
   'places',
   'modifiers',
+  'tips',
 ];
 
 interface Claims {

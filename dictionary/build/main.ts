@@ -14,7 +14,7 @@ const imitations = readSource(root, 'imitations.yaml', z.record(z.string(), phra
 const groups = readSource(
   root,
   'groups.yaml',
-  z.strictObject({ allergens: phraseList, tableNutrients: phraseList }),
+  z.strictObject({ allergens: phraseList, tableNutrients: phraseList, imitationBases: phraseList }),
 );
 const idsNamedElsewhere = [...Object.entries(imitations).flat(2), ...Object.values(groups).flat()];
 problems.push(...findProblems(entries, idsNamedElsewhere));

@@ -29,6 +29,11 @@ stops: >
   kann Aktivität und Aufmerksamkeit | kann die Aktivität | für Vegetarier geeignet | Öko-Kontrollstelle | DE-ÖKO | mehr erfahren |
   Gesamtzuckergehalt | Pfand | analytische Bestandteile | Rohprotein | Rohfett | Rohasche | Fütterungsempfehlung | zulässige Tagesdosis |
   erlaubte Tagesdosis | empfohlene Tagesdosis | enthält geringfügige Mengen
+tips: >
+  ideal | perfekt | lecker | köstlich | hervorragend | passt | passend | schmeckt | eignet sich | servieren | genießen | probieren |
+  hinzufügen | zugeben | einrühren | verrühren | statt | anstelle | Alternative zu | Sie benötigen | du brauchst | Tipp | Beilage |
+  Minuten | Esslöffel | Teelöffel | vorheizen | aufkochen | schneiden
+addresses: Straße | Strasse | Postfach | KG
 nutrition: >
   Nährwerte | Nährwert | Nährwertangaben | Nährwertinformation | Nährwertinformationen | Nährwertdeklaration | Nährwerttabelle |
   durchschnittliche Nährwerte | Brennwert | Energie | Kalorien | kcal | kj | Kohlenhydrate | davon Zucker | davon gesättigte Fettsäuren |
@@ -127,4 +132,4 @@ modifiers: >
   hitzebehandelt | thermisch behandelt | Pentahydrat | Heptahydrat | gentechnisch verändert | genetisch verändert |
   ernährungsphysiologisch | deaktiviert | inaktiviert | elementar | isoliert | insgesamt | verdünnt | amorph | wässrig | resistent |
   importiert | Milliarden | Millionen | Körpergewicht | mit hohem Ölsäuregehalt | hohem Ölsäuregehalt | Williams | natürlich vorkommend |
-  aus eigenem Betrieb | vom eigenen Betrieb | weißes
+  aus eigenem Betrieb | vom eigenen Betrieb | weißes | bestrichen | geschönt | bestreut | nicht vegan | nicht pflanzlich

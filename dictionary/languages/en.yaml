@@ -2,9 +2,7 @@
 headFirst: false
 endings: ies | es | s | e | y
 joiners: ''
-headings: >
-  ingredients | ingredient | ingredients list | ingredient list | list of ingredients | made from | made of | composition |
-  nutritional additives
+headings: ingredients | ingredient | ingredients list | ingredient list | list of ingredients | composition | nutritional additives
 mayContain: >
   may contain | may also contain | might contain | can contain | could contain | may be present | traces of | trace of | traces |
   trace amounts | contains traces | may have come into contact | may have come in contact | made in a factory | made in a facility |
@@ -21,7 +19,8 @@ contains: >
 amounts: >
   less than | or less | or less of | no more than | not more than | each of the following | the following | one or more of |
   one or more of the following | at least | minimum | min | maximum | max | approx | approximately | in varying proportions |
-  in variable proportions | percent
+  in variable proportions | percent | not less than | no less than | variable proportions | varying proportions | tbsp | tsp |
+  tablespoon | tablespoons | teaspoon | teaspoons | cup | cups
 stops: >
   best before | best by | use by | sell by | expiry | store in | store at | store away | store under | storage | keep refrigerated |
   keep frozen | keep cool | keep dry | keep in | keep away | keep out | keep chilled | refrigerate | once opened | after opening |
@@ -37,6 +36,15 @@ stops: >
   feeding guide | feeding instructions | acceptable daily intake | not a significant source | insignificant source |
   adds an insignificant | consumer advisory | consuming raw | refrigeration | keep tightly | keep sealed | cooking instructions |
   recommended dose | recommended daily
+tips: >
+  great | ideal | perfect | delicious | tasty | lovely | wonderful | excellent | fantastic | best with | best served | good with |
+  goes well | pairs well | pair with | try | serve | served | add | just add | simply add | stir | mix with | top with | sprinkle |
+  spread on | pour | drizzle over | dip into | use as | use in | use on | use instead | instead of | in place of | alternative to |
+  you will need | you'll need | you need | recipe idea | why not | accompaniment | accompany | not to be used | tested on | minutes |
+  preheat | bring to the boil | serves | cook the
+addresses: >
+  ltd | limited | inc | llc | plc | pty | pvt | corp | corporation | company | lane | street | road | avenue | boulevard |
+  industrial estate | business park | po box
 nutrition: >
   nutrition facts | nutrition | nutritional information | nutritional values | nutritional facts | supplement facts | typical values |
   average values | serving size | servings per | per serving | daily value | daily values | reference intake | energy | calories | kcal | kj |
@@ -53,12 +61,12 @@ vegetarian: vegetarian | veggie
 plantSource: >
   plant | vegetable | vegetal | plant origin | vegetable origin | plant source | vegetable source | plant derived | vegetable derived |
   vegetable based | non animal | microbial | fungal | bacterial | synthetic | botanical
-from: from | derived from | obtained from | sourced from | source | extracted from
+from: from | derived from | obtained from | sourced from | source | extracted from | made from | made of
 and: and | or | and or | plus
 with: >
-  with | in | including | containing | enriched with | fortified with | made with | coated with | filled with | preserved with | on | as | using |
-  includes | include
-links: of | the | a | an | for | to | by | its | their | other | each | at
+  with | in | including | containing | enriched with | fortified with | made with | coated with | filled with | preserved with | on | as |
+  using | includes | include | into | with the aid of | produced with the aid of | made with the aid of
+links: of | the | a | an | for | to | by | its | their | other | each | at | per
 vitamin: vitamin | vit
 classes: >
   acid | acidifier | acidulant | acidity regulator | food acid | anticaking agent | anticaking | antifoaming agent | antioxidant | bulking agent |
@@ -90,8 +98,7 @@ places: >
   modena | provence | normandy | brittany | seville | valencia | andalusia | mediterranean | atlantic | pacific | north sea | himalaya |
   himalayan | kashmiri | assam | darjeeling | sichuan | szechuan | alpine | amazon | saigon | celtic | louisiana | genoa | genovese
 modifiers: >
-  rind | 
-  organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate |
+  rind | organic | dried | dry | fresh | frozen | raw | whole | ground | roasted | toasted | cooked | powder | powdered | concentrate |
   concentrated | puree | paste | pieces | flakes | refined | unrefined | natural | artificial | pure | red | green | white | black |
   yellow | brown | organically | organically grown | organically produced | from organic farming | organic farming | organic agriculture |
   biodynamic | certified | fair trade | fairly traded | rainforest alliance | utz | rspo | msc | asc | sustainable | sustainably sourced |
@@ -150,9 +157,10 @@ modifiers: >
   chelated | monobasic | dibasic | tribasic | crystalline | colloidal | elemental | buffered | usp | g | mg | mcg | kg | ml | cl | oz |
   lb | iu | ppm | cfu | vol | brix | devitalised | devitalized | fine grained | inverted | rectified | inorganic | prebiotic | waxy |
   supplement | pentahydrate | hexahydrate | tetrahydrate | genetically engineered | engineered | bioengineered | barn laid | barn reared |
-  expeller | naturally occurring | mineralised | mineralized | titrated | billion | million | proprietary | patented | diluted | granular |
-  prevents caking | prevents sticking | controls acidity | to control acidity | free flowing | to make free flowing | permitted |
-  handmade | degreased | imported | exhausted | spent | coated | resistant | nonnutritive | nutritive | nutritional | inactivated |
-  amorphous | electrolytic | aqueous | brand | types of | kinds of | after culturing | after pasteurization | after pasteurisation |
-  may be processed with alkali | own | in their own | acidity | aerial parts | short chain | japonica | body weight | sachet | overall |
-  spores
+  expeller | naturally occurring | mineralised | mineralized | titrated | billion | million | proprietary | patented | diluted |
+  granular | prevents caking | prevents sticking | controls acidity | to control acidity | free flowing | to make free flowing |
+  permitted | handmade | degreased | imported | exhausted | spent | coated | resistant | nonnutritive | nutritive | nutritional |
+  inactivated | amorphous | electrolytic | aqueous | brand | types of | kinds of | after culturing | after pasteurization |
+  after pasteurisation | may be processed with alkali | own | in their own | acidity | aerial parts | short chain | japonica |
+  body weight | sachet | overall | spores | free run | derived | brushed | topped | dusted | sprinkled | fined | waxed | basted | filled |
+  stuffed | marinated | dipped | finished | encased | cold filtered | non vegan | non vegetable | non plant

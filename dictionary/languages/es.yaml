@@ -34,6 +34,11 @@ stops: >
   constituyentes analíticos | análisis garantizado | proteína bruta | grasa bruta | fibra bruta | ceniza bruta | ingesta diaria admisible |
   ingesta diaria aceptable | no es fuente significativa | no es una fuente significativa | no aporta cantidades significativas |
   porción servida | válido para | material reciclable | igual que todos los de origen vegetal | al igual que todos los de origen vegetal
+tips: >
+  ideal | perfecto | delicioso | excelente | acompañar | acompaña | acompañamiento | combina | sirva | sírvase | servir | disfruta |
+  disfrute | prueba | añade | añada | añadir | agregue | agregar | mezcle | mezclar | vierta | en lugar de | necesitas | consejo |
+  cucharada | minutos | cucharadita | precaliente | cocine | corte
+addresses: calle | avenida | avda | carretera | ctra | polígono industrial | apartado
 nutrition: >
   información nutricional | información nutrimental | declaración nutricional | declaración nutrimental | valores nutricionales |
   valor nutricional | valores medios | datos de nutrición | tabla nutricional | valor energético | contenido energético | energía |
@@ -89,8 +94,7 @@ places: >
   país vasco | la vera | módena | sicilia | provenza | mediterráneo | cantábrico | atlántico | pacífico | océano | himalaya | andino |
   patagonia
 modifiers: >
-  dorado | dorados | doradas |
-  eco | bio | ecológico | biológico | orgánico | agricultura ecológica | de agricultura ecológica |
+  dorado | dorados | doradas | eco | bio | ecológico | biológico | orgánico | agricultura ecológica | de agricultura ecológica |
   procedente de la agricultura ecológica | procedentes de la agricultura ecológica | procedentes de agricultura ecológica |
   ingredientes procedentes de la agricultura ecológica | ingredientes ecológicos | cultivo ecológico | producción ecológica |
   biodinámico | comercio justo | fairtrade | rainforest alliance | utz | rspo | msc | certificado | controlado | sostenible |
@@ -137,7 +141,8 @@ modifiers: >
   ml | cl | ui | ppm | gramo | vol | brix | pulpas | malteada | malteadas | malteados | marinados | marinadas | criadas en el suelo |
   cría en suelo | camperas | ceroso | céreo | tratado térmicamente | tratada térmicamente | pentahidratado | heptahidratado |
   modificado genéticamente | genéticamente modificado | suplemento | nutricional | conservado | desgerminado | ultrafiltrado |
-  bidestilado | amorfo | inactivado | elemental | electrolítico | acuoso | resistente | importado | permitido | diluido | de cadena corta |
-  de fuerza | extraído | hojuelado | marino | legítimo | peso corporal | IDA | millones | esporas | según | ley | RSA | aporte de |
-  de cultivo | naturalmente presente | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
-  Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp
+  bidestilado | amorfo | inactivado | elemental | electrolítico | acuoso | resistente | importado | permitido | diluido |
+  de cadena corta | de fuerza | extraído | hojuelado | marino | legítimo | peso corporal | IDA | millones | esporas | según | ley | RSA |
+  aporte de | de cultivo | naturalmente presente | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
+  Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp | pintado | barnizado | rizado |
+  no vegano | no vegetal

@@ -39,12 +39,18 @@ stops: >
   à recycler | l'abus d'alcool | constituants analytiques | composants analytiques | cendres brutes | cellulose brute | protéines brutes |
   matières grasses brutes | dose journalière admissible | source négligeable | rapport collagène | conditionné pour |
   température de stockage | voir cachet | il se peut que | il se peut qu' | ne pas ajouter | ne pas dépasser | conseil de dilution |
-  tous les ingrédients ne proviennent
+  tous les ingrédients ne proviennent | distribution
+tips: >
+  idéal | idéaux | parfait pour | parfaite pour | parfaits pour | parfait avec | parfaite avec | délicieux | délicieuse | excellent |
+  savoureux | accompagne | accompagner | accompagnera | accompagnement | se marie | servir | servez | savourez | ajoutez | ajouter |
+  rajoutez | versez | verser | mélangez | mélanger | saupoudrez | essayez | remplace | remplacer | à la place du | il vous faut | astuce |
+  cuillère à soupe | cuillère à café | minutes | lavez | coupez | faites | laissez | préchauffez | portez à ébullition
+addresses: rue | avenue | boulevard | route de | cedex | sas | sarl | zone industrielle
 nutrition: >
   valeurs nutritionnelles | valeur nutritionnelle | valeur nutritive | valeurs nutritives | informations nutritionnelles |
   information nutritionnelle | déclaration nutritionnelle | analyse nutritionnelle | repères nutritionnels | valeurs moyennes |
   valeur énergétique | valeurs énergétiques | énergie | calories | kcal | kj | glucides | dont sucres | dont acides gras saturés |
-  acides gras saturés | dont saturés | par portion | apports de référence | apport de référence | valeur quotidienne
+  acides gras saturés | dont saturés | par portion | apports de référence | apport de référence | valeur quotidienne | nutritionnelles
 without: >
   sans | ni | pas de | pas d' | aucun | aucune | ne contient pas | ne contient pas de | ne contient pas d' | ne contient ni |
   ne contient aucun | exempt de | exempte de | garanti sans | zéro | sans ajout de | sans addition de | sans adjonction de
@@ -154,4 +160,4 @@ modifiers: >
   breveté | épuisé | épuisée | dilué | parties aériennes | à haute teneur en acide oléique | riche en acide oléique | à haute teneur en |
   proportions variables | de trempage | de gonflement | amorphe | élémentaire | aqueux | résistant | importé | autorisé | milliard |
   million | poids corporel | affinage | surface | maritime | éventuellement | pourcentage | spores | williams | utilisé comme |
-  utilisée comme
+  utilisée comme | doré | badigeonné | non végan | non végétalien | non végétal

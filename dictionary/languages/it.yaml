@@ -31,6 +31,11 @@ stops: >
   percentuali riferite | percentuali espresse | raccolta differenziata | non disperdere | componenti analitici | tenori analitici |
   proteina grezza | proteine grezze | grassi grezzi | fibra grezza | ceneri grezze | dose giornaliera ammissibile |
   dose giornaliera accettabile | dose giornaliera consigliata | quantità trascurabili | valore nutritivo di riferimento
+tips: >
+  ideale | perfetto | ottimo | delizioso | squisito | eccellente | accompagnare | accompagna | si abbina | abbinare | servire | gustare |
+  prova | provalo | aggiungere | aggiungi | versare | mescolare | al posto del | occorrente | consiglio | cucchiaio | minuti |
+  cucchiaino | cuocere | tagliare | scolare
+addresses: viale | piazza | srl | spa | località
 nutrition: >
   valori nutrizionali | valore nutrizionale | valori nutritivi | informazioni nutrizionali | dichiarazione nutrizionale |
   tabella nutrizionale | valori medi | valore energetico | energia | calorie | kcal | kj | carboidrati | di cui zuccheri |
@@ -127,4 +132,5 @@ modifiers: >
   marinati | marinate | allevamento al suolo | allevamento a terra | allevamento all'aperto | allevamento in gabbia | allevato al suolo |
   ceroso | trattato termicamente | trattata termicamente | pentaidrato | eptaidrato | geneticamente modificato | nutrizionale |
   rigonfiante | inattivato | amorfo | elementare | acquoso | resistente | importato | diluito | glutinoso | di bosco | arancione |
-  invertito | complessivo | miliardi | milioni | peso corporeo | spore | williams | naturalmente presente
+  invertito | complessivo | miliardi | milioni | peso corporeo | spore | williams | naturalmente presente | spennellato | non vegano |
+  non vegetale

@@ -27,6 +27,11 @@ stops: >
   geschikt voor vegetariërs | gecertificeerd door | NL-BIO | BE-BIO | statiegeld | waarvan toegevoegde suikers | waarvan toegevoegd zout |
   analytische bestanddelen | ruw eiwit | ruw vet | ruwe celstof | ruwe as | aanvaardbare dagelijkse inname | aanbevolen dagelijkse |
   verwaarloosbare hoeveelheden
+tips: >
+  ideaal | perfect | lekker | heerlijk | uitstekend | past goed | past bij | serveer | serveren | probeer | voeg | toevoegen |
+  zelf toevoegen | roer | in plaats van | alternatief voor | wat heb je nodig | benodigdheden | variatietip | eetlepel | minuten |
+  theelepel | verwarm | snijd | kook
+addresses: straat | steenweg | industrieterrein | bv | bvba | nv
 nutrition: >
   voedingswaarde | voedingswaarden | gemiddelde voedingswaarde | voedingswaardevermelding | voedingsinformatie | energetische waarde |
   energie | calorieën | kcal | kj | koolhydraten | waarvan suikers | waarvan verzadigd | waarvan verzadigde vetzuren |
@@ -112,5 +117,6 @@ modifiers: >
   winter | zomer | tropisch | exotisch | oliezuurrijk | rijk | houdend | diverse | verschillende | totaal | totale | toegevoegd |
   toevoeging | bevatten | gebruikt | aanwezig | van nature | voor de kleur | watervrij | monohydraat | dihydraat | hydraat | chelaat |
   kristallijn | g | gr | mg | mcg | kg | ml | cl | gram | brix | wasachtig | warmtebehandeld | pentahydraat | heptahydraat |
-  genetisch gemodificeerd | nutritioneel | nutritionele | supplement | brokken | veresterd | elementair | geïnactiveerd | amorf | waterig |
-  resistent | geïmporteerd | verdund | miljard | miljoen | lichaamsgewicht | van nature aanwezig | van eigen bedrijf | afkomstig
+  genetisch gemodificeerd | nutritioneel | nutritionele | supplement | brokken | veresterd | elementair | geïnactiveerd | amorf |
+  waterig | resistent | geïmporteerd | verdund | miljard | miljoen | lichaamsgewicht | van nature aanwezig | van eigen bedrijf |
+  afkomstig | bestreken | bestrooid | niet vegan | niet veganistisch | niet plantaardig

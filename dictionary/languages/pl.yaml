@@ -31,6 +31,10 @@ stops: >
   źródło fenyloalaniny | może mieć szkodliwy wpływ | odpowiedni dla wegetarian | PL-EKO | łączna zawartość cukru |
   łączna zawartość cukrów | składniki analityczne | białko surowe | tłuszcz surowy | włókno surowe | popiół surowy |
   dopuszczalne dzienne spożycie | zalecana dzienna porcja | zawiera znikome ilości
+tips: >
+  idealny | idealnie | doskonały | doskonale | świetny | świetnie | pyszny | znakomity | pasuje | smakuje | podawaj | spróbuj | dodaj |
+  dodać | wymieszaj | wymieszać | zalej | zalać | zamiast | potrzebujesz | wskazówka | minut | łyżka | łyżeczka | gotować | pokroić
+addresses: ul | ulica | aleja
 nutrition: >
   wartość odżywcza | wartości odżywcze | informacja żywieniowa | informacja o wartości odżywczej | wartość energetyczna | energia |
   kalorie | kcal | kj | węglowodany | w tym cukry | w tym kwasy tłuszczowe nasycone | kwasy tłuszczowe nasycone | w tym kwasy nasycone |
@@ -123,4 +127,4 @@ modifiers: >
   poddany obróbce termicznej | pentahydrat | pięciowodny | siedmiowodny | genetycznie modyfikowany | genetycznie zmodyfikowany |
   produkty pochodne | suplement | teksturat | mikrofiltrowany | niskoerukowy | nasycony | pilzneński | goryczkowy | górnej fermentacji |
   dolnej fermentacji | kwasowości | miliardów | milionów | masy ciała | inaktywowany | amorficzny | elementarny | importowany |
-  rozcieńczony | dodatkowo | spoza
+  rozcieńczony | dodatkowo | spoza | smarowany | nie wegański | nie roślinny

@@ -34,6 +34,11 @@ stops: >
   constituintes analíticos | componentes analíticos | níveis de garantia | proteína bruta | gordura bruta | fibra bruta | cinza bruta |
   ingestão diária aceitável | dose diária admissível | não contém quantidade significativa | não contém quantidades significativas |
   diabéticos | após o preparo | alimento tratado por processo de irradiação | alimentos tratados por processo de irradiação
+tips: >
+  ideal | ideais | perfeito | delicioso | ótimo | excelente | acompanhar | acompanha | acompanhamento | combina | sirva | servir |
+  experimente | adicione | adicionar | acrescente | junte | misture | em vez de | você vai precisar | dica | colher de sopa | minutos |
+  colher de chá | cozinhe | corte | leve ao
+addresses: rua | avenida | rodovia | estrada | lda | ltda | zona industrial | apartado | CEP
 nutrition: >
   informação nutricional | informações nutricionais | declaração nutricional | valores nutricionais | valor nutricional |
   tabela nutricional | valores médios | valor energético | energia | calorias | kcal | kj | hidratos de carbono | carboidratos |
@@ -81,53 +86,53 @@ places: >
   gana | madagáscar | estados unidos | eua | canadá | califórnia | alasca | méxico | américa do sul | brasil | brasileiro | argentina |
   chile | peru | bolívia | equador | colômbia | paraguai | uruguai | costa rica | austrália | nova zelândia | açores | algarve |
   alentejo | douro | trás-os-montes | alcobaça | amazónia | bahia | sicília | modena | provença | mediterrâneo | atlântico | pacífico |
-  oceano | himalaia | himalaias
+  oceano | himalaia | himalaias | do Peru
 modifiers: >
-  dourado | dourados | douradas |
-  bio | biológico | orgânico | ecológico | agricultura biológica | de agricultura biológica | proveniente de agricultura biológica |
-  provenientes de agricultura biológica | ingredientes provenientes de agricultura biológica | ingredientes biológicos |
-  ingredientes orgânicos | produção biológica | modo de produção biológico | biodinâmico | comércio justo | fairtrade |
-  rainforest alliance | utz | rspo | msc | certificado | controlado | sustentável | sustentáveis | dop | igp | etg | ogm | transgénico |
-  não transgênico | geneticamente | halal | kosher | caipira | criadas ao ar livre | criadas no solo | ar livre | aquicultura |
-  silvestre | selvagem | selvagens | cultivado | colhido | nacional | não | pasteurizado | ultrapasteurizado | esterilizado | uht |
-  homogeneizado | tratado | termicamente | hidrogenado | não hidrogenado | interesterificado | fracionado | refinado | desodorizado |
-  branqueado | enriquecido | fortificado | iodado | reconstituído | reidratado | desidratado | dessecado | seco | seca | secos | secas |
-  seco ao sol | liofilizado | evaporado | concentrado | condensado | desnatado | semidesnatado | magro | meio-gordo | gordo | inteiro |
-  desengordurado | deslactosado | desmineralizado | descafeinado | dessalgado | demolhado | reduzido | baixo | alto | alta | altos |
-  altas | teor | rico | rica | ricos | ricas | parcialmente | totalmente | completamente | ligeiramente | levemente | finamente |
-  naturalmente | mecanicamente | previamente | semi | meio | meia | muito | prensado | prensado a frio | pressão | a frio | espremido |
-  virgem | virgens | extra | extravirgem | filtrado | purificado | clarificado | gaseificado | carbonatado | alcalinizado | alcalino |
-  hidrolisado | autolisado | modificado | transformado | processado | nativo | pré-gelatinizado | gelatinizado | texturizado | extrudido |
-  extrudado | extrusado | tufado | expandido | inflado | laminado | moído | moagem | triturado | esmagado | partido | quebrado | polido |
-  peneirado | maltado | malteado | germinado | fermentado | curado | maturado | maduro | envelhecido | fumado | defumado | marinado |
-  macerado | salgado | açucarado | adoçado | cristalizado | confitado | caramelizado | em conserva | enlatado | congelado |
-  ultracongelado | descongelado | refrigerado | resfriado | fresco | cru | crua | crus | cruas | cozido | pré-cozido | cozinhado |
-  pré-cozinhado | fervido | escaldado | vaporizado | parboilizado | estufado | a vapor | ao vapor | no forno | ao natural | assado |
-  frito | pré-frito | salteado | refogado | grelhado | tostado | torrado | lavado | escorrido | selecionado | seleccionado | preparado |
-  elaborado | misturado | misto | sortido | emulsionado | emulsificado | estabilizado | acidificado | padronizado | fundido | derretido |
-  batido | aglomerado | encapsulado | micronizado | instantâneo | solúvel | solúveis | insolúvel | ativo | activo | inativo | desativado |
-  vivo | viva | vivos | vivas | vital | separado | obtido | picado | cortado | fatiado | ralado | palitado | pelado | descascado |
-  sem pele | com pele | sem casca | com casca | sem caroço | descaroçado | desossado | desfiado | pedaço | em pedaços | pedacinho |
-  fatia | rodela | lâmina | lasca | tira | tiras | cubo | cubos | em cubos | gomo | gomos | metade | argola | palito | raspa | floco |
-  em flocos | flocado | grânulo | granulado | cristal | pérola | gota | gotas | pepita | fragmento | juliana | pó | pós | em pó |
-  pulverizado | puré | purés | polpa | pasta de | em pasta | em grão | miolo de | isolado | sólido | extrato seco | matéria seca |
-  matéria | mistura | mix | preparação | derivado | produto | componente | fração | composto | complexo | substância | líquido | fluido |
-  solução | à base de concentrado | a partir de concentrado | duplo | triplo | simples | folha | em folha | raiz | raízes | rizoma |
-  caule | talo | talos | ramo | rama | ponta | botão | flor | flores | florete | pétala | bolbo | bulbo | tubérculo | casca | película |
-  fava de | vagem de | seiva | resina | madeira | dente | pau | parte | planta | vermelho | encarnado | verde | branco | preto | negro |
-  amarelo | castanho | marrom | moreno | rosa | rosado | roxo | roxa | roxos | violeta | azul | cinzento | escuro | tinto | colorido |
-  doce | doces | amargo | azedo | agridoce | picante | suave | forte | aromático | intenso | leve | light | cremoso | crocante |
-  estaladiço | tenro | macio | mole | duro | dura | duros | duras | firme | espesso | fino | fina | finos | finas | extrafino | grosso |
-  grande | pequeno | médio | gigante | mini | baby | jovem | novo | nova | novos | longo | comprido | curto | redondo | integral |
-  completo | bruto | puro | pura | puros | puras | natural | artificial | sintético | idêntico | idêntico ao natural | autêntico |
-  verdadeiro | tradicional | artesanal | caseiro | clássico | comum | padrão | superior | qualidade | categoria | especial | premium |
-  alimentar | alimentício | comestível | comestíveis | grau | de mesa | culinário | de padeiro | tipo 1 | tipo 55 | tipo 65 | t55 | t65 |
-  horta | campo | inverno | verão | época | tropical | exótico | oleico | alto oleico | vários | várias | variado | variedade | diverso |
-  diferente | total | totais | adicionado | acrescentado | utilizado | presente | para dar cor | para polvilhar | para fritar | anidro |
-  mono-hidratado | monoidratado | di-hidratado | hidratado | quelato | quelado | cristalino | monobásico | dibásico | tribásico | g | gr |
-  mg | mcg | kg | ml | cl | ui | ppm | vol | brix | marinados | marinadas | criação no solo | ceroso | tratado termicamente |
-  tratada termicamente | penta-hidratado | hepta-hidratado | geneticamente modificado | geneticamente modificada | suplemento |
-  nutricional | eletrolítico | elementar | amorfo | aquoso | resistente | importado | diluído | inativado | in natura | invertido |
-  industrial | próprio | HCl | bilhões | milhões | peso corporal | IDA | esporos | gene | espécie doadora | espécies doadoras | doador |
-  Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens | Streptomyces viridochromogenes | Streptomyces hygroscopicus |
-  Sphingobium herbicidovorans | sp | spp
+  dourado | dourados | douradas | bio | biológico | orgânico | ecológico | agricultura biológica | de agricultura biológica |
+  proveniente de agricultura biológica | provenientes de agricultura biológica | ingredientes provenientes de agricultura biológica |
+  ingredientes biológicos | ingredientes orgânicos | produção biológica | modo de produção biológico | biodinâmico | comércio justo |
+  fairtrade | rainforest alliance | utz | rspo | msc | certificado | controlado | sustentável | sustentáveis | dop | igp | etg | ogm |
+  transgénico | não transgênico | geneticamente | halal | kosher | caipira | criadas ao ar livre | criadas no solo | ar livre |
+  aquicultura | silvestre | selvagem | selvagens | cultivado | colhido | nacional | não | pasteurizado | ultrapasteurizado |
+  esterilizado | uht | homogeneizado | tratado | termicamente | hidrogenado | não hidrogenado | interesterificado | fracionado |
+  refinado | desodorizado | branqueado | enriquecido | fortificado | iodado | reconstituído | reidratado | desidratado | dessecado |
+  seco | seca | secos | secas | seco ao sol | liofilizado | evaporado | concentrado | condensado | desnatado | semidesnatado | magro |
+  meio-gordo | gordo | inteiro | desengordurado | deslactosado | desmineralizado | descafeinado | dessalgado | demolhado | reduzido |
+  baixo | alto | alta | altos | altas | teor | rico | rica | ricos | ricas | parcialmente | totalmente | completamente | ligeiramente |
+  levemente | finamente | naturalmente | mecanicamente | previamente | semi | meio | meia | muito | prensado | prensado a frio | pressão |
+  a frio | espremido | virgem | virgens | extra | extravirgem | filtrado | purificado | clarificado | gaseificado | carbonatado |
+  alcalinizado | alcalino | hidrolisado | autolisado | modificado | transformado | processado | nativo | pré-gelatinizado | gelatinizado |
+  texturizado | extrudido | extrudado | extrusado | tufado | expandido | inflado | laminado | moído | moagem | triturado | esmagado |
+  partido | quebrado | polido | peneirado | maltado | malteado | germinado | fermentado | curado | maturado | maduro | envelhecido |
+  fumado | defumado | marinado | macerado | salgado | açucarado | adoçado | cristalizado | confitado | caramelizado | em conserva |
+  enlatado | congelado | ultracongelado | descongelado | refrigerado | resfriado | fresco | cru | crua | crus | cruas | cozido |
+  pré-cozido | cozinhado | pré-cozinhado | fervido | escaldado | vaporizado | parboilizado | estufado | a vapor | ao vapor | no forno |
+  ao natural | assado | frito | pré-frito | salteado | refogado | grelhado | tostado | torrado | lavado | escorrido | selecionado |
+  seleccionado | preparado | elaborado | misturado | misto | sortido | emulsionado | emulsificado | estabilizado | acidificado |
+  padronizado | fundido | derretido | batido | aglomerado | encapsulado | micronizado | instantâneo | solúvel | solúveis | insolúvel |
+  ativo | activo | inativo | desativado | vivo | viva | vivos | vivas | vital | separado | obtido | picado | cortado | fatiado | ralado |
+  palitado | pelado | descascado | sem pele | com pele | sem casca | com casca | sem caroço | descaroçado | desossado | desfiado |
+  pedaço | em pedaços | pedacinho | fatia | rodela | lâmina | lasca | tira | tiras | cubo | cubos | em cubos | gomo | gomos | metade |
+  argola | palito | raspa | floco | em flocos | flocado | grânulo | granulado | cristal | pérola | gota | gotas | pepita | fragmento |
+  juliana | pó | pós | em pó | pulverizado | puré | purés | polpa | pasta de | em pasta | em grão | miolo de | isolado | sólido |
+  extrato seco | matéria seca | matéria | mistura | mix | preparação | derivado | produto | componente | fração | composto | complexo |
+  substância | líquido | fluido | solução | à base de concentrado | a partir de concentrado | duplo | triplo | simples | folha |
+  em folha | raiz | raízes | rizoma | caule | talo | talos | ramo | rama | ponta | botão | flor | flores | florete | pétala | bolbo |
+  bulbo | tubérculo | casca | película | fava de | vagem de | seiva | resina | madeira | dente | pau | parte | planta | vermelho |
+  encarnado | verde | branco | preto | negro | amarelo | castanho | marrom | moreno | rosa | rosado | roxo | roxa | roxos | violeta |
+  azul | cinzento | escuro | tinto | colorido | doce | doces | amargo | azedo | agridoce | picante | suave | forte | aromático | intenso |
+  leve | light | cremoso | crocante | estaladiço | tenro | macio | mole | duro | dura | duros | duras | firme | espesso | fino | fina |
+  finos | finas | extrafino | grosso | grande | pequeno | médio | gigante | mini | baby | jovem | novo | nova | novos | longo | comprido |
+  curto | redondo | integral | completo | bruto | puro | pura | puros | puras | natural | artificial | sintético | idêntico |
+  idêntico ao natural | autêntico | verdadeiro | tradicional | artesanal | caseiro | clássico | comum | padrão | superior | qualidade |
+  categoria | especial | premium | alimentar | alimentício | comestível | comestíveis | grau | de mesa | culinário | de padeiro | tipo 1 |
+  tipo 55 | tipo 65 | t55 | t65 | horta | campo | inverno | verão | época | tropical | exótico | oleico | alto oleico | vários | várias |
+  variado | variedade | diverso | diferente | total | totais | adicionado | acrescentado | utilizado | presente | para dar cor |
+  para polvilhar | para fritar | anidro | mono-hidratado | monoidratado | di-hidratado | hidratado | quelato | quelado | cristalino |
+  monobásico | dibásico | tribásico | g | gr | mg | mcg | kg | ml | cl | ui | ppm | vol | brix | marinados | marinadas | criação no solo |
+  ceroso | tratado termicamente | tratada termicamente | penta-hidratado | hepta-hidratado | geneticamente modificado |
+  geneticamente modificada | suplemento | nutricional | eletrolítico | elementar | amorfo | aquoso | resistente | importado | diluído |
+  inativado | in natura | invertido | industrial | próprio | HCl | bilhões | milhões | peso corporal | IDA | esporos | gene |
+  espécie doadora | espécies doadoras | doador | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
+  Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp | pincelado | não vegano |
+  não vegetal

@@ -1,13 +1,26 @@
 import { isImitated, lexiconOf } from '@/dictionary/lexicon';
-import { hasRole, isAnimal, isHead, type IngredientTerm, type Term } from '../match/term';
-import { formsImitation, namesCheeseFlavour } from './pairs';
+import { formsImitation, namesCheeseFlavour } from '../match/pairs';
+import {
+  hasRole,
+  isAnimal,
+  isCertain,
+  isConjunction,
+  isHead,
+  type IngredientTerm,
+  type Term,
+} from '../match/term';
+import { startsLine } from '../text/tokens';
 
 /** Why an animal word does not mean the animal: the food is `plant`, or an `imitation` of unstated make. */
 export type Excuse = { kind: 'plant' | 'imitation' | 'place'; by: Term };
 
-const RENNET = 'rennet';
+/** Where a word stands from another: before it or after it. */
+type Side = 1 | -1;
 
-function neighbour(terms: Term[], from: number, step: 1 | -1): Term | undefined {
+const RENNET = 'rennet';
+const LONGEST_GRADE = 2;
+
+function neighbour(terms: Term[], from: number, step: Side): Term | undefined {
   for (let at = from + step; terms[at]; at += step) {
     const term = terms[at];
     if (term.kind === 'word' && term.role !== 'links') return term;
@@ -15,39 +28,71 @@ function neighbour(terms: Term[], from: number, step: 1 | -1): Term | undefined 
   return undefined;
 }
 
-export function isCertain(term: Term): boolean {
-  return term.repair === undefined || term.repair.certainty === 'confusion';
-}
-
 /** Whether the word states a source that this animal food can really have: microbial rennet. */
-export function isMicrobialRennet(food: IngredientTerm, marker: Term): boolean {
+function isMicrobialRennet(food: IngredientTerm, marker: Term): boolean {
   return food.ingredient.id === RENNET && (marker.role === 'vegetarian' || marker.role === 'plantSource');
 }
 
-/** What, among an item's own words, explains away the animal word at `at`. */
-export function excuseFor(terms: Term[], at: number): Excuse | undefined {
+/** `figs from Greece and Turkey`, but not `British turkey`. */
+function introducesPlace(terms: Term[], at: number): Term | undefined {
+  const intro = terms
+    .slice(0, at)
+    .filter(
+      (term) =>
+        term.kind === 'word' && term.role !== 'places' && term.role !== 'links' && !isConjunction(term),
+    )
+    .pop();
+  const isCropOrigin = intro?.role === 'from' && terms.some((term) => term.ingredient?.category === 'crop');
+  return intro?.role === 'originPhrases' || isCropOrigin ? intro : undefined;
+}
+
+/**
+ * Whether `vegan` is surely said of the food. It may be a logo that follows the list, or belong to a nearer food
+ * whose comma is lost: `honey VEGAN`, `vegan chocolate honey`.
+ */
+function qualifies(terms: Term[], marker: Term, foodAt: number, side: Side): boolean {
+  const markerAt = terms.indexOf(marker);
+  if (Math.sign(markerAt - foodAt) !== side) return false;
+  const isOtherFood = (term: Term) =>
+    isHead(term) &&
+    !isAnimal(term) &&
+    term.ingredient.category !== 'crop' &&
+    term.ingredient.id !== 'flavouring';
+  return !terms.slice(Math.min(markerAt, foodAt), Math.max(markerAt, foodAt)).some(isOtherFood);
+}
+
+/** `chicken style pieces` and `tipo cheddar`, but `Greek style yogurt` is yogurt and `gelatine type B` is gelatine. */
+function likenessOf(terms: Term[], at: number, side: Side): Term | undefined {
+  const word = neighbour(terms, at, -side as Side);
+  if (word?.role !== 'likeness') return undefined;
+  const after = terms[terms.indexOf(word) + 1];
+  return after && (after.kind === 'number' || after.key.length <= LONGEST_GRADE) && after !== terms[at]
+    ? undefined
+    : word;
+}
+
+/** What explains away the animal word at `at`: its item's other words, or a `remark` in its bracket. */
+export function excuseFor(terms: Term[], at: number, remark: Term | undefined): Excuse | undefined {
   const food = terms[at];
   if (!isAnimal(food)) return undefined;
-  const towardsSource = lexiconOf(food.language).headFirst ? 1 : -1;
-  const source = neighbour(terms, at, towardsSource);
-  const before = neighbour(terms, at, -1);
+  const side = lexiconOf(food.language).headFirst ? 1 : -1;
+  const source = neighbour(terms, at, side);
 
-  if (food.role === 'places' && before) {
-    const isCropOrigin = before.role === 'from' && terms.some((term) => term.ingredient?.category === 'crop');
-    if (before.role === 'originPhrases' || before.role === 'places' || isCropOrigin)
-      return { kind: 'place', by: before };
-  }
+  const origin = food.role === 'places' && introducesPlace(terms, at);
+  if (origin) return { kind: 'place', by: origin };
   if (source && isHead(source) && formsImitation(food.ingredient, source.ingredient))
     return { kind: 'plant', by: source };
 
+  const isVeganMark = (term: Term) => term.role === 'vegan' && isCertain(term);
+  const isRennetSource = (term: Term) => isMicrobialRennet(food, term) && isCertain(term);
+  if (remark && (isVeganMark(remark) || isRennetSource(remark))) return { kind: 'plant', by: remark };
   const stated = terms.find(
-    (term) => isCertain(term) && (term.role === 'vegan' || isMicrobialRennet(food, term)),
+    (term) => isRennetSource(term) || (isVeganMark(term) && qualifies(terms, term, at, side)),
   );
   if (stated) return { kind: 'plant', by: stated };
 
-  // `chicken style pieces`, `tipo cheddar`; but `Greek style yogurt` is yogurt.
-  const likeness = neighbour(terms, at, -towardsSource as 1 | -1);
-  if (likeness?.role === 'likeness') return { kind: 'imitation', by: likeness };
+  const likeness = likenessOf(terms, at, side);
+  if (likeness) return { kind: 'imitation', by: likeness };
   const flavouring = terms.find(
     (term) => isHead(term) && namesCheeseFlavour(term.ingredient, food.ingredient),
   );
@@ -55,6 +100,7 @@ export function excuseFor(terms: Term[], at: number): Excuse | undefined {
   const marker = terms.find(
     (term) =>
       term.role === 'imitation' ||
+      (term.role === 'vegan' && (term.start < food.start || !startsLine(term))) ||
       (term.role === 'plantSource' && term === source && isImitated(food.ingredient)),
   );
   return marker && isCertain(marker) ? { kind: 'imitation', by: marker } : undefined;

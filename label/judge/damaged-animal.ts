@@ -16,9 +16,11 @@ export function damagedAnimalVerdict(written: string, language: Language): Verdi
   const lexicon = lexiconOf(language);
   if (key.length > LONGEST_KEY || !/[a-z]/.test(key) || lexicon.word(key)?.ingredient) return undefined;
   for (const reading of [...animalKeysOneLetterLonger(key, lexicon), ...undoConfusions(key)]) {
-    const ingredient = lexicon.exact(reading)?.ingredient;
+    const { ingredient, words } = lexicon.exact(reading) ?? {};
     if (ingredient?.origin !== 'animal') continue;
-    const reasons = [{ kind: 'might_be', word: ingredient.name.toLowerCase() } as const];
+    const reasons = [
+      { kind: 'might_be', word: words === 1 ? reading : ingredient.name.toLowerCase() } as const,
+    ];
     return { status: 'orange', ingredient, reasons, heads: [], isImitation: false };
   }
   return undefined;

@@ -1,22 +1,15 @@
-import { isAllergen, isImitated, lexiconOf } from '@/dictionary/lexicon';
+import { isAllergen, lexiconOf } from '@/dictionary/lexicon';
 import type { Role } from '@/dictionary/types';
-import {
-  hasRole,
-  isAnimal,
-  isConjunction,
-  isHead,
-  isUnknown,
-  namesIngredient,
-  type Term,
-} from '../match/term';
+import { lastOf } from '../lastOf';
+import { hasRole, isConjunction, isHead, isUnknown, namesIngredient, type Term } from '../match/term';
 import type { Group, Node } from '../parse/tree';
 import type { Range } from '../types';
-import { isMicrobialRennet } from './animals';
+
 import { damagedAnimalVerdict } from './damaged-animal';
 import { allergenItems, type Judged } from './judged';
 import { withParts } from './parts';
 import { namesOnlyPlaces } from './places';
-import { judgeWords, type Quote, type Verdict } from './words';
+import { judgeWords, type Quote, type Stated, type Verdict } from './words';
 
 export interface Context {
   quote: Quote;
@@ -46,7 +39,7 @@ function rangeOf(terms: Term[]): Range {
     term.kind !== 'word' || isConjunction(term) || FILLER_ROLES.includes(term.role);
   const words = terms.filter((term) => isHead(term) || !isFiller(term));
   const first = words.find((term) => term.role !== 'classes' || !namesFood(words)) ?? terms[0];
-  return { start: first.start, end: (words[words.length - 1] ?? first).end };
+  return { start: first.start, end: (words.at(-1) ?? first).end };
 }
 
 /** Words that only state a source: `(of plant origin)`, `(vegan)`. */
@@ -66,14 +59,6 @@ function withParentWord(terms: Term[], parent: Node | undefined): Term[] {
     const ingredient = (lexicon.byStem(own + other) ?? lexicon.byStem(other + own))?.ingredient;
     return ingredient ? { ...term, ingredient, role: undefined } : term;
   });
-}
-
-/** `rennet (microbial)` and `cheese (vegan)` read as if the bracket's word stood beside the food. */
-function withStatedWord(terms: Term[], stated: Term | undefined): Term[] {
-  const isExcused = (term: Term, marker: Term) =>
-    isAnimal(term) &&
-    (isMicrobialRennet(term, marker) || (marker.role === 'vegan' && isImitated(term.ingredient)));
-  return stated && terms.some((term) => isExcused(term, stated)) ? [...terms, stated] : terms;
 }
 
 function opensWarning({ terms }: Node): boolean {
@@ -98,8 +83,8 @@ function judgeGroup({ nodes, closer }: Group, context: Context): { parts: Judged
     : { parts, allergens: allergenItems(warned) };
 }
 
-function judgeOwnWords(node: Node, terms: Term[], context: Context, source?: Term): Verdict | undefined {
-  const verdict = judgeWords(terms, context.quote, source);
+function judgeOwnWords(node: Node, terms: Term[], context: Context, stated: Stated): Verdict | undefined {
+  const verdict = judgeWords(terms, context.quote, stated);
   const isSound = terms.every(
     (term) => !term.repair && term.gap !== 'inside' && lexiconOf(term.language).word(term.key),
   );
@@ -107,7 +92,7 @@ function judgeOwnWords(node: Node, terms: Term[], context: Context, source?: Ter
     ? verdict.status === 'unknown' || (verdict.status === 'green' && !isSound)
     : !isSound || !context.parent;
   if (!isDoubtful || terms.length === 0 || terms[0].numbered || node.groups.length > 0) return verdict;
-  const written = context.quote({ start: terms[0].start, end: terms[terms.length - 1].end });
+  const written = context.quote({ start: terms[0].start, end: lastOf(terms).end });
   return damagedAnimalVerdict(written, terms[0].language) ?? verdict;
 }
 
@@ -122,13 +107,14 @@ function describesParent({ groups }: Node, { parent }: Context): boolean {
 }
 
 function judgeNode(node: Node, next: Node | undefined, context: Context): Judged[] {
-  const isDenial = node.terms[node.terms.length - 1]?.role === 'without';
+  const isDenial = node.terms.at(-1)?.role === 'without';
   const groups = node.groups.filter(
     (group) => !namesOnlyPlaces(group, node) && !(isDenial && group.kind === 'colon'),
   );
-  const remarks = groups.flatMap(({ nodes }) => nodes).slice(0, 2);
-  if (next && !next.terms.some(namesIngredient)) remarks.push(next);
-  const stated = remarks.map(sourceStatedBy).find(Boolean);
+  const bracketed = groups.flatMap(({ nodes }) => nodes.slice(0, 2).map(sourceStatedBy)).find(Boolean);
+  const stated = bracketed ?? (next && !next.terms.some(namesIngredient) ? sourceStatedBy(next) : undefined);
+  // After a comma, `vegan` may be the pack's claim.
+  const remark = bracketed ?? (stated?.role === 'vegan' ? undefined : stated);
   const isClass = node.terms.some(isClassName) && !namesFood(node.terms);
   const source =
     [stated, ...(isClass ? node.terms : [])].find(statesPlant) ??
@@ -142,11 +128,11 @@ function judgeNode(node: Node, next: Node | undefined, context: Context): Judged
 
   // A class name is an item only where nothing says which additive it is.
   const isLabelOnly = isClass && (parts.length > 0 || describesParent(node, context));
-  const terms = withParentWord(withStatedWord(node.terms, stated), context.parent);
+  const terms = withParentWord(node.terms, context.parent);
   const verdict =
     isLabelOnly || (context.parent && sourceStatedBy(node))
       ? undefined
-      : judgeOwnWords(node, terms, context, source);
+      : judgeOwnWords(node, terms, context, { source, remark });
   if (!verdict) return [...parts, ...allergens];
   const own: Judged = { ...verdict, ...rangeOf(node.terms), terms: node.terms, counted: true };
   return [...(parts.length > 0 ? withParts(own, parts, groups, context.quote) : [own]), ...allergens];

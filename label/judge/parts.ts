@@ -1,15 +1,20 @@
-import { isAllergen } from '@/dictionary/lexicon';
+import { isAllergen, isImitationBase } from '@/dictionary/lexicon';
 import type { Ingredient } from '@/dictionary/types';
+import { takesSource } from '../match/pairs';
 import { hasRole } from '../match/term';
 import type { Group } from '../parse/tree';
 import type { Judged } from './judged';
-import { takesSource } from './pairs';
 import type { Quote } from './words';
+
+const FEWEST_PARTS_OF_A_RECIPE = 4;
 
 function isBareAllergen({ terms, ingredient }: Judged): boolean {
   const words = terms.filter(({ kind, role }) => kind === 'word' && (!role || role === 'modifiers'));
   return ingredient !== undefined && isAllergen(ingredient) && words.length === 1;
 }
+
+/** `caramel (with sea salt)` says what is added, not what the rest is. */
+const isAddition = ({ terms }: Judged) => terms[0].role === 'with';
 
 /** Whether the bracket lists what a made food is made of, and is not just a warning: `pasta (wheat)`. */
 function listsParts(parts: Judged[], groups: Group[]): boolean {
@@ -17,18 +22,40 @@ function listsParts(parts: Judged[], groups: Group[]): boolean {
   // `pesto (12%, salt, water`: what follows is the rest of the list.
   const lostItsBracket = ({ closer, nodes }: Group) =>
     !closer && !nodes[0]?.terms.some(({ kind }) => kind === 'word');
-  if (groups.some(lostItsBracket) || parts.every(isBareAllergen)) return false;
-  return parts.length > 1 || parts[0].terms.length > 1 || parts[0].ingredient?.category !== 'crop';
+  if (groups.some(lostItsBracket) || parts.every(isBareAllergen) || isAddition(parts[0])) return false;
+  // `wine (preservative: E224)` declares its additives and nothing else.
+  if (parts.every(({ ingredient }) => ingredient?.eNumber) && parts.length < FEWEST_PARTS_OF_A_RECIPE)
+    return false;
+  if (parts.length > 1) return true;
+  // `chocolate (70% cocoa)` names one part of several.
+  const [{ terms, ingredient }] = parts;
+  const isShare = terms.some(({ kind, key }) => kind === 'quantity' && !key.startsWith('100'));
+  return !isShare && (terms.length > 1 || ingredient?.category !== 'crop');
+}
+
+/** Whether a recipe with no animal in it is built on tofu or the like, or takes care to call a part vegan. */
+function showsImitation(parts: Judged[], [{ closer, nodes }]: Group[]): boolean {
+  if (!closer || nodes.length < FEWEST_PARTS_OF_A_RECIPE || parts.some(({ status }) => status === 'red'))
+    return false;
+  const base = parts.find(({ ingredient }) => ingredient?.id !== 'water')?.ingredient;
+  return (base !== undefined && isImitationBase(base)) || parts.some(({ terms }) => hasRole(terms, 'vegan'));
 }
 
 function givesSource(food: Ingredient, part: Judged): boolean {
-  if (part.status !== 'green') return false;
+  if (part.status !== 'green' || isAddition(part)) return false;
   if (part.ingredient === food || food.category === 'form') return true;
   if (food.id === 'flavouring' && isBareAllergen(part)) return false;
   const isFrom = hasRole(part.terms, 'from') || hasRole(part.terms, 'plantSource');
   return part.heads.some(
     ({ ingredient }) => takesSource(food, ingredient) || (isFrom && ingredient.category === 'crop'),
   );
+}
+
+/** `enzymes (papain)` and `caramel (E150d)`, but not `wine (E224)`. */
+function isKindOf(food: Ingredient, part: Judged): boolean {
+  if (part.ingredient?.category !== 'substance' || isAddition(part) || isBareAllergen(part)) return false;
+  const isFood = food.category === 'made' && food.sources !== 'any';
+  return !isFood || part.ingredient.name.toLowerCase().includes(food.name.toLowerCase());
 }
 
 /** Settles an item together with what its brackets hold. `parts` is not empty. */
@@ -41,6 +68,9 @@ export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: 
     return [{ ...(only.status === 'green' && own.status === 'orange' ? only : own), start: own.start, end }];
   }
   const parent = { ...own, counted: false };
+  if (own.status === 'red' && showsImitation(parts, groups)) {
+    return [{ ...parent, status: 'orange', reasons: [{ kind: 'imitation' }] }, ...parts];
+  }
   if (own.status !== 'orange' || !food) return [parent, ...parts];
 
   const isMade = own.isImitation || food.category === 'made';
@@ -55,9 +85,9 @@ export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: 
         : [{ ...sourced, counted: false }, ...others];
     }
   }
-  // A general name gives way to the particular ones after it: `enzymes (papain)`, `caramel (E150d)`.
+  // A general name gives way to the particular ones after it.
   const isGeneral = food.origin === 'either' && !food.eNumber;
-  const isSpecified = isGeneral && parts.every(({ ingredient }) => ingredient?.category === 'substance');
+  const isSpecified = isGeneral && parts.every((part) => isKindOf(food, part));
   if (!isSpecified && !(isMade && listsParts(parts, groups))) return [own, ...parts];
   const isPlant = parts.every(({ status }) => status === 'green');
   return isPlant ? [{ ...parent, status: 'green', reasons: [{ kind: 'parts_listed' }] }, ...parts] : parts;

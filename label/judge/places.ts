@@ -11,7 +11,7 @@ function wordsIn({ nodes }: Group): Term[] {
 /** Whether the bracket only says where its owner is from: `hazelnuts (Turkey)`, `origin: Peru`. */
 export function namesOnlyPlaces(group: Group, owner: Node): boolean {
   const words = wordsIn(group);
-  if (owner.terms[owner.terms.length - 1]?.role === 'originPhrases' || words[0]?.role === 'originPhrases') {
+  if (owner.terms.at(-1)?.role === 'originPhrases' || words[0]?.role === 'originPhrases') {
     return words.every((word) => !isHead(word) || word.role === 'places');
   }
   const isCrop = owner.terms.some(({ ingredient }) => ingredient?.category === 'crop');

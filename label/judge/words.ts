@@ -1,10 +1,18 @@
 import type { Ingredient } from '@/dictionary/types';
-import { hasRole, isHead, isUnknown, namesIngredient, type IngredientTerm, type Term } from '../match/term';
+import { withoutNegated } from '../match/negation';
+import { takesSource } from '../match/pairs';
+import {
+  hasRole,
+  isCertain,
+  isHead,
+  isUnknown,
+  namesIngredient,
+  type IngredientTerm,
+  type Term,
+} from '../match/term';
 import { startsLine } from '../text/tokens';
 import type { Range, Reason, Status } from '../types';
-import { excuseFor, isCertain } from './animals';
-import { withoutNegated } from './negation';
-import { takesSource } from './pairs';
+import { excuseFor } from './animals';
 
 /** What one item's own words say, before its brackets are read. */
 export interface Verdict {
@@ -15,6 +23,14 @@ export interface Verdict {
   heads: IngredientTerm[];
   /** Named as an imitation of an animal food, so that its parts decide. */
   isImitation: boolean;
+}
+
+/** What is said of an item outside its own words. */
+export interface Stated {
+  /** A plant source: in its bracket, on its class name, or in a footnote. */
+  source: Term | undefined;
+  /** A word that stands alone in its bracket or after it: `cheese (vegan)`, `rennet, microbial`. */
+  remark: Term | undefined;
 }
 
 export type Quote = (range: Range) => string;
@@ -61,9 +77,8 @@ function sourceOf(
 
 /**
  * Colours one item by its own words, or gives `undefined` where they name nothing (`organic`, `12%`).
- * `statedSource` is a plant source given for it elsewhere: on its class name, or in a footnote.
  */
-export function judgeWords(written: Term[], quote: Quote, statedSource?: Term): Verdict | undefined {
+export function judgeWords(written: Term[], quote: Quote, stated: Stated): Verdict | undefined {
   const terms = withoutOrigin(withoutNegated(written));
   const hasUnknown = terms.some(isUnknown);
   let heads = terms.filter(isHead);
@@ -90,9 +105,11 @@ export function judgeWords(written: Term[], quote: Quote, statedSource?: Term): 
   });
 
   const animals = heads.filter(({ ingredient }) => ingredient.origin === 'animal');
-  const excuses = new Map(animals.map((animal) => [animal, excuseFor(terms, terms.indexOf(animal))]));
+  const excuses = new Map(
+    animals.map((animal) => [animal, excuseFor(terms, terms.indexOf(animal), stated.remark)]),
+  );
   const real = animals.filter((animal) => !excuses.get(animal));
-  const sure = real.find(({ repair }) => repair?.certainty !== 'doubtful');
+  const sure = real.find(isCertain) ?? real.find(({ repair }) => repair?.certainty !== 'doubtful');
   if (sure) return verdict('red', sure, []);
   if (real.length > 0) return verdict('orange', real[0], []);
 
@@ -104,7 +121,7 @@ export function judgeWords(written: Term[], quote: Quote, statedSource?: Term): 
   heads = heads.filter((head) => !excuses.has(head));
 
   const eithers = heads.filter(({ ingredient }) => ingredient.origin === 'either');
-  const sources = eithers.map((head) => sourceOf(head, heads, terms, statedSource));
+  const sources = eithers.map((head) => sourceOf(head, heads, terms, stated.source));
   const open = eithers.find((head, at) => {
     const source = sources[at];
     return head.ingredient.category === 'form' ? !source && !hasUnknown : !source || !isCertain(source);

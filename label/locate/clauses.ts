@@ -1,7 +1,10 @@
 import type { Role } from '@/dictionary/types';
-import { isAmount, isHead, type Term } from '../match/term';
-import { closingBrackets } from '../parse/brackets';
+import { lastOf } from '../lastOf';
+import { closingBrackets } from '../match/brackets';
+import { breaksOff, endsAbbreviation, isAmount, isHead, type Term } from '../match/term';
 import { startsLine } from '../text/tokens';
+import { segmentsOf } from './evidence';
+import { isAddress } from './prose';
 
 export type ClauseKind =
   'plain' | 'heading' | 'footnote' | 'traces' | 'contains' | 'claim' | 'nutrition' | 'other';
@@ -35,40 +38,51 @@ function isHeading(terms: Term[], at: number): boolean {
   if (!after || after.kind === 'close' || after.role === 'from') return false;
   const isQualified =
     before?.kind === 'word' &&
-    (before.role === 'modifiers' || (before.role === 'links' && !startsLine(terms[at]))) &&
+    ((before.role === 'modifiers' && !isHead(after)) ||
+      (before.role === 'links' && !startsLine(terms[at]))) &&
     terms[at].gap !== 'block';
   const isInList = (before?.kind === 'word' || before?.kind === 'comma') && !startsLine(terms[at]);
   return !isQualified && !(isInList && after.kind !== 'word');
 }
 
-function kindOpenedAt(terms: Term[], at: number, current: Clause, depth: number): ClauseKind | undefined {
-  const term = terms[at];
-  const before = terms[at - 1];
-  if (term.kind === 'mark') {
-    const standsApart = term.gap !== 'none' && terms[at + 1]?.kind !== 'comma' && depth === 0;
-    const opensNote =
-      current.terms.length === 0 || (before.kind !== 'comma' && terms[at + 1]?.gap === 'none');
-    return before && before.kind !== 'colon' && before.role !== 'headings' && standsApart && opensNote
-      ? 'footnote'
-      : undefined;
-  }
-  if (term.role === 'originPhrases' && current.terms.length === 0) return 'other';
-  const kind = term.role && OPENERS[term.role];
-  if (!kind || kind === current.kind || term.repair?.certainty === 'doubtful')
-    return kind === 'heading' && isHeading(terms, at) ? kind : undefined;
-  if (kind === 'heading') return isHeading(terms, at) ? kind : undefined;
-  // A guess at a word is not enough to stop reading.
-  if (term.repair?.certainty === 'near' && kind !== 'traces' && kind !== 'contains') return undefined;
-  if (kind !== 'contains') return kind;
-  const isAmountPhrase = terms.slice(at + 1, at + 1 + AMOUNT_LOOKAHEAD).some(isAmountBefore(terms, at));
-  // `May contain cereals containing gluten, milk`
-  const isOfGluten = terms.slice(at + 1, at + 3).some(({ ingredient }) => ingredient?.id === 'gluten');
-  const withinTraces = current.kind === 'traces' && (isOfGluten || !current.terms.some(isHead));
-  return depth > 0 || withinTraces || (isAmountPhrase && current.kind !== 'traces') ? undefined : kind;
+/** A mark opens a footnote where it stands apart from the item before it: `salt. *organic`, not `salt*`. */
+function opensFootnote(terms: Term[], at: number, current: Clause): boolean {
+  const [before, mark, after] = [terms[at - 1], terms[at], terms[at + 1]];
+  if (!before || before.kind === 'colon' || before.role === 'headings') return false;
+  if (mark.gap === 'none' || after?.kind === 'comma') return false;
+  return current.terms.length === 0 || (before.kind !== 'comma' && after?.gap === 'none');
 }
 
-function isAmountBefore(terms: Term[], at: number) {
-  return (term: Term, offset: number) => isAmount(term) && !terms.slice(at + 1, at + 1 + offset).some(isHead);
+/** `Contains` opens an allergen statement, but not in `contains 2% or less of` or `may contain cereals containing gluten`. */
+function opensAllergens(terms: Term[], at: number, current: Clause): boolean {
+  const following = terms.slice(at + 1, at + 1 + AMOUNT_LOOKAHEAD);
+  if (current.kind !== 'traces') {
+    const first = following.find((term) => isAmount(term) || isHead(term));
+    return !first || !isAmount(first);
+  }
+  const isOfGluten = following.slice(0, 2).some(({ ingredient }) => ingredient?.id === 'gluten');
+  return !isOfGluten && current.terms.some(isHead);
+}
+
+function kindOpenedAt(terms: Term[], at: number, current: Clause, depth: number): ClauseKind | undefined {
+  const { kind: tokenKind, role, repair } = terms[at];
+  if (tokenKind === 'mark') return depth === 0 && opensFootnote(terms, at, current) ? 'footnote' : undefined;
+  if (role === 'originPhrases' && current.terms.length === 0) return 'other';
+  const kind = role && OPENERS[role];
+  if (kind === 'heading') return isHeading(terms, at) ? kind : undefined;
+  if (!kind || kind === current.kind || repair?.certainty === 'doubtful') return undefined;
+  if (kind === 'contains') return depth === 0 && opensAllergens(terms, at, current) ? kind : undefined;
+  // A guess at a word is not enough to stop reading.
+  return repair?.certainty === 'near' && kind !== 'traces' ? undefined : kind;
+}
+
+/** Lists often lack their full stop, so a line that reads as an address or a tip begins a sentence. */
+function opensSentence(terms: Term[], at: number): boolean {
+  if (!startsLine(terms[at]) || at === 0 || breaksOff(terms.slice(at - 1, at))) return false;
+  let end = at + 1;
+  while (end < terms.length && !startsLine(terms[end])) end++;
+  const line = terms.slice(at, end);
+  return line[0].role === 'tips' || line[0].role === 'originPhrases' || isAddress(segmentsOf(line)[0]);
 }
 
 /** Cuts the text wherever what it is about may change. */
@@ -86,9 +100,11 @@ export function cutClauses(terms: Term[]): Clause[] {
   for (let at = 0; at < terms.length; at++) {
     const term = terms[at];
     if (term.gap === 'block') begin('plain', 'block');
-    while (openUntil.length > 0 && openUntil[openUntil.length - 1] < at) openUntil.pop();
+    while (openUntil.length > 0 && lastOf(openUntil) < at) openUntil.pop();
+    if (openUntil.length === 0 && current.kind !== 'traces' && opensSentence(terms, at))
+      begin('plain', 'sentence');
     const kind = kindOpenedAt(terms, at, current, openUntil.length);
-    const bracketEnd = openUntil[openUntil.length - 1];
+    const bracketEnd = lastOf(openUntil);
 
     if (kind && kind !== 'heading' && bracketEnd - at < LONGEST_ASIDE) {
       clauses.push({ kind, terms: terms.slice(at, bracketEnd), start: 'aside' });
@@ -104,10 +120,4 @@ export function cutClauses(terms: Term[]): Clause[] {
   }
   begin('plain', 'block');
   return clauses;
-}
-
-/** `min. 30%`, `Vit. C`, `z.B.` */
-export function endsAbbreviation(before: Term | undefined): boolean {
-  if (!before || before.kind !== 'word' || before.ingredient?.category === 'animal') return false;
-  return before.key.length <= 3 ? before.role === 'amounts' || before.role === 'vitamin' : false;
 }

@@ -1,5 +1,7 @@
 import { isAllergen, isTableNutrient } from '@/dictionary/lexicon';
-import { isHead, isUnknown, type Term } from '../match/term';
+import { lastOf } from '../lastOf';
+import { withoutNegated } from '../match/negation';
+import { hasComma, hasRole, isCertain, isHead, isUnknown, isWeight, type Term } from '../match/term';
 
 /** What a stretch of text offers towards being an ingredient list. */
 export interface Evidence {
@@ -15,32 +17,24 @@ export interface Evidence {
 
 const SEPARATORS = ['comma', 'open', 'close', 'colon', 'stop'];
 
-export function isSeparator(term: Term): boolean {
-  return SEPARATORS.includes(term.kind);
-}
-
 /** The runs of terms between separators, each with the separator that ends it. */
 export function segmentsOf(terms: Term[]): Term[][] {
   const segments: Term[][] = [[]];
-  for (const term of terms) {
+  terms.forEach((term, at) => {
     if (term.gap === 'row') segments.push([]);
-    segments[segments.length - 1].push(term);
-    if (isSeparator(term)) segments.push([]);
-  }
+    lastOf(segments).push(term);
+    // `Salt: 0.1 g` is one row of a table.
+    const leadsToFigure = term.kind === 'colon' && terms[at + 1] !== undefined && isWeight(terms[at + 1]);
+    if (SEPARATORS.includes(term.kind) && !leadsToFigure) segments.push([]);
+  });
   return segments.filter((segment) => segment.length > 0);
 }
 
 /** `Salt 0.1 g` and `Iron 4%` are rows of a nutrition table as often as they are ingredients. */
 function isTableRow(segment: Term[], heads: Term[]): boolean {
   const isNutrient = ({ ingredient }: Term) =>
-    ingredient?.category !== 'crop' && ingredient?.category !== 'made';
-  const figures = segment.filter(({ kind }) => kind === 'quantity' || kind === 'number');
-  const isWeight = figures.some(({ key }) => !key.endsWith('%'));
-  return (
-    figures.length > 0 &&
-    heads.every(isNutrient) &&
-    (isWeight || heads.every((head) => !head.ingredient?.kind))
-  );
+    !ingredient?.kind && (ingredient?.category === 'substance' || ingredient?.category === 'form');
+  return segment.some(({ kind }) => kind === 'quantity' || kind === 'number') && heads.every(isNutrient);
 }
 
 export type SegmentKind = 'item' | 'other' | 'neutral';
@@ -52,24 +46,34 @@ export function kindOfSegment(segment: Term[]): SegmentKind {
     if (term.role === 'nutrition' || term.role === 'stops') return 'other';
     if (isUnknown(term)) unknown++;
     // A guessed word may be damaged print or any other word at all.
-    else if (term.repair && term.repair.certainty !== 'confusion' && term.key.length < 6) unknown += 0.5;
+    else if (!isCertain(term) && term.key.length < 6) unknown += 0.5;
     else if (term.ingredient || term.role === 'classes') known++;
     else if (term.role === 'modifiers') known += 0.5;
   }
   const heads = segment.filter(isHead);
   if (heads.length === 0) return unknown > known ? 'other' : 'neutral';
-  // `Great with milk`
+  // `Smashing with milk`
   const beforeFood = segment.slice(0, segment.indexOf(heads[0]));
-  if (unknown > known || beforeFood.some((term, at) => term.role === 'with' && at > 0)) return 'other';
+  const isSlogan = hasRole(beforeFood, 'tips') || (hasRole(beforeFood, 'with') && beforeFood.some(isUnknown));
+  if (unknown > known || isSlogan) return 'other';
   return isTableRow(segment, heads) ? 'neutral' : 'item';
 }
 
 export function weigh(terms: Term[]): Evidence {
   const evidence = { items: 0, substances: 0, nutrients: 0, others: 0 };
+  const seen = new Set(['']);
   for (const segment of segmentsOf(terms)) {
     const kind = kindOfSegment(segment);
     if (kind === 'other') evidence.others += Math.ceil(segment.filter(isUnknown).length / 4) || 1;
     if (kind !== 'item') continue;
+    // A pack front repeats its name in each language, and says what it is free from.
+    const foods = withoutNegated(segment)
+      .filter(isHead)
+      .map(({ ingredient }) => ingredient.id)
+      .sort()
+      .join();
+    if (seen.has(foods)) continue;
+    seen.add(foods);
     evidence.items++;
     if (segment.every(({ ingredient }) => !ingredient || isTableNutrient(ingredient))) evidence.nutrients++;
     else if (segment.some(namesSubstance)) evidence.substances++;
@@ -102,8 +106,8 @@ export function listWithin(terms: Term[]): Term[] | undefined {
     if (score > bestScore) [best, bestScore] = [run, score];
     if (score <= 0) [run, score] = [[], 0];
   }
-  while (best.length > 0 && kindOfSegment(best[best.length - 1]) !== 'item') best.pop();
+  while (best.length > 0 && kindOfSegment(lastOf(best)) !== 'item') best.pop();
   const list = best.flat();
   const evidence = weigh(list);
-  return isClearList(evidence) && evidence.substances > 0 ? list : undefined;
+  return isClearList(evidence) && evidence.substances > (hasComma(list) ? 0 : 1) ? list : undefined;
 }

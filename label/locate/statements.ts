@@ -1,20 +1,12 @@
 import { isAllergen } from '@/dictionary/lexicon';
-import { isAnimal, isConjunction, isHead, isUnknown, type Term } from '../match/term';
-import { withoutNegated } from '../judge/negation';
+import { lastOf } from '../lastOf';
+import { breaksOff, isAmount, isAnimal, isConjunction, isHead, type Term } from '../match/term';
 import type { Clause } from './clauses';
-import { namesSubstance, segmentsOf } from './evidence';
+import { namesSubstance, segmentsOf, weigh } from './evidence';
+
+const LONGEST_ITEM = 5;
 
 const namesOtherFood = (term: Term) => isHead(term) && !isAllergen(term.ingredient);
-
-export function lastOf(terms: Term[]): Term {
-  return terms[terms.length - 1];
-}
-
-/** Whether the words break off where a sentence cannot end. */
-export function breaksOff(terms: Term[]): boolean {
-  const last = lastOf(terms);
-  return ['comma', 'colon', 'open'].includes(last.kind) || isConjunction(last) || last.role === 'links';
-}
 
 /** Whether a clause carries on the statement before it, across a misread comma or a gap in the print. */
 export function continuesStatement(statement: Term[], clause: Clause): boolean {
@@ -29,6 +21,13 @@ export function continuesStatement(statement: Term[], clause: Clause): boolean {
   return heads.length > 0 && !clause.terms.some((term) => namesOtherFood(term) || term.kind === 'colon');
 }
 
+/** `Milk and egg may be present.`: the allergens come before the words that make them traces. */
+export function leadsIntoTraces({ terms, start }: Clause, next: Clause | undefined): boolean {
+  if (start === 'cut' || next?.kind !== 'traces' || next.start !== 'cut') return false;
+  const isOneSentence = next.terms[0].gap === 'space' && lastOf(next.terms).kind === 'stop';
+  return isOneSentence && terms.some(isHead) && !terms.some(namesOtherFood) && !next.terms.some(isHead);
+}
+
 /** Whether what a product `contains` is its ingredients rather than its allergens. */
 export function listsFoods(terms: Term[]): boolean {
   const foods = segmentsOf(terms).filter((segment) => segment.some(isHead));
@@ -36,31 +35,44 @@ export function listsFoods(terms: Term[]): boolean {
   return others >= 3 && others * 3 >= foods.length * 2;
 }
 
-/** Where a list picks up again after a statement in its midst: `may contain nuts, sugar, whey`. */
-export function listAfterStatement(terms: Term[]): number | undefined {
-  const segments = segmentsOf(terms);
-  const resumesAt = segments.findIndex((segment, at) => at > 0 && segment.some(namesOtherFood));
-  if (resumesAt < 0) return undefined;
-  const rest = segments.slice(resumesAt).flat();
-  const isPlainIngredient = (term: Term) =>
-    (namesSubstance(term) && term.ingredient?.category !== 'form') || (isAnimal(term) && isProcessed(term));
-  return rest.some(isPlainIngredient) ? terms.length - rest.length : undefined;
-}
-
 /** Whey, gelatine or honey, which no warning about traces lists. */
 function isProcessed(term: Term): boolean {
   return namesOtherFood(term) && term.ingredient?.kind !== 'meat';
 }
 
-/** `Free from: gluten, milk, egg.` or `Gluten, milk and egg free.` */
-export function isDenial(terms: Term[]): boolean {
-  const words = terms.filter(({ kind }) => kind === 'word');
-  if (words.length === 0) return false;
-  if (lastOf(words).role === 'free')
-    return words.every((word) => !isHead(word) || isAllergen(word.ingredient));
-  const opener = words.findIndex(({ role }) => role === 'without');
-  if (opener < 0 || words.slice(0, opener).some(isHead)) return false;
-  const [firstSegment] = segmentsOf(terms.slice(terms.indexOf(words[opener])));
-  const isDirect = opener === 0 || words.slice(0, opener).every((word) => isUnknown(word) || word.role);
-  return isDirect && !withoutNegated(firstSegment).some(isAnimal);
+function isPlainSubstance(term: Term): boolean {
+  return namesSubstance(term) && term.ingredient?.category !== 'form';
+}
+
+function isPlainIngredient(term: Term): boolean {
+  return isPlainSubstance(term) || (isAnimal(term) && isProcessed(term));
+}
+
+/**
+ * Where a list picks up again after a statement in its midst: `may contain nuts, sugar, whey`. If the statement
+ * `interrupts` the list, an allergen that may belong to either is given to the list, where it counts.
+ */
+export function listAfterStatement(terms: Term[], interrupts = false): number | undefined {
+  const segments = segmentsOf(terms);
+  // `a trace of sea salt` is no warning.
+  if (interrupts && terms[1] && !terms[1].repair && isPlainSubstance(terms[1])) return 1;
+  const firstFood = segments.findIndex((segment, at) => at > 0 && segment.some(namesOtherFood));
+  if (firstFood < 0 || !segments.slice(firstFood).flat().some(isPlainIngredient)) return undefined;
+  const statement = segments.slice(0, firstFood);
+  const closing = statement.findIndex((segment) => segment.some(isConjunction));
+  const lastOwn = Math.max(
+    closing,
+    statement.findIndex((segment) => segment.some(isHead)),
+  );
+  const resumesAt = interrupts && lastOwn >= 0 ? lastOwn + 1 : firstFood;
+  return terms.length - segments.slice(resumesAt).flat().length;
+}
+
+/** Whether an item only looks like the start of other text, and the list goes on: `energy blend, whey, salt`. */
+export function isItemInDisguise(terms: Term[]): boolean {
+  const [first, ...rest] = segmentsOf(terms);
+  const isItemLike =
+    first.length <= LONGEST_ITEM && !first.some(isAmount) && ['comma', 'open'].includes(lastOf(first).kind);
+  const { items, nutrients, others } = weigh(rest.flat());
+  return isItemLike && items > nutrients * 2 && others === 0;
 }

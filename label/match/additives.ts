@@ -2,7 +2,8 @@ import { additiveNumbered } from '@/dictionary/lexicon';
 import { isConjunction, termOf, type Term } from './term';
 
 const PREFIX = /^(?:e|ins|sin)$/;
-const NUMBERED = /^(e|ins|sin)?([1-9lis][\dolis]{2}[\do]?)([a-h]?)(?:i{1,3}|i?v|vi{1,3}|l{1,3})?$/;
+// Recognisers read `E` as `F` when its foot is faint.
+const NUMBERED = /^([ef]|ins|sin)?([1-9lis][\dolis]{2}[\do]?)([a-h]?)(?:i{1,3}|i?v|vi{1,3}|l{1,3})?$/;
 const SUFFIX_LETTER = /^[a-h](?:i{1,3}|iv)?$/;
 const NUMERAL = /^(?:[il1]{1,3}|i?v|vi{1,3})$/;
 const LETTERS_AS_DIGITS: Record<string, string> = { o: '0', l: '1', i: '1', s: '5' };
@@ -12,6 +13,12 @@ function parseNumber(key: string) {
   if (!match) return undefined;
   const digits = match[2].replace(/[olis]/g, (letter) => LETTERS_AS_DIGITS[letter]);
   return { prefixed: match[1] !== undefined, digits, letter: match[3] };
+}
+
+/** `E100E120` or `colourE120`: the words of a run that ends in additive numbers. */
+export function splitNumbersOff(key: string): string[] | undefined {
+  const pieces = key.split(/(?=e\d{3})/);
+  return pieces.length > 1 && pieces.slice(1).every(looksNumbered) ? pieces : undefined;
 }
 
 export function looksNumbered(key: string): boolean {
@@ -48,25 +55,38 @@ function expectsNumber(before: Term[]): boolean {
   return false;
 }
 
+/** The index of the digits after a prefix, past what may stand between: `INS No. 120`, `E - 120`, `E.120`. */
+function digitsAfterPrefix(terms: Term[], at: number): number {
+  // Alone, `e` is also a word for "and", and a vitamin.
+  const isPlainPrefix = terms[at].key !== 'e' || terms[at - 1]?.kind !== 'word' || !terms[at - 1].ingredient;
+  const filler = terms[at].key === 'e' ? /^[-–—.:]$/ : /^(?:n[or]?|\W)$/;
+  let next = at + 1;
+  while (isPlainPrefix && next < at + 3 && filler.test(terms[next]?.key ?? '')) next++;
+  return next;
+}
+
+/** The number that starts at `at`, and the index of its last term. A space may have got into it: `E1 20`. */
+function numberAt(terms: Term[], at: number) {
+  const [written, next] = [terms[at], terms[at + 1]];
+  if (!written || written.kind === 'quantity' || written.ingredient) return undefined;
+  const isSplit = next?.kind === 'number' && /^e\d\d?$/.test(written.key);
+  const number = parseNumber(isSplit ? written.key + next.key : written.key);
+  return number && { ...number, last: isSplit ? at + 1 : at };
+}
+
 /** Turns each way of writing an additive number into one term. A number is looked up exactly or not at all. */
 export function readAdditiveNumbers(terms: Term[]): Term[] {
   const read: Term[] = [];
   for (let at = 0; at < terms.length; at++) {
     const first = terms[at];
     const hasPrefix = first.key.length <= 3 && PREFIX.test(first.key);
-    let numberAt = hasPrefix ? at + 1 : at;
-    // `INS No. 120`, `INS: 120`
-    if (hasPrefix && first.key !== 'e') {
-      while (numberAt < at + 3 && /^(?:n[or]?|\W)$/.test(terms[numberAt]?.key ?? '')) numberAt++;
-    }
-    const written = terms[numberAt];
-    const number = written && written.kind !== 'quantity' && !written.ingredient && parseNumber(written.key);
+    const number = numberAt(terms, hasPrefix ? digitsAfterPrefix(terms, at) : at);
     const isPrefixed = number && number.prefixed !== hasPrefix;
     if (!number || !(isPrefixed || (!hasPrefix && expectsNumber(read)))) {
       read.push(first);
       continue;
     }
-    const suffix = readSuffix(terms, numberAt + 1);
+    const suffix = readSuffix(terms, number.last + 1);
     const key = `e${number.digits}${number.letter || suffix.letter}`;
     const ingredient = additiveNumbered(key) ?? additiveNumbered(`e${number.digits}`);
     if (!ingredient && !isPrefixed) {

@@ -1,6 +1,7 @@
 import type { Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 
+import { lastOf } from '../lastOf';
 import { isEverydayAnimal } from './term';
 
 const LONGEST_PIECE = 32;
@@ -56,7 +57,7 @@ export function splitCompound(word: string, lexicon: Lexicon): string[] | undefi
   const isSolid = (piece: string) =>
     piece.length > 3 || (piece.length === 3 && lexicon.exact(piece)?.ingredient);
   const isLink = (piece: string) => ['links', 'and', 'with'].includes(lexicon.word(piece)?.role ?? '');
-  const endsLoosely = isLink(pieces[pieces.length - 1]);
+  const endsLoosely = isLink(lastOf(pieces));
   const solidLetters = pieces.filter(isSolid).join('').length;
   // Stray short words before a rare name are an accident too: `at` + `ensis`.
   const startsLoosely =

@@ -80,6 +80,8 @@ export function nearestWords(word: string, lexicon: Lexicon): string[] {
 export function nearestHeading(word: string): string | undefined {
   if (word.length < SHORTEST_HEADING - 1) return undefined;
   return headingWords().find((heading) => {
+    // The photo's edge takes a heading's first letters.
+    if (word.length >= SHORTEST_HEADING && heading.endsWith(word)) return true;
     const limit = Math.floor((heading.length - 2) / 3);
     if (heading.length < SHORTEST_HEADING || Math.abs(heading.length - word.length) > limit) return false;
     return !lacksMoreThan(limit, word, heading) && distance(word, heading) <= limit;

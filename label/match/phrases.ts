@@ -1,11 +1,12 @@
 import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 import { LANGUAGES } from '@/dictionary/types';
-import { startsLine, type Token } from '../text/tokens';
+import { startsLine, type Token, type TokenKind } from '../text/tokens';
 import { isEverydayAnimal, termOf, type Term } from './term';
 
 const LONGEST_PHRASE = 12;
 const SHORTEST_FOREIGN_KEY = 4;
+const SPECKS: TokenKind[] = ['comma', 'stop', 'colon', 'mark', 'and'];
 const COST = { exact: 100, stem: 105, foreign: 150, unknown: 300 };
 
 export interface Match {
@@ -31,9 +32,28 @@ function isInnerPunctuation(token: Token, before: Token): boolean {
   return token.kind === 'comma' && (before.hyphenated || isPrefix(before));
 }
 
+function isAnimalWord({ key, language }: Token): boolean {
+  return lexiconOf(language).word(key)?.ingredient?.origin === 'animal';
+}
+
+/** A speck or a line's hyphen in mid-word, between pieces that are not both words: `GELA - TIN`, `whe.y`. */
+function splitsWord(tokens: Token[], at: number): boolean {
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  if (before.kind !== 'word' || after?.kind !== 'word' || !SPECKS.includes(tokens[at].kind)) return false;
+  const known = languagesOfWord();
+  if (!known.has(before.key + after.key)) return false;
+  // `chelate, D` and `honey, dew` begin with a whole word.
+  return !known.has(before.key) || (after.key.length > 1 && !known.has(after.key) && !isAnimalWord(before));
+}
+
 /** Whether a word may be a piece of a longer one. `de`, `e` and their like would join up by accident. */
 function canBeFragment(token: Token, lexicon: Lexicon): boolean {
   return token.key.length > 2 || token.hyphenated || token.gap === 'none' || !lexicon.exact(token.key);
+}
+
+/** The animal word inside a phrase that names something else. */
+function hiddenAnimalWord(phrase: Token[], { ingredient }: Meaning): string | undefined {
+  return ingredient?.origin === 'plant' ? phrase.find(isAnimalWord)?.key : undefined;
 }
 
 function addMatches(
@@ -48,6 +68,7 @@ function addMatches(
   let words = 0;
   let joinable = true;
   let crossesRow = false;
+  let crossesAnd = false;
   for (let at = start; at < tokens.length && words < LONGEST_PHRASE; at++) {
     const token = tokens[at];
     if (at > start) {
@@ -55,8 +76,10 @@ function addMatches(
       crossesRow ||= token.gap === 'row';
     }
     if (!isWordLike(token)) {
+      if (splitsWord(tokens, at)) continue;
       if (!isInnerPunctuation(token, tokens[at - 1])) return;
       joinable = false;
+      crossesAnd ||= token.kind === 'and';
       continue;
     }
     words++;
@@ -67,6 +90,8 @@ function addMatches(
     const meaning =
       exact ?? lexicon.byStem(stemKey) ?? (words > 1 ? lexicon.byStem(lexicon.stem(key)) : undefined);
     if (!meaning || (words > meaning.words && !joinable) || (crossesRow && meaning.ingredient)) continue;
+    // `cocoa & butter` is not cocoa butter.
+    if (crossesAnd && hiddenAnimalWord(tokens.slice(start, at + 1), meaning)) continue;
     matches.push({ end: at + 1, key, meaning, lexicon, cost: (exact ? COST.exact : COST.stem) + extraCost });
   }
 }
@@ -104,10 +129,7 @@ function toTerm(tokens: Token[], start: number, { end, key, meaning, lexicon }: 
     if (!term.repair || term.repair.certainty === 'confusion') term.repair = tokens[at].repair ?? term.repair;
     brokenByLine ||= startsLine(tokens[at]) && !tokens[at - 1].hyphenated;
   }
-  if (brokenByLine && meaning.ingredient?.origin === 'plant') {
-    const animalWord = (token: Token) => lexicon.word(token.key)?.ingredient?.origin === 'animal';
-    term.hiddenWord = tokens.slice(start, end).find(animalWord)?.key;
-  }
+  if (brokenByLine) term.hiddenWord = hiddenAnimalWord(tokens.slice(start, end), meaning);
   return term;
 }
 

@@ -2,12 +2,12 @@ import { distance } from 'fastest-levenshtein';
 import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import { LANGUAGES, type Ingredient } from '@/dictionary/types';
 import type { Repair, Token } from '../text/tokens';
-import { looksNumbered } from './additives';
+import { looksNumbered, splitNumbersOff } from './additives';
 import { splitCompound, splitEnds } from './compounds';
 import { undoConfusions } from './confusions';
 import { animalKeysOneLetterLonger, nearestHeading, nearestWords } from './nearness';
 import { matchesAt } from './phrases';
-import { isEverydayAnimal } from './term';
+import { isEverydayAnimal, isProseRole } from './term';
 
 const CONTEXT_WORDS = 3;
 /** Below this, changing any one letter of an ordinary word spells some animal. */
@@ -34,6 +34,11 @@ function isKnown(word: string, lexicon: Lexicon): boolean {
   return ((languagesOfWord().get(word) ?? 0) & lexicon.bit) !== 0 || lexicon.word(word) !== undefined;
 }
 
+function isAdditiveWord(word: string, lexicon: Lexicon): boolean {
+  const meaning = lexicon.word(word);
+  return meaning?.role === 'classes' || meaning?.ingredient?.eNumber !== undefined;
+}
+
 /** The longest phrase around the word, were it spelled `key`: `cocoa buter` is about cocoa butter, not butter. */
 function readingWith(tokens: Token[], at: number, key: string) {
   const first = Math.max(0, at - CONTEXT_WORDS);
@@ -43,7 +48,7 @@ function readingWith(tokens: Token[], at: number, key: string) {
   let reading: { key: string; words: number; ingredient?: Ingredient } | undefined;
   for (let start = 0; start <= position; start++) {
     for (const { end, meaning } of matchesAt(window, start)) {
-      if (end > position && end - start > (reading?.words ?? 0)) {
+      if (end > position && !isProseRole(meaning.role) && end - start > (reading?.words ?? 0)) {
         reading = { key, words: end - start, ingredient: meaning.ingredient };
       }
     }
@@ -88,6 +93,9 @@ function byNearness(tokens: Token[], at: number, lexicon: Lexicon): Token | unde
   const token = tokens[at];
   const fit = worstFit(tokens, at, nearestWords(token.key, lexicon));
   if (!fit) return undefined;
+  // Two letters are a scrap of some word, but no sign of beer.
+  if (token.key.length < 3 && fit.ingredient?.origin === 'either')
+    return respelled(token, token.key, { word: token.key, certainty: 'near' });
   const lostLetter = fit.key.length > token.key.length;
   const isRemote = distance(fit.key, token.key) > 1;
   if (
@@ -148,13 +156,21 @@ export function repairWord(tokens: Token[], at: number): Token[] | undefined {
   if (key.length < 2 || !LATIN_WORD.test(key) || looksNumbered(key) || isKnown(key, lexicon))
     return undefined;
 
+  const numbered = splitNumbersOff(key);
+  if (numbered && (looksNumbered(numbered[0]) || isAdditiveWord(numbered[0], lexicon))) {
+    return numbered.map((piece, index) => ({ ...token, key: piece, gap: index === 0 ? token.gap : 'none' }));
+  }
+
   const readings = undoConfusions(key).filter((reading) => reading.length > 2);
   const confused = byConfusion(tokens, at, readings, lexicon);
   if (confused) return confused;
 
   // A percentage or a footnote number that touches the word.
   const letters = key.replace(DIGITS_AT_ENDS, '');
-  if (letters.length > 2 && letters !== key && isKnown(letters, lexicon)) return [respelled(token, letters)];
+  if (letters.length > 2 && letters !== key && isKnown(letters, lexicon)) {
+    const isNumbered = key.startsWith(letters) && isAdditiveWord(letters, lexicon);
+    return isNumbered ? inPieces(token, [letters, key.slice(letters.length)]) : [respelled(token, letters)];
+  }
 
   const near = byNearness(tokens, at, lexicon);
   const nearAnimal = near && lexicon.word(near.key)?.ingredient?.origin === 'animal';

@@ -2,7 +2,7 @@ import { lexiconOf } from '@/dictionary/lexicon';
 import { isConjunction, type Term } from './term';
 
 const VITAMIN_CODE = /^(?:[a-ek]|pp|h|[bdk]\d{1,2})$/;
-const SHORTEST_SHARED_ENDING = 3;
+const SHORTEST_SHARED_PIECE = 3;
 
 /** In `vitamins A, D and B12` each letter names a vitamin. A letter with a digit does so anywhere. */
 export function readVitaminCodes(terms: Term[]): void {
@@ -22,26 +22,47 @@ export function readVitaminCodes(terms: Term[]): void {
   });
 }
 
-/** In `Milch- und Zitronensäure` the first word borrows the second's ending, and is lactic acid. */
-export function readSuspendedCompounds(terms: Term[]): void {
+/** The letters of the word that starts at `from`, which may have been split into pieces, and runs in `step`. */
+function wholeWord(terms: Term[], from: number, step: 1 | -1): string {
+  let end = from;
+  while (terms[step > 0 ? end + 1 : end]?.gap === 'inside') end += step;
+  return terms
+    .slice(Math.min(from, end), Math.max(from, end) + 1)
+    .map(({ kind, key }) => (kind === 'word' ? key : ''))
+    .join('');
+}
+
+/** Gives the term the first meaning that it has when joined with a piece of its neighbour. */
+function borrow(term: Term, neighbour: string, join: (cut: number) => string): void {
+  const lexicon = lexiconOf(term.language);
+  for (let cut = 2; cut <= neighbour.length - SHORTEST_SHARED_PIECE; cut++) {
+    const ingredient = lexicon.word(join(cut))?.ingredient;
+    if (!ingredient) continue;
+    term.ingredient = ingredient;
+    term.role = term.repair = undefined;
+    return;
+  }
+}
+
+const isLink = (term: Term | undefined) =>
+  term !== undefined && (isConjunction(term) || term.kind === 'comma');
+
+/**
+ * Two names can share a piece: `Milch- und Zitronensäure` is lactic acid, `Kakaomasse und -butter` cocoa butter, and
+ * `pâte et beurre de cacao` cocoa mass. With no hyphen to show it, an animal word keeps its own meaning.
+ */
+export function readSharedPieces(terms: Term[]): void {
   terms.forEach((term, at) => {
-    const link = terms[at + 1];
-    if (!term.hyphenated || !link || !(isConjunction(link) || link.kind === 'comma')) return;
-    let whole = '';
-    for (
-      let next = at + 2;
-      terms[next]?.kind === 'word' && (!whole || terms[next].gap === 'inside');
-      next++
-    ) {
-      whole += terms[next].key;
-    }
-    const lexicon = lexiconOf(term.language);
-    for (let from = 2; from <= whole.length - SHORTEST_SHARED_ENDING; from++) {
-      const ingredient = lexicon.word(term.key + whole.slice(from))?.ingredient;
-      if (!ingredient) continue;
-      term.ingredient = ingredient;
-      term.role = term.repair = undefined;
-      return;
+    const isBareMadeFood =
+      term.ingredient?.category === 'made' &&
+      lexiconOf(term.language).headFirst &&
+      terms[at + 1]?.role === 'and';
+    if ((term.hyphenated || isBareMadeFood) && isLink(terms[at + 1]) && terms[at + 2]) {
+      const next = wholeWord(terms, at + 2, 1);
+      borrow(term, next, (cut) => term.key + next.slice(cut));
+    } else if (term.gap === 'elided' && at > 1 && isConjunction(terms[at - 1])) {
+      const previous = wholeWord(terms, at - 2, -1);
+      borrow(term, previous, (cut) => previous.slice(0, -cut) + term.key);
     }
   });
 }

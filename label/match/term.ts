@@ -1,7 +1,9 @@
 import type { Meaning } from '@/dictionary/meaning';
 import type { Ingredient, Role } from '@/dictionary/types';
+import { lastOf } from '../lastOf';
 import type { Token } from '../text/tokens';
 
+const FIRST_IDEOGRAPH = '\u3040';
 const EVERYDAY_KINDS = ['dairy', 'egg', 'bee'];
 const EVERYDAY_IDS = ['beef', 'pork', 'chicken', 'lard', 'fish', 'tuna', 'ham', 'bacon'];
 
@@ -50,9 +52,16 @@ export function isHead(term: Term): term is IngredientTerm {
   return term.ingredient !== undefined && (term.role === undefined || term.ingredient.origin === 'animal');
 }
 
-/** Stray letters are specks and logos more often than words. */
+/** Words that only tell prose from a list. Inside a list they are as strange as any other. */
+export function isProseRole(role: Role | undefined): boolean {
+  return role === 'tips' || role === 'addresses';
+}
+
+/** Stray letters are specks and logos more often than words, unless each is a word or a syllable. */
 export function isUnknown(term: Term): boolean {
-  return term.kind === 'word' && !term.ingredient && !term.role && term.key.length > 2;
+  if (term.kind !== 'word' || term.ingredient) return false;
+  if (term.role) return isProseRole(term.role);
+  return term.key.length > 2 || term.key >= FIRST_IDEOGRAPH;
 }
 
 /** Milk, egg, honey and the common meats turn up in any list, so a short word near one is likely to be it. */
@@ -69,6 +78,36 @@ export function isConjunction(term: Term): boolean {
   return term.kind === 'and' || term.role === 'and';
 }
 
+/** A weight or a volume, as opposed to a percentage. */
+export function isWeight({ kind, key }: Term): boolean {
+  return kind === 'quantity' && !key.endsWith('%');
+}
+
 export function isAmount(term: Term): boolean {
   return term.kind === 'quantity' || term.kind === 'number' || term.role === 'amounts';
+}
+
+/** `min. 30%`, `Vit. C`, `z.B.` */
+export function endsAbbreviation(before: Term | undefined): boolean {
+  if (!before || before.kind !== 'word' || before.ingredient?.category === 'animal') return false;
+  return before.key.length <= 3 ? before.role === 'amounts' || before.role === 'vitamin' : false;
+}
+
+export function hasComma(terms: Term[]): boolean {
+  return terms.some(({ kind }) => kind === 'comma');
+}
+
+/** Read as written, or through a known confusion: no guess. */
+export function isCertain({ repair }: Term): boolean {
+  return repair === undefined || repair.certainty === 'confusion';
+}
+
+/** Whether the words break off where a sentence cannot end. */
+export function breaksOff(terms: Term[]): boolean {
+  const last = lastOf(terms);
+  return ['comma', 'colon', 'open'].includes(last.kind) || isConjunction(last) || last.role === 'links';
+}
+
+export function isSureAnimal(term: Term): boolean {
+  return isAnimal(term) && isCertain(term);
 }

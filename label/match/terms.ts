@@ -1,12 +1,26 @@
+import { lexiconOf } from '@/dictionary/lexicon';
+import type { Role } from '@/dictionary/types';
 import type { Token } from '../text/tokens';
 import { readAdditiveNumbers } from './additives';
 import { matchPhrases } from './phrases';
 import { repairWord } from './repair';
-import { readSuspendedCompounds, readVitaminCodes } from './shorthand';
+import { readSharedPieces, readVitaminCodes } from './shorthand';
 import type { Term } from './term';
+
+const UNFINISHED: (Role | undefined)[] = ['links', 'from'];
+
+/** A line that ends in `of` or `de` has wrapped, even in a list of one item a line. */
+function rejoinWrappedRows(tokens: Token[]): void {
+  tokens.forEach((token, at) => {
+    if (token.gap !== 'row') return;
+    const { key, language } = tokens[at - 1];
+    if (key.length > 1 && UNFINISHED.includes(lexiconOf(language).exact(key)?.role)) token.gap = 'line';
+  });
+}
 
 /** Matches tokens to the dictionary: as written first, then again with the unknown words repaired. */
 export function matchTerms(tokens: Token[]): Term[] {
+  rejoinWrappedRows(tokens);
   const repairs = new Map<number, Token[]>();
   let terms = matchPhrases(tokens, (at) => {
     const repaired = repairWord(tokens, at);
@@ -15,6 +29,6 @@ export function matchTerms(tokens: Token[]): Term[] {
   if (repairs.size > 0) terms = matchPhrases(tokens.flatMap((token, at) => repairs.get(at) ?? token));
   terms = readAdditiveNumbers(terms);
   readVitaminCodes(terms);
-  readSuspendedCompounds(terms);
+  readSharedPieces(terms);
   return terms;
 }

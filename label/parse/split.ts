@@ -1,6 +1,15 @@
 import { lexiconOf } from '@/dictionary/lexicon';
-import { formsImitation, namesCheeseFlavour, takesSource } from '../judge/pairs';
-import { hasRole, isConjunction, isHead, isUnknown, type IngredientTerm, type Term } from '../match/term';
+import { lastOf } from '../lastOf';
+import { formsImitation, namesCheeseFlavour, takesSource } from '../match/pairs';
+import {
+  hasRole,
+  isConjunction,
+  isHead,
+  isSureAnimal,
+  isUnknown,
+  type IngredientTerm,
+  type Term,
+} from '../match/term';
 import { startsLine } from '../text/tokens';
 
 const isForm = (term: Term) => term.ingredient?.category === 'form' || term.ingredient?.sources === 'any';
@@ -11,6 +20,7 @@ const MOST_FOODS_IN_A_NAME = 2;
 /** `natural and artificial flavours` and `vegetable oils and fats` are one item each. */
 function sharesWords(left: Term[], right: Term[]): boolean {
   if (!left.some(isContent) || !right.some(isContent)) return true;
+  if (lastOf(left).role === 'places' && right.slice(1).every(({ role }) => role === 'places')) return true;
   if (hasRole(left, 'without')) return !hasRole(right, 'modifiers');
   const isBareForm = (part: Term[]) =>
     part.every((term) => isForm(term) || !isContent(term)) && !part.some(hasSource);
@@ -25,12 +35,12 @@ function splitAtConjunctions(terms: Term[]): Term[][] {
   for (const term of terms) {
     const splits =
       term.gap !== 'inside' && (isConjunction(term) || term.role === 'with' || term.role === 'contains');
-    if (splits && parts[parts.length - 1].length > 0) parts.push([]);
-    parts[parts.length - 1].push(term);
+    if (splits && lastOf(parts).length > 0) parts.push([]);
+    lastOf(parts).push(term);
   }
   const items = [parts[0]];
   for (const part of parts.slice(1)) {
-    const left = items[items.length - 1];
+    const left = lastOf(items);
     const isJoined = isConjunction(part[0])
       ? sharesWords(left, part)
       : !part.some(isContent) || !left.some(isContent);
@@ -51,12 +61,25 @@ function isPair(first: IngredientTerm, second: IngredientTerm): boolean {
   );
 }
 
+/** An animal word does not make one name with salt or with a name that is complete: `cocoa butter milk powder`. */
+function isLostComma(first: Term, following: Term, second: Term): boolean {
+  const isWholeName = ({ ingredient, key, start, end }: Term) =>
+    ingredient?.origin === 'plant' && (ingredient.category === 'substance' || end - start > key.length);
+  if (following.role !== undefined && following.role !== 'modifiers') return false;
+  return (
+    (isWholeName(first) && isSureAnimal(second)) ||
+    (isSureAnimal(first) && isWholeName(second) && following === second)
+  );
+}
+
 /** Whether two foods with no separator between them are two items, the comma being lost. */
 function standApart(terms: Term[], from: number, to: number, foods: number): boolean {
   const [first, second] = [terms[from], terms[to]];
   const between = terms.slice(from + 1, to + 1);
   if (between.every(({ gap }) => gap === 'inside') || hasRole(between, 'without')) return false;
   if (isHead(first) && isHead(second) && isPair(first, second)) return false;
+  if (!hasRole(terms, 'vegan') && !hasRole(terms, 'imitation') && isLostComma(first, between[0], second))
+    return true;
   const isLinked = between.some(
     ({ role }) => role === 'links' || role === 'from' || role === 'free' || role === 'likeness',
   );

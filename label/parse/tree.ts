@@ -1,6 +1,6 @@
-import { endsAbbreviation } from '../locate/clauses';
-import { hasRole, type Term } from '../match/term';
-import { closingBrackets } from './brackets';
+import { lastOf } from '../lastOf';
+import { closingBrackets } from '../match/brackets';
+import { endsAbbreviation, hasRole, type Term } from '../match/term';
 import { splitItems } from './split';
 
 /** One item's words, with what follows it in brackets or after a colon. */
@@ -37,20 +37,19 @@ function colonGoesOn(frame: Frame, terms: Term[], commaAt: number): boolean {
   return next.some(isAdditive) && !hasRole(next, 'classes');
 }
 
-/** `stabilisers - E415` */
-function isDashAfterClass(terms: Term[], at: number): boolean {
-  return (
-    '-–—'.includes(terms[at].key) &&
-    terms[at - 1]?.role === 'classes' &&
-    isAdditive(terms[at + 1] ?? terms[at])
-  );
+/** A dash that stands for a colon: `stabilisers - E415`, `(E322 - soya)`. */
+function introducesDetail(terms: Term[], at: number): boolean {
+  const [before, dash, after] = [terms[at - 1], terms[at], terms[at + 1]];
+  if (!'-–—'.includes(dash.key) || !before || !after) return false;
+  if (before.role === 'classes') return isAdditive(after);
+  return terms[at - 2]?.kind === 'open' && terms[at + 2]?.kind === 'close' && isAdditive(before);
 }
 
 export function parseList(terms: Term[]): Node[] {
   const closers = closingBrackets(terms);
   const root: Group = { nodes: [], closer: undefined, kind: 'bracket' };
   const stack: Frame[] = [{ group: root, endsAt: terms.length, owner: undefined }];
-  const top = () => stack[stack.length - 1];
+  const top = () => lastOf(stack);
   let words: Term[] = [];
   /** The item that a bracket here would belong to. */
   let last: Node | undefined;
@@ -85,7 +84,7 @@ export function parseList(terms: Term[]): Node[] {
       if (term.kind === 'word') closeWhile(isFilled);
     }
     if (term.kind === 'open') open('bracket', closers.get(at));
-    else if (term.kind === 'colon' || isDashAfterClass(terms, at)) open('colon', undefined);
+    else if (term.kind === 'colon' || introducesDetail(terms, at)) open('colon', undefined);
     else if (term.kind === 'comma') {
       closeWhile((frame) => frame.group.kind === 'colon' && !colonGoesOn(frame, terms, at));
     } else if (term.kind === 'stop') {

@@ -5,6 +5,8 @@ import { startsLine, type Token } from './tokens';
 /** What a change of language costs, counted in words that the language does not know. */
 const SWITCH_COST = { betweenSentences: 1.6, betweenItems: 3.2, withinItem: 4.5 };
 const SHORT_WORD_WEIGHT = 0.4;
+/** Breaks a tie towards the animal: `arroz, peru, sal` is Portuguese turkey, not a Spanish country. */
+const MISSED_ANIMAL_WEIGHT = 0.1;
 
 function switchCostAt(token: Token): number {
   if (token.kind === 'stop' || token.gap === 'block') return SWITCH_COST.betweenSentences;
@@ -34,6 +36,7 @@ export function assignLanguages(tokens: Token[]): void {
     const from = cheapest(costs);
     const viaSwitch = costs[from] + switchCost;
     const weight = token.key.length > 2 ? 1 : SHORT_WORD_WEIGHT;
+    const asAnimal = speakers >> LANGUAGES.length;
     let switched = 0;
     for (let language = 0; language < costs.length; language++) {
       if (viaSwitch < costs[language]) {
@@ -41,6 +44,7 @@ export function assignLanguages(tokens: Token[]): void {
         switched |= 1 << language;
       }
       if (!(speakers & (1 << language))) costs[language] += weight;
+      else if (asAnimal && !(asAnimal & (1 << language))) costs[language] += MISSED_ANIMAL_WEIGHT;
     }
     steps.push({ from, switched, startsAt });
     switchCost = Infinity;

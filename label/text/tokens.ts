@@ -1,12 +1,16 @@
 import { fold } from '@/dictionary/fold';
 import type { Language } from '@/dictionary/types';
 import type { Range } from '../types';
+import { undoLookalikes } from './lookalikes';
 
 export type TokenKind =
   'word' | 'number' | 'quantity' | 'comma' | 'stop' | 'colon' | 'open' | 'close' | 'and' | 'mark';
 
-/** What lies before a token. `row` is a line break in a list of one item a line; `inside` is within one word. */
-export type Gap = 'inside' | 'none' | 'space' | 'line' | 'row' | 'block';
+/**
+ * What lies before a token. `row` is a line break in a list of one item a line, `inside` is within one word, and
+ * `elided` is the hyphen of `Kakaomasse und -butter`.
+ */
+export type Gap = 'inside' | 'none' | 'space' | 'elided' | 'line' | 'row' | 'block';
 
 export interface Repair {
   word: string;
@@ -45,6 +49,7 @@ const FEWEST_ROWS = 3;
 function gapOf(between: string): Gap {
   if (between === '') return 'none';
   if (between === ' ') return 'space';
+  if (between === ' -') return 'elided';
   const firstBreak = between.indexOf('\n');
   if (firstBreak < 0) return /\s/.test(between) ? 'space' : 'none';
   return between.includes('\n', firstBreak + 1) ? 'block' : 'line';
@@ -73,7 +78,8 @@ function markRows(tokens: Token[]): void {
   closeRun();
 }
 
-export function tokenise(text: string): Token[] {
+export function tokenise(written: string): Token[] {
+  const text = undoLookalikes(written);
   const tokens: Token[] = [];
   let end = 0;
   TOKEN.lastIndex = 0;

@@ -1,4 +1,5 @@
-import { isAnimal, isConjunction, isUnknown, type Term } from '../match/term';
+import { isAmount, isAnimal, isCertain, isConjunction, isUnknown, type Term } from './term';
+import { startsLine } from '../text/tokens';
 
 const isDeniable = (term: Term) =>
   term.ingredient !== undefined ||
@@ -13,7 +14,8 @@ function deniedAfter(terms: Term[], opener: number): number[] {
   let isQualified = false;
   for (let at = opener + 1; at < terms.length; at++) {
     const term = terms[at];
-    if (term.gap === 'row' || term.gap === 'block') break;
+    // `No 1 honey` denies nothing.
+    if (term.gap === 'row' || term.gap === 'block' || isAmount(term)) break;
     if (!isDeniable(term)) {
       isQualified ||= term.role === 'modifiers';
       continue;
@@ -28,14 +30,20 @@ function deniedAfter(terms: Term[], opener: number): number[] {
   return denied;
 }
 
+/** A line such as `FREE RECIPE INSIDE` below the last item. */
+function opensOtherText(terms: Term[], at: number): boolean {
+  const [word, next] = [terms[at], terms[at + 1]];
+  return word.gap === 'row' || (startsLine(word) && next !== undefined && isUnknown(next));
+}
+
 /** Leaves out what a label says is absent: the lactose of `lactose-free milk` and of `mleko bez laktozy`. */
 export function withoutNegated(terms: Term[]): Term[] {
   if (!terms.some(({ role }) => role === 'without' || role === 'free')) return terms;
   const denied = new Set<number>();
   terms.forEach((term, at) => {
-    if (term.repair && term.repair.certainty !== 'confusion') return;
+    if (!isCertain(term)) return;
     if (term.role === 'without') for (const index of deniedAfter(terms, at)) denied.add(index);
-    if (term.role === 'free' && term.gap !== 'row') denied.add(at - 1);
+    if (term.role === 'free' && !opensOtherText(terms, at)) denied.add(at - 1);
   });
   return terms.filter((_, at) => !denied.has(at));
 }

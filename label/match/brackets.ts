@@ -1,4 +1,4 @@
-import type { Term } from '../match/term';
+import type { Term } from './term';
 
 /** From each opening bracket's index to its closing one's. Recognisers lose brackets, so some have none. */
 export function closingBrackets(terms: Term[]): Map<number, number> {

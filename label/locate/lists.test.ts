@@ -1,0 +1,88 @@
+import { line, pageOf, SPACING } from '@/test/pages';
+import { readLabel } from '..';
+import { arrangePage } from '../layout/arrange';
+
+const reds = (text) =>
+  readLabel({ text })
+    .items.filter(({ status }) => status === 'red')
+    .map(({ rawText }) => rawText);
+
+describe('an animal food that is in the product is found', () => {
+  test.each([
+    ['in a sentence on its making', 'Ingredients: potatoes, salt. Fried in beef dripping.', 'beef dripping'],
+    ['after a verb that is unknown', 'Ingredients: flour, water. Anointed with butter.', 'butter'],
+    ['in French', "Ingrédients : farine, eau, sel. Doré à l'œuf.", 'œuf'],
+    ['in a remark', 'Ingredients: cocoa, sugar. Milk solids 14% minimum.', 'Milk solids'],
+    ['in a numbered list', 'Ingredients: 1. Sugar 2. Cocoa 3. Milk 4. Salt', 'Milk'],
+    ['after traces in mid-list', 'sugar, cocoa, may contain nuts, milk powder, salt', 'milk powder'],
+    ['after an item that looks like traces', 'rice, sugar, trace of salt, milk', 'milk'],
+    ['after an item that looks like a table', 'Ingredients: oats, carbohydrate blend, whey', 'whey'],
+    ['after other text in mid-list', 'Ingredients: sugar, oats,\nNet wt 200 g\nwhey, salt.', 'whey'],
+    ['in a later part', 'Ingredients: oats, salt. Store in a cool place. Topping: honey, sesame.', 'honey'],
+    ['before a word that looks like a heading', 'oats, honey, dried ingredients sugar', 'honey'],
+  ])('%s', (_, text, animal) => {
+    expect(reds(text).join(' | ')).toContain(animal);
+  });
+});
+
+describe('an animal food that is only spoken of is no item', () => {
+  test.each([
+    'Ingredients: oats, salt. Ideal with meat, fish and eggs.',
+    'Ingredients: oats, salt. Just add milk.',
+    'Ingredients: oats, salt\nGreat with yogurt',
+    'Ingredients: oats, salt. Milk and egg may be present.',
+    'Ingredients: oats, salt\nMade in the UK for Northfield Ltd, 12 Mill Lane, Leeds.',
+    'Ingrédients : avoine, sel. Idéal pour accompagner viandes et poissons.',
+    'Ingrédients : sucre, pectine\nFabriqué en France par une conserverie,\n35000 Rennes.',
+    'Zutaten: Zucker, Mehl, Salz. Mit 500 ml Milch verrühren.',
+    'Ingredienti: farina, sale.\n\nPreparati con cura, secondo la ricetta\ndella tradizione, per la colazione.',
+    'Składniki: mąka, sól. Idealny do mięs i ryb.',
+  ])('%j', (text) => {
+    expect(readLabel({ text }).rating).toBe('vegan');
+  });
+});
+
+test('a remark does not repeat what the list has', () => {
+  expect(reds('Ingredients: sugar, whey, cocoa. Milk solids 14% minimum.')).toEqual(['whey']);
+});
+
+test('of two translations, the one with its heading is shown', () => {
+  const { items } = readLabel({
+    text: 'sucre, eau, sel, pectine. Ingredients: plums, sugar, water, salt, pectin.',
+  });
+  expect(items.map(({ rawText }) => rawText)).toEqual(['plums', 'sugar', 'water', 'salt', 'pectin']);
+});
+
+test.each([
+  ['a pack front', 'MORNING MILL 500 g\nOAT FLOUR\nFARINE D’AVOINE\nHAFERMEHL\nGLUTEN FREE'],
+  [
+    'a recipe',
+    'For four: 200 g rice, 2 onions, 100 g cheese, oil, salt\nCook the rice for 10 minutes. Eat it hot.',
+  ],
+])('%s is no list', (_, text) => {
+  expect(readLabel({ text })).toBeNull();
+});
+
+describe('on a photo', () => {
+  const photographed = (text) =>
+    readLabel(
+      arrangePage(pageOf(text.split('\n').map((words, row) => line(words, 300, 300 + row * SPACING)))),
+    );
+
+  test.each([
+    ['sugar, whey, salt', 'not_vegan'],
+    ['flour, lecithin', 'possibly'],
+    ['Ingredients: almonds.', 'vegan'],
+  ])('%j is %s', (text, rating) => {
+    expect(photographed(text).rating).toBe(rating);
+  });
+
+  test.each([
+    'Tomato & Basil',
+    'Sea Salt, Black Pepper\nand Vinegar',
+    'Made from\n100% oats',
+    'Contains: soya, wheat.',
+  ])('%j is no list', (text) => {
+    expect(photographed(text)).toBeNull();
+  });
+});
