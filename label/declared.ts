@@ -1,10 +1,7 @@
-import { withoutNegated } from './judge/negation';
+import { withoutNegated } from './match/negation';
 import { locate } from './locate/lists';
 import { isHead, type Term } from './match/term';
 import { matchTerms } from './match/terms';
-import { applyCorrections } from './text/corrections';
-import { assignLanguages } from './text/languages';
-import { tokenise } from './text/tokens';
 import type { Correction, LabelText } from './types';
 
 /** The words from each `contains` inside a list to the end of its bracket. */
@@ -21,9 +18,7 @@ function warningsIn(terms: Term[]): Term[] {
  * A reading leaves out the plants among them, since they are no items and cannot change a rating.
  */
 export function declaredIds({ text, photo }: LabelText, corrections: Correction[]): string[] {
-  const tokens = applyCorrections(tokenise(text), corrections);
-  assignLanguages(tokens);
-  const { lists, allergenStatements } = locate(matchTerms(tokens), photo !== undefined);
+  const { lists, allergenStatements } = locate(matchTerms(text, corrections), photo !== undefined);
   return [...lists.map(({ terms }) => warningsIn(terms)), ...allergenStatements]
     .flatMap(withoutNegated)
     .filter(isHead)

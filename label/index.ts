@@ -12,9 +12,7 @@ import { isHead, type Term } from './match/term';
 import { matchTerms } from './match/terms';
 import { parseList } from './parse/tree';
 import { countStatuses, rate } from './rate';
-import { applyCorrections, overlaps } from './text/corrections';
-import { assignLanguages } from './text/languages';
-import { tokenise } from './text/tokens';
+import { overlaps } from './text/corrections';
 import { mergeTranslations, newWarnings, revealedBy, type JudgedList } from './translations';
 import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
 
@@ -74,9 +72,8 @@ function spanOf({ terms, items, headed, endedByStatement }: JudgedList) {
 export function readLabel(label: LabelText, corrections: Correction[] = []): Reading | null {
   const { text, photo } = label;
   if (text.length > MAX_TEXT_LENGTH) throw new TextTooLongError();
-  const tokens = applyCorrections(tokenise(text), corrections);
-  assignLanguages(tokens);
-  const terms = matchTerms(tokens);
+
+  const terms = matchTerms(text, corrections);
   const located = locate(terms, photo !== undefined);
 
   const context: Context = {

@@ -40,8 +40,8 @@ tips: >
   great | ideal | perfect | delicious | tasty | lovely | wonderful | excellent | fantastic | best with | best served | good with |
   goes well | pairs well | pair with | try | serve | served | add | just add | simply add | stir | mix with | top with | sprinkle |
   spread on | pour | drizzle over | dip into | use as | use in | use on | use instead | instead of | in place of | alternative to |
-  you will need | you'll need | you need | recipe idea | why not | accompaniment | accompany | not to be used | tested on | minutes |
-  preheat | bring to the boil | serves | cook the
+  you will need | you'll need | you need | recipe idea | accompaniment | accompany | not to be used | tested on | minutes | preheat |
+  bring to the boil | serves | cook the
 addresses: >
   ltd | limited | inc | llc | plc | pty | pvt | corp | corporation | company | lane | street | road | avenue | boulevard |
   industrial estate | business park | po box

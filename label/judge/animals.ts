@@ -55,7 +55,7 @@ function qualifies(terms: Term[], marker: Term, foodAt: number, side: Side): boo
   if (Math.sign(markerAt - foodAt) !== side) return false;
   const isOtherFood = (term: Term) =>
     isHead(term) &&
-    !isAnimal(term) &&
+    term.ingredient.origin !== 'animal' &&
     term.ingredient.category !== 'crop' &&
     term.ingredient.id !== 'flavouring';
   return !terms.slice(Math.min(markerAt, foodAt), Math.max(markerAt, foodAt)).some(isOtherFood);

@@ -37,8 +37,11 @@ function listsParts(parts: Judged[], groups: Group[]): boolean {
 function showsImitation(parts: Judged[], [{ closer, nodes }]: Group[]): boolean {
   if (!closer || nodes.length < FEWEST_PARTS_OF_A_RECIPE || parts.some(({ status }) => status === 'red'))
     return false;
-  const base = parts.find(({ ingredient }) => ingredient?.id !== 'water')?.ingredient;
-  return (base !== undefined && isImitationBase(base)) || parts.some(({ terms }) => hasRole(terms, 'vegan'));
+  const base = parts.find(({ ingredient }) => ingredient?.id !== 'water')?.heads ?? [];
+  return (
+    base.some(({ ingredient }) => isImitationBase(ingredient)) ||
+    parts.some(({ terms }) => hasRole(terms, 'vegan'))
+  );
 }
 
 function givesSource(food: Ingredient, part: Judged): boolean {

@@ -93,7 +93,11 @@ export function cutClauses(terms: Term[]): Clause[] {
   let openUntil: number[] = [];
   const begin = (kind: ClauseKind, start: Clause['start']) => {
     if (current.terms.length > 0) clauses.push(current);
-    current = { kind, terms: [], start: current.terms.length > 0 ? start : current.start };
+    current = {
+      kind,
+      terms: [],
+      start: current.terms.length > 0 || start === 'block' ? start : current.start,
+    };
     openUntil = [];
   };
 

@@ -57,7 +57,7 @@ test.each([
   ['a pack front', 'MORNING MILL 500 g\nOAT FLOUR\nFARINE D’AVOINE\nHAFERMEHL\nGLUTEN FREE'],
   [
     'a recipe',
-    'For four: 200 g rice, 2 onions, 100 g cheese, oil, salt\nCook the rice for 10 minutes. Eat it hot.',
+    'For four: 200 g rice, 2 onions, 100 g cheese, 20 ml oil, salt\nCook the rice for 10 minutes. Eat it hot.',
   ],
 ])('%s is no list', (_, text) => {
   expect(readLabel({ text })).toBeNull();

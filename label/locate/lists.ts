@@ -124,7 +124,7 @@ class Locator {
     // It may be the start of a list instead: `oats, honey, dried ingredients`.
     if (isTitle && hasComma(terms) && evidence.others === 0)
       this.found.remarks.push(...segmentsOf(terms).filter((segment) => segment.some(isSureAnimal)));
-    if (isLeadIn || isTitle || (terms.length < around.termCount && isRecipe(terms))) return;
+    if (isLeadIn || isTitle || (!open && isRecipe(clause, next))) return;
     if (terms.length < around.termCount && isAboutOtherFood(terms)) return this.searchOtherText(terms);
 
     const isListed = open
@@ -167,7 +167,7 @@ export function locate(terms: Term[], isPhoto: boolean): Located {
     termCount: terms.length,
     hasHeading: clauses.some(({ kind }) => kind === 'heading'),
     hasOtherText: clauses.some(
-      (clause) => ['nutrition', 'other'].includes(clause.kind) || isRecipe(clause.terms),
+      (clause, at) => ['nutrition', 'other'].includes(clause.kind) || isRecipe(clause, clauses[at + 1]),
     ),
     firstClause: clauses[0],
   });

@@ -2,6 +2,7 @@ import { isAllergen } from '@/dictionary/lexicon';
 import { lastOf } from '../lastOf';
 import { withoutNegated } from '../match/negation';
 import { hasComma, hasRole, isAnimal, isHead, isUnknown, isWeight, type Term } from '../match/term';
+import type { Clause } from './clauses';
 import { namesSubstance, segmentsOf, weigh } from './evidence';
 
 const MEASURES_OF_A_RECIPE = 3;
@@ -35,9 +36,9 @@ export function isAddress(terms: Term[]): boolean {
 }
 
 /** A recipe lists foods as a label does, but after their measures, and with instructions. */
-export function isRecipe(terms: Term[]): boolean {
+export function isRecipe({ terms }: Clause, next: Clause | undefined): boolean {
   const measured = segmentsOf(terms).filter(([first]) => isWeight(first) || first.kind === 'number');
-  return measured.length >= MEASURES_OF_A_RECIPE && hasRole(terms, 'tips');
+  return measured.length >= MEASURES_OF_A_RECIPE && hasRole([...terms, ...(next?.terms ?? [])], 'tips');
 }
 
 /** Whether a sentence names foods without saying that they are in the product. */

@@ -1,6 +1,9 @@
 import { lexiconOf } from '@/dictionary/lexicon';
 import type { Role } from '@/dictionary/types';
-import type { Token } from '../text/tokens';
+import { applyCorrections } from '../text/corrections';
+import { assignLanguages } from '../text/languages';
+import { tokenise, type Token } from '../text/tokens';
+import type { Correction } from '../types';
 import { readAdditiveNumbers } from './additives';
 import { matchPhrases } from './phrases';
 import { repairWord } from './repair';
@@ -18,8 +21,10 @@ function rejoinWrappedRows(tokens: Token[]): void {
   });
 }
 
-/** Matches tokens to the dictionary: as written first, then again with the unknown words repaired. */
-export function matchTerms(tokens: Token[]): Term[] {
+/** Matches a text to the dictionary: as written first, then again with the unknown words repaired. */
+export function matchTerms(text: string, corrections: Correction[]): Term[] {
+  const tokens = applyCorrections(tokenise(text), corrections);
+  assignLanguages(tokens);
   rejoinWrappedRows(tokens);
   const repairs = new Map<number, Token[]>();
   let terms = matchPhrases(tokens, (at) => {
