@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, test } from './support/app';
 import { marksOnTheirWords } from './support/marks';
@@ -5,12 +6,23 @@ import { storedPhotos } from './support/storage';
 
 const LIST = ['Ingredients: sugar, whey, salt.'];
 
+/** A small PNG whose header claims a huge square. */
+function claimingSize(png, edge) {
+  for (const at of [16, 20]) png.writeUInt32BE(edge, at);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
 const USABLE = {
   'a JPEG turned by its EXIF': [
     'jpeg',
     (image) => sharp(image).rotate(270).withMetadata({ orientation: 6 }).jpeg(),
   ],
-  'a WebP': ['webp', (image) => sharp(image).webp()],
+  'an animated WebP': [
+    'webp',
+    async (image) =>
+      sharp([image, await sharp(image).flip().toBuffer()], { join: { animated: true } }).webp(),
+  ],
   'a PNG with a transparent ground': [
     'png',
     async (image) => {
@@ -56,7 +68,7 @@ test('a tiny crop of one line is read', async ({ app, page }) => {
   await expect(page.getByTestId('rating')).toHaveText('Not vegan');
 });
 
-test('a corrupt, empty, oversized or non-image file cannot be used, and nothing is saved', async ({
+test('a corrupt, empty, truncated, oversized or non-image file cannot be used, and nothing is saved', async ({
   app,
   page,
 }) => {
@@ -65,6 +77,8 @@ test('a corrupt, empty, oversized or non-image file cannot be used, and nothing 
   const files = [
     [Buffer.from('not a picture'), 'image/jpeg'],
     [Buffer.alloc(0), 'image/png'],
+    [image.subarray(0, image.length * 0.7), 'image/jpeg'],
+    [claimingSize(await sharp(image).png().toBuffer(), 20_000), 'image/png'],
     [Buffer.concat([image, Buffer.alloc(20 * 1024 * 1024)]), 'image/jpeg'],
     [Buffer.from('Ingredients: whey'), 'text/plain'],
   ];

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { PreparedPhoto } from '../recognition/types';
 import { checkPhotoSize, JPEG_QUALITY, planPhoto, refuseUndecodable } from './plan';
+import { isTruncated } from './truncation';
 import { UnusableImageError, type PhotoSource, type Size } from './types';
 
 /** Android scales from the four nearest pixels, which breaks thin print unless no step shrinks by more than half. */
@@ -12,7 +13,9 @@ function halvings(fromWidth: number, size: Size): Size[] {
 
 /** Turns a photo upright, crops and scales it, and always encodes it anew, which drops its GPS data. */
 export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> {
-  checkPhotoSize(source, new File(source.uri).size);
+  const file = new File(source.uri);
+  checkPhotoSize(source, file.size);
+  if (isTruncated(await file.bytes().catch(refuseUndecodable))) refuseUndecodable();
 
   // Bitmaps live outside the JavaScript heap, where the collector would be slow to free them.
   const held: { release(): void }[] = [];
