@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createQueue } from '../queue';
 import generated from './migrations/migrations';
 
@@ -41,23 +41,30 @@ async function open(): Promise<SqliteRemoteDatabase> {
   });
 }
 
-export type WithDatabase = <T>(work: (db: SqliteRemoteDatabase) => PromiseLike<T>) => Promise<T>;
-
 /**
  * Opens on first use, and tries again after a failure. Work runs in turn, since a statement sent
  * during another's transaction would become part of it.
  */
-export function createDatabase(): WithDatabase {
+export function createDatabase() {
   const inTurn = createQueue();
   let db: SqliteRemoteDatabase | undefined;
-  return (work) =>
-    inTurn(async () => {
-      db ??= await open();
-      try {
-        return await work(db);
-      } catch (error) {
-        // Drizzle's message quotes the parameters, which hold the label's text.
-        throw error instanceof DrizzleQueryError ? error.cause : error;
-      }
-    });
+  return {
+    withDatabase: <T>(work: (db: SqliteRemoteDatabase) => PromiseLike<T>): Promise<T> =>
+      inTurn(async () => {
+        db ??= await open();
+        try {
+          return await work(db);
+        } catch (error) {
+          // Drizzle's message quotes the parameters, which hold the label's text.
+          throw error instanceof DrizzleQueryError ? error.cause : error;
+        }
+      }),
+
+    /** Only for a user who asks to delete everything, and who has no other way out of a damaged file. */
+    deleteIfUnopenable: () =>
+      inTurn(async () => {
+        db ??= await open().catch(() => undefined);
+        if (!db) await deleteDatabaseAsync(DATABASE_NAME);
+      }),
+  };
 }

@@ -19,7 +19,7 @@ async function insertItems(db: Pick<SqliteRemoteDatabase, 'insert'>, scanId: str
 }
 
 export function createScanRepository() {
-  const withDatabase = createDatabase();
+  const { withDatabase, deleteIfUnopenable } = createDatabase();
 
   return {
     /** Stores the scan and its items and, if `counted`, adds one to its day's usage: all or nothing. */
@@ -99,13 +99,15 @@ export function createScanRepository() {
       }),
 
     /** Removes every scan and all usage. */
-    clear: () =>
-      withDatabase((db) =>
+    async clear() {
+      await deleteIfUnopenable();
+      await withDatabase((db) =>
         db.transaction(async (tx) => {
           await tx.delete(scans);
           await tx.delete(usage);
         }),
-      ),
+      );
+    },
   };
 }
 

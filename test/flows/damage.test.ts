@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createScanRepository } from '@/services/storage';
 import { DATABASE_NAME } from '@/services/storage/database';
 import { launchApp, wait } from '../app';
 import { sqlite } from '../native/sqlite';
 import { setConnection } from '../network';
-import { press } from '../scanning';
+import { pick, press, storedTotals } from '../scanning';
 import { sampleScan } from '../scans';
 import { store } from '../store/simulator';
 
@@ -60,4 +61,23 @@ test('a scan whose stored row is damaged says so, and can still be deleted', asy
   await press('Delete Soup');
   await press('Delete');
   expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+});
+
+test('Delete all data is the way out of a database that cannot be opened', async () => {
+  await storeScan();
+  sqlite.file(DATABASE_NAME).pragma('user_version = 999');
+  await launchApp({ url: '/settings' });
+  await press('Delete all data');
+  await press('Delete everything');
+  expect(await storedTotals()).toEqual({ scans: 0, used: 0 });
+});
+
+test('a truncated photo is refused, though the phone would decode its upper part', async () => {
+  jest
+    .spyOn(File.prototype, 'bytes')
+    .mockResolvedValueOnce(Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 7));
+  await launchApp();
+  await pick(['Ingredients: sugar, rice, salt,']);
+  expect(screen.getByText("Image can't be used")).toBeOnTheScreen();
+  expect(await storedTotals()).toEqual({ scans: 0, used: 0 });
 });

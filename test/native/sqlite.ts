@@ -81,5 +81,6 @@ globalThis.expo.modules.ExpoSQLite = {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: '/mock/document/SQLite',
+  deleteDatabaseAsync: async (path) => void files.delete(path.split('/').pop()),
   ensureDatabasePathExistsAsync: async () => {},
 };
