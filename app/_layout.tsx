@@ -2,34 +2,43 @@ import '@/global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SessionUpkeep } from '@/components/account/SessionUpkeep';
 import { ErrorBoundary } from '@/components/crash/ErrorBoundary';
+import { OtherTabScreen } from '@/components/crash/OtherTabScreen';
 import { RootNavigator } from '@/components/RootNavigator';
+import { Upkeep } from '@/components/Upkeep';
 import { EntitlementProvider } from '@/context/EntitlementProvider';
 import { QueryProvider } from '@/context/QueryProvider';
 import { ScanSessionProvider } from '@/context/ScanSessionProvider';
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { ToastProvider } from '@/context/ToastProvider';
+import { useSoleTab } from '@/hooks/useSoleTab';
 import { i18n } from '@/i18n';
 
 void preventAutoHideAsync();
 
 export default function RootLayout() {
+  const tab = useSoleTab();
+  if (tab.status === 'asking') return null;
   return (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
-        <ServicesProvider>
+        {/* The key drops what was read while another tab could still change it. */}
+        <ServicesProvider key={tab.status}>
           <QueryProvider>
-            <ToastProvider>
-              <EntitlementProvider>
-                <SessionUpkeep />
-                <ErrorBoundary>
-                  <ScanSessionProvider>
-                    <RootNavigator />
-                  </ScanSessionProvider>
-                </ErrorBoundary>
-              </EntitlementProvider>
-            </ToastProvider>
+            {tab.status === 'elsewhere' ? (
+              <OtherTabScreen onMoveHere={tab.moveHere} />
+            ) : (
+              <ToastProvider>
+                <EntitlementProvider>
+                  <Upkeep />
+                  <ErrorBoundary>
+                    <ScanSessionProvider>
+                      <RootNavigator />
+                    </ScanSessionProvider>
+                  </ErrorBoundary>
+                </EntitlementProvider>
+              </ToastProvider>
+            )}
           </QueryProvider>
         </ServicesProvider>
       </I18nextProvider>

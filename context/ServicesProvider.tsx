@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useState, type PropsWithChildren } from 'react';
 import { reportError } from '@/services/crash-reports';
 import { createPhotoStore } from '@/services/photos';
 import { joinedWhileRunning } from '@/services/queue';
@@ -8,7 +8,6 @@ import { createSettingsStore } from '@/services/settings';
 import { createSharing } from '@/services/sharing';
 import { createScanRepository } from '@/services/storage';
 import { createSubscriptionService } from '@/services/subscription';
-import { sweep } from '@/services/sweep';
 
 function createServices() {
   const settings = createSettingsStore();
@@ -31,7 +30,6 @@ const ServicesContext = createContext<Services | null>(null);
 
 export function ServicesProvider({ children }: PropsWithChildren) {
   const [services] = useState(createServices);
-  useEffect(() => void sweep(services), [services]);
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 

@@ -1,7 +1,5 @@
-import { expect, test } from './support/app';
+import { expect, press, test } from './support/app';
 import { storedPhotos } from './support/storage';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('onboarding shows three panels, once', async ({ app, page }) => {
   await app.open('/', { onboardingDone: false });

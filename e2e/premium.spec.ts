@@ -1,7 +1,6 @@
-import { expect, test } from './support/app';
+import { button, expect, test } from './support/app';
 
 const WHEY = ['Ingredients: sugar, whey, salt.'];
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const badge = (page) => page.getByRole('button', { name: /scans? left today/ });
 const setScenario = (page, scenario) => page.evaluate((name) => setStoreScenario(name), scenario);
 

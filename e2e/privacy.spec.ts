@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { expect, press, test } from './support/app';
 
 const LABEL = ['Ingredients: sugar, whey, paprika.'];
 
@@ -33,7 +33,7 @@ test('the stored build is used only when the server is out of reach', async ({ a
   await expect(page.getByText('An older build')).toBeVisible();
 });
 
-test('no request carries a photo or its text, or goes to another host', async ({
+test('no request in a scan, a share or History carries a photo or its text, or goes to another host', async ({
   app,
   page,
   context,
@@ -46,6 +46,16 @@ test('no request carries a photo or its text, or goes to another host', async ({
   await app.open();
   await app.scan(LABEL);
   await expect(page.getByTestId('rating')).toHaveText('Not vegan');
+
+  await press(page, 'Share');
+  const download = page.waitForEvent('download');
+  await press(page, 'Share image and text');
+  await download;
+  await press(page, 'Back');
+  await press(page, 'History');
+  await expect(page.getByTestId('history-row').locator('img')).toHaveJSProperty('naturalWidth', 1200);
+  await page.getByLabel('Search by name').fill('paprika');
+  await expect(page.getByText('No scan has that name')).toBeVisible();
 
   const sent = requests.filter((request) => !/^(blob|data):/.test(request.url()));
   // The recogniser's workers are recorded too.

@@ -1,9 +1,7 @@
 import { guideIn, regionUnder } from '@/components/scan/guide';
-import { expect, test } from './support/app';
+import { button, expect, test } from './support/app';
 import { marksOnTheirWords } from './support/marks';
 import { storedPhotos } from './support/storage';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 2: a photographed list with whey is Not vegan, with whey boxed in red', async ({
   app,

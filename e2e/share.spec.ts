@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { expect, test } from './support/app';
+import { expect, press, test } from './support/app';
 
 const LIST = ['Ingredients: sugar, whey, rice,', 'lecithin, gelatine, salt.'];
 const SUMMARY = 'Rating: Not vegan. Red: whey, gelatine. Orange: lecithin.';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** How many pixels of the shared image are red where the preview has this rectangle. */
 async function redPixels(image, frame, mark) {

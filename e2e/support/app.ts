@@ -6,6 +6,9 @@ import { printLabel } from './labels';
 
 const QUIET_FLAGS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
 
+export const button = (page: Page, name) => page.getByRole('button', { name, exact: true });
+export const press = (page: Page, name) => button(page, name).click();
+
 /** Where a scan ends: on Result, or on a sheet that says what went wrong. */
 const scanOutcome = (page: Page) => page.getByTestId('rating-banner').or(page.getByRole('dialog'));
 

@@ -1,4 +1,10 @@
 export const crash = {
   title: 'Something went wrong',
   message: 'The app hit a problem. Your saved scans are safe.',
+  otherTab: {
+    title: 'Open in another tab',
+    message:
+      'The app runs in one tab at a time, so that every scan is saved. Close the other tab, or move it here.',
+    moveHere: 'Use this tab',
+  },
 } as const;

@@ -1,0 +1,9 @@
+import { useSessionUpkeep } from '@/hooks/useSession';
+import { useSweep } from '@/hooks/useSweep';
+
+/** The work of a launch. A component of its own, so that a change of session redraws nothing else. */
+export function Upkeep() {
+  useSweep();
+  useSessionUpkeep();
+  return null;
+}
