@@ -10,6 +10,7 @@ import { EntitlementProvider } from '@/context/EntitlementProvider';
 import { QueryProvider } from '@/context/QueryProvider';
 import { ScanSessionProvider } from '@/context/ScanSessionProvider';
 import { ServicesProvider } from '@/context/ServicesProvider';
+import { ThemeProvider } from '@/context/ThemeProvider';
 import { ToastProvider } from '@/context/ToastProvider';
 import { useSoleTab } from '@/hooks/useSoleTab';
 import { i18n } from '@/i18n';
@@ -25,20 +26,22 @@ export default function RootLayout() {
         {/* The key drops what was read while another tab could still change it. */}
         <ServicesProvider key={tab.status}>
           <QueryProvider>
-            {tab.status === 'elsewhere' ? (
-              <OtherTabScreen onMoveHere={tab.moveHere} />
-            ) : (
-              <ToastProvider>
-                <EntitlementProvider>
-                  <Upkeep />
-                  <ErrorBoundary>
-                    <ScanSessionProvider>
-                      <RootNavigator />
-                    </ScanSessionProvider>
-                  </ErrorBoundary>
-                </EntitlementProvider>
-              </ToastProvider>
-            )}
+            <ThemeProvider>
+              {tab.status === 'elsewhere' ? (
+                <OtherTabScreen onMoveHere={tab.moveHere} />
+              ) : (
+                <ToastProvider>
+                  <EntitlementProvider>
+                    <Upkeep />
+                    <ErrorBoundary>
+                      <ScanSessionProvider>
+                        <RootNavigator />
+                      </ScanSessionProvider>
+                    </ErrorBoundary>
+                  </EntitlementProvider>
+                </ToastProvider>
+              )}
+            </ThemeProvider>
           </QueryProvider>
         </ServicesProvider>
       </I18nextProvider>

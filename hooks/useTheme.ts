@@ -1,10 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { PALETTES, type Scheme } from '@/config/theme';
-import { useSettings } from './useSettings';
+import { useContext } from 'react';
+import { PALETTES } from '@/config/theme';
+import { SchemeContext } from '@/context/ThemeProvider';
 
 export function useTheme() {
-  const system: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { theme } = useSettings().settings;
-  const scheme = theme === 'system' ? system : theme;
+  const scheme = useContext(SchemeContext);
   return { scheme, colors: PALETTES[scheme] };
 }

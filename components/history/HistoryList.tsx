@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/context/ToastProvider';
 import { useDeleteScan } from '@/hooks/useDeleteScan';
@@ -8,6 +9,9 @@ import { HiddenScansRow } from '../premium/HiddenScansRow';
 import { HistoryRow } from './HistoryRow';
 import { NoRows } from './NoRows';
 
+/** In points: about one row. */
+const DRAW_AHEAD = 100;
+
 interface Props {
   scans: ReturnType<typeof useVisibleScans>;
   searching: boolean;
@@ -16,20 +20,30 @@ interface Props {
 export function HistoryList({ scans, searching }: Props) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const deletion = useDeleteScan();
   // The callbacks of `mutate` would tell only of the last of several quick deletions.
-  const remove = (scan: ScanSummary) =>
-    deletion.mutateAsync(scan).then(
-      () => showToast({ kind: 'success', message: t('history.deleted') }),
-      () => showToast({ kind: 'error', message: t('history.deleteFailed') }),
-    );
+  const { mutateAsync: deleteScan } = useDeleteScan();
+  // While this stays the same, typing in the search field redraws no row.
+  const renderRow = useCallback(
+    ({ item }: { item: ScanSummary }) => (
+      <HistoryRow
+        scan={item}
+        onDelete={() =>
+          deleteScan(item).then(
+            () => showToast({ kind: 'success', message: t('history.deleted') }),
+            () => showToast({ kind: 'error', message: t('history.deleteFailed') }),
+          )
+        }
+      />
+    ),
+    [deleteScan, showToast, t],
+  );
 
   return (
     <FlashList
       data={scans.data}
       keyExtractor={({ id }) => id}
-      // The key keeps a recycled cell from showing another scan as swiped.
-      renderItem={({ item }) => <HistoryRow key={item.id} scan={item} onDelete={() => remove(item)} />}
+      renderItem={renderRow}
+      drawDistance={DRAW_AHEAD}
       onEndReached={() => void scans.fetchNextPage({ cancelRefetch: false })}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,11 +17,19 @@ import { Thumbnail } from './Thumbnail';
 export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => void }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const [asking, setAsking] = useState(false);
+  const [askedId, setAskedId] = useState<string | null>(null);
+  const [swipeKey, setSwipeKey] = useState(0);
   // A browser ends a drag with a click, which must not open the scan.
   const swiped = useRef(false);
-  const date = t('result.date', { date: new Date(scan.createdAt) });
+  // Without `formatParams`, i18next builds and keeps a formatter for each date.
+  const date = t('result.date', { date: new Date(scan.createdAt), formatParams: { date: {} } });
   const name = scan.name ?? date;
+
+  // The list hands this row to other scans as it scrolls, and none may arrive with Delete uncovered.
+  useLayoutEffect(() => {
+    if (swiped.current) setSwipeKey((key) => key + 1);
+    swiped.current = false;
+  }, [scan.id]);
 
   function open() {
     if (!swiped.current) router.navigate({ pathname: '/result/[id]', params: { id: scan.id } });
@@ -30,6 +38,7 @@ export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: ()
   return (
     <Card testID="history-row" className="mb-3">
       <Swipeable
+        key={swipeKey}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => (swiped.current = true)}
         onSwipeableClose={() => (swiped.current = false)}
@@ -57,18 +66,18 @@ export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: ()
           <IconButton
             icon="trash-2"
             label={t('history.deleteNamed', { name })}
-            onPress={() => setAsking(true)}
+            onPress={() => setAskedId(scan.id)}
           />
         </View>
       </Swipeable>
-      {asking && (
+      {askedId === scan.id && (
         <ConfirmDialog
           title={t('history.confirm.title')}
           message={t('history.confirm.message', { name })}
           confirmLabel={t('history.delete')}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setAskedId(null)}
           onConfirm={() => {
-            setAsking(false);
+            setAskedId(null);
             onDelete();
           }}
         />

@@ -9,7 +9,15 @@ export function Thumbnail({ photo }: { photo: string | null }) {
   return (
     <View aria-hidden className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-sunken">
       <Icon name="file-text" size={24} color="muted" />
-      {uri ? <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={photo}
+          alt=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

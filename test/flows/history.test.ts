@@ -4,7 +4,7 @@ import { createScanRepository } from '@/services/storage';
 import { launchApp, wait } from '../app';
 import { storedFiles } from '../native/files';
 import { sqlite } from '../native/sqlite';
-import { pick, press, storedTotals } from '../scanning';
+import { expectRating, pick, press, storedTotals } from '../scanning';
 import { sampleScan } from '../scans';
 import { store } from '../store/simulator';
 
@@ -78,6 +78,20 @@ test('search ignores case and accents, and takes every other character as text',
     expect(rows()).toHaveLength(1);
     expect(screen.getByText(name)).toBeOnTheScreen();
   }
+});
+
+test('a row that was swiped open is closed when the list reuses it for another scan', async () => {
+  await openWith(['Soup', 'Bread']);
+  fireEvent.changeText(screen.getByLabelText('Search by name'), 'soup');
+  await wait();
+  const uncovered = () => screen.getByTestId('swipe-delete', { includeHiddenElements: true });
+  const before = uncovered();
+  fireEvent(before, 'swipeableOpenStartDrag');
+  fireEvent.changeText(screen.getByLabelText('Search by name'), 'bread');
+  await wait();
+  expect(uncovered() === before).toBe(false);
+  await press(/^Bread/);
+  await expectRating('Not vegan');
 });
 
 const numbered = (count) => Array.from({ length: count }, (_, at) => `Pack ${at + 1}`);
