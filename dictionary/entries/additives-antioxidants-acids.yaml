@@ -205,7 +205,7 @@ entries:
     es: extracto de romero | extractos de romero
     it: estratto di rosmarino | estratti di rosmarino
     nl: rozemarijnextract | extracten van rozemarijn
-    pt: extrato de alecrim | extratos de alecrim | extrato de rosmaninho
+    pt: extrato de alecrim | extratos de alecrim | extrato de rosmaninho | extracto de rosmaninho
     pl: ekstrakt z rozmarynu | ekstrakty z rozmarynu | wyciąg z rozmarynu
     short: An antioxidant drawn from rosemary leaves, with most of the flavour removed.
     more: Its carnosic acid keeps the oil in crisps and crackers from turning stale. It is a herb product, usually carried in vegetable oil.
@@ -264,7 +264,7 @@ entries:
     en: ascorbyl palmitate | L-ascorbyl palmitate | ascorbyl stearate | fatty acid esters of ascorbic acid | vitamin C palmitate
     fr: palmitate d'ascorbyle | palmitate de L-ascorbyle | stéarate d'ascorbyle | esters d'acides gras de l'acide ascorbique
     de: Ascorbylpalmitat | L-Ascorbylpalmitat | Ascorbylstearat | Fettsäureester der Ascorbinsäure
-    es: palmitato de ascorbilo | palmitato de L-ascorbilo | estearato de ascorbilo | ésteres de ácidos grasos del ácido ascórbico
+    es: palmitato de ascorbilo | palmitato de L-ascorbilo | estearato de ascorbilo | ésteres de ácidos grasos del ácido ascórbico | palmitato ascorbilo
     it: palmitato di ascorbile | ascorbil palmitato | stearato di ascorbile | esteri dell'acido ascorbico con acidi grassi
     nl: ascorbylpalmitaat | ascorbylstearaat | vetzuuresters van ascorbinezuur
     pt: palmitato de ascorbilo | palmitato de ascorbila | estearato de ascorbilo | ésteres de ácidos gordos do ácido ascórbico
@@ -403,7 +403,7 @@ entries:
     all: BHT
     en: butylated hydroxytoluene
     fr: butylhydroxytoluène | hydroxytoluène butylé
-    de: Butylhydroxytoluol
+    de: Butylhydroxytoluol | Butylhydroxytoluen
     es: butilhidroxitolueno
     it: butilidrossitoluene
     nl: butylhydroxytolueen
@@ -492,13 +492,13 @@ entries:
     origin: plant
     number: E331
     en: sodium citrate | trisodium citrate | monosodium citrate | disodium citrate | citrate
-    fr: citrate de sodium | citrates de sodium | citrate trisodique | citrate monosodique | citrate | citrate sodique
-    de: Natriumcitrat | Natriumzitrat | Trinatriumcitrat | Mononatriumcitrat | Citrat
-    es: citrato de sodio | citratos de sodio | citrato sódico | citrato trisódico | citrato
-    it: citrato di sodio | citrati di sodio | citrato trisodico | sodio citrato | citrato
-    nl: natriumcitraat | natriumcitraten | trinatriumcitraat | citraat
-    pt: citrato de sódio | citratos de sódio | citrato trissódico | citrato
-    pl: cytrynian sodu | cytryniany sodu | cytrynian trisodowy | cytrynian trójsodowy | cytrynian
+    fr: citrate de sodium | citrates de sodium | citrate trisodique | citrate monosodique | citrate | citrate sodique | citrate disodique
+    de: Natriumcitrat | Natriumzitrat | Trinatriumcitrat | Mononatriumcitrat | Citrat | Dinatriumcitrat
+    es: citrato de sodio | citratos de sodio | citrato sódico | citrato trisódico | citrato | citrato monosódico | citrato disódico
+    it: citrato di sodio | citrati di sodio | citrato trisodico | sodio citrato | citrato | citrato monosodico | citrato disodico
+    nl: natriumcitraat | natriumcitraten | trinatriumcitraat | citraat | mononatriumcitraat | dinatriumcitraat
+    pt: citrato de sódio | citratos de sódio | citrato trissódico | citrato | citrato monossódico | citrato dissódico
+    pl: cytrynian sodu | cytryniany sodu | cytrynian trisodowy | cytrynian trójsodowy | cytrynian | cytrynian monosodowy | cytrynian disodowy
     short: A salt of citric acid that softens sourness in drinks and sweets.
     more: It is also what makes processed cheese melt smoothly. The salt itself comes from fermented sugar and soda.
 
@@ -507,13 +507,13 @@ entries:
     origin: plant
     number: E332
     en: potassium citrate | tripotassium citrate | monopotassium citrate
-    fr: citrate de potassium | citrates de potassium | citrate tripotassique
+    fr: citrate de potassium | citrates de potassium | citrate tripotassique | citrate monopotassique
     de: Kaliumcitrat | Trikaliumcitrat
     es: citrato de potasio | citratos de potasio | citrato potásico | citrato tripotásico
     it: citrato di potassio | citrati di potassio | citrato tripotassico
     nl: kaliumcitraat | kaliumcitraten | trikaliumcitraat
     pt: citrato de potássio | citratos de potássio | citrato tripotássico
-    pl: cytrynian potasu | cytryniany potasu
+    pl: cytrynian potasu | cytryniany potasu | cytrynian tripotasowy
     short: A citric acid salt that steadies acidity without adding sodium.
     more: Sports drinks count it as an electrolyte. It is made from mined potash and mould-fermented acid.
 
@@ -521,14 +521,14 @@ entries:
     name: Calcium citrate
     origin: plant
     number: E333
-    en: calcium citrate | tricalcium citrate
+    en: calcium citrate | tricalcium citrate | dicalcium citrate | monocalcium citrate
     fr: citrate de calcium | citrates de calcium | citrate tricalcique | citrate calcique
     de: Calciumcitrat | Tricalciumcitrat | Kalziumcitrat
     es: citrato de calcio | citratos de calcio | citrato cálcico | citrato tricálcico
     it: citrato di calcio | citrati di calcio | citrato tricalcico
     nl: calciumcitraat | calciumcitraten | tricalciumcitraat
     pt: citrato de cálcio | citratos de cálcio | citrato tricálcico
-    pl: cytrynian wapnia | cytryniany wapnia
+    pl: cytrynian wapnia | cytryniany wapnia | cytrynian triwapniowy
     short: An easily absorbed calcium salt made from citric acid and lime.
     more: It helps low-sugar jam to set and fortifies juice. When it is there as a nutrient, see whether vitamin D3 has been added with it.
 
@@ -551,14 +551,14 @@ entries:
     name: Cream of tartar
     origin: plant
     number: E336
-    en: cream of tartar | potassium tartrate | potassium bitartrate | potassium hydrogen tartrate | potassium acid tartrate | monopotassium tartrate
+    en: cream of tartar | potassium tartrate | potassium bitartrate | potassium hydrogen tartrate | potassium acid tartrate | monopotassium tartrate | dipotassium tartrate
     fr: crème de tartre | tartrate de potassium | tartrates de potassium | bitartrate de potassium | tartrate monopotassique
-    de: Weinstein | Reinweinstein | Kaliumtartrat | Monokaliumtartrat | Kaliumhydrogentartrat
+    de: Weinstein | Reinweinstein | Kaliumtartrat | Monokaliumtartrat | Kaliumhydrogentartrat | Dikaliumtartrat
     es: cremor tártaro | crema de tártaro | tartrato de potasio | tartratos de potasio | tartrato potásico | bitartrato de potasio | tartrato monopotásico
     it: cremor tartaro | cremore di tartaro | tartrato di potassio | tartrati di potassio | tartrato monopotassico | bitartrato di potassio | tartrato acido di potassio
     nl: wijnsteen | kaliumtartraat | kaliumtartraten | monokaliumtartraat
-    pt: cremor tártaro | creme de tártaro | tartarato de potássio | bitartarato de potássio
-    pl: winian potasu | winiany potasu | kamień winny | wodorowinian potasu
+    pt: cremor tártaro | creme de tártaro | tartarato de potássio | bitartarato de potássio | tartarato monopotássico
+    pl: winian potasu | winiany potasu | kamień winny | wodorowinian potasu | winian monopotasowy
     short: An acidic powder refined from the crystals that form in wine vats.
     more: There is no cream in it, only a potassium salt from grapes. It raises scones with soda and stiffens aquafaba just as it does egg white.
 
@@ -573,7 +573,7 @@ entries:
     it: tartrato di sodio e di potassio
     nl: kaliumnatriumtartraat
     pt: tartarato de sódio e potássio
-    pl: winian sodowo-potasowy
+    pl: winian sodowo-potasowy | winian potasowo-sodowy
     short: A double salt made from cream of tartar and soda, once known as Rochelle salt.
     more: It buffers acidity in preserves and confectionery. Its origins are grape residue and a mineral.
 
@@ -843,10 +843,10 @@ entries:
     en: calcium disodium EDTA | calcium disodium ethylenediaminetetraacetate
     fr: EDTA de calcium disodique | EDTA calcio-disodique | éthylène-diamine-tétra-acétate de calcium disodium
     de: Calciumdinatrium-EDTA | Calciumdinatriumethylendiamintetraacetat
-    es: EDTA cálcico disódico | EDTA de calcio y disodio | etilendiaminotetraacetato de calcio y disodio | EDTA disódico cálcico
+    es: EDTA cálcico disódico | EDTA de calcio y disodio | etilendiaminotetraacetato de calcio y disodio | EDTA disódico cálcico | ácido etilendiaminotetraacético
     it: EDTA di calcio disodico | calcio disodico EDTA
     nl: calciumdinatrium-EDTA
-    pt: EDTA cálcio dissódico | EDTA de cálcio dissódico | EDTA cálcico dissódico
+    pt: EDTA cálcio dissódico | EDTA de cálcio dissódico | EDTA cálcico dissódico | etilenodiaminotetracetato de cálcio dissódico
     pl: sól wapniowo-disodowa EDTA
     short: A synthetic compound that locks up metal traces so that food keeps its colour and taste.
     more: It is standard in mayonnaise and tinned pulses. It is wholly man-made, and vegan mayonnaises use it as well.

@@ -58,7 +58,7 @@ entries:
     es: tartrazina | tartracina | amarillo 5 | amarillo no. 5
     it: tartrazina
     nl: tartrazine
-    pt: tartrazina | amarelo tartrazina
+    pt: tartrazina | amarelo tartrazina | tartarazina
     pl: tartrazyna
     short: A lemon-yellow synthetic dye, called Yellow 5 in the US.
     more: It is made from petrochemicals, with no animal ingredient. UK and EU packs that use it must warn of possible effects on children's attention.
@@ -270,7 +270,7 @@ entries:
     es: indigotina | carmín de índigo | índigo carmín | azul 2 | azul no. 2
     it: indigotina | carminio d'indaco | carminio di indaco
     nl: indigotine | indigokarmijn
-    pt: indigotina | carmim de índigo | azul indigotina
+    pt: indigotina | carmim de índigo | azul indigotina | índigo-carmim
     pl: indygotyna | indygokarmin
     short: A synthetic blue closely related to the dye in jeans.
     more: Its other name, indigo carmine, misleads, for it has no carmine or any other insect product in it. US labels call it Blue 2.
@@ -281,7 +281,7 @@ entries:
     number: E133
     en: brilliant blue | brilliant blue FCF | blue 1 | blue no. 1 | FD&C blue 1 | FD&C blue no. 1 | blue 1 lake | FD&C blue 1 lake | FD&C blue no. 1 lake
     fr: bleu brillant | bleu brillant FCF
-    de: Brillantblau | Brillantblau FCF
+    de: Brillantblau | Brillantblau FCF | Brilliantblau FCF
     es: azul brillante | azul brillante FCF | azul 1 | azul no. 1
     it: blu brillante | blu brillante FCF
     nl: briljantblauw | briljantblauw FCF
@@ -312,10 +312,10 @@ entries:
     en: copper chlorophyll | copper chlorophyllin | sodium copper chlorophyllin | copper complexes of chlorophylls and chlorophyllins | copper complexes of chlorophyllins | copper complexes of chlorophylls
     fr: complexes cuivriques des chlorophylles et chlorophyllines | complexes cuivriques de chlorophylles et de chlorophyllines | complexes cuivriques de chlorophyllines | complexes cuivriques de chlorophylles | complexes cuivre-chlorophylles | complexes cuivre-chlorophyllines
     de: Kupferkomplexe der Chlorophylle und Chlorophylline | Kupferkomplexe der Chlorophylle | Kupferkomplexe der Chlorophylline | kupferhaltige Komplexe der Chlorophylle und Chlorophylline | Kupferchlorophyllin
-    es: complejos cúpricos de clorofilas y clorofilinas | complejos cúpricos de clorofilinas | clorofilina cúprica | clorofila cúprica
-    it: complessi delle clorofille e delle clorofilline con rame | complessi rameici delle clorofille e delle clorofilline | clorofillina rameica
+    es: complejos cúpricos de clorofilas y clorofilinas | complejos cúpricos de clorofilinas | clorofilina cúprica | clorofila cúprica | complejos cúpricos de clorofilas
+    it: complessi delle clorofille e delle clorofilline con rame | complessi rameici delle clorofille e delle clorofilline | clorofillina rameica | complessi rameici delle clorofille | complessi rameici delle clorofilline
     nl: kopercomplexen van chlorofylen en chlorofyllinen | kopercomplexen van chlorofyllinen | koperchlorofylline
-    pt: complexos cúpricos de clorofilas e clorofilinas | clorofilina cúprica | clorofila cúprica
+    pt: complexos cúpricos de clorofilas e clorofilinas | clorofilina cúprica | clorofila cúprica | complexos cúpricos de clorofilas | complexos cúpricos de clorofilinas
     pl: kompleksy miedziowe chlorofili i chlorofilin | kompleksy miedziowe chlorofilin
     short: Leaf pigment stabilised with copper to give a bright, lasting green.
     more: Mint ice cream and lime sweets are typical uses. EU and US rules require it to come from plants such as alfalfa.
@@ -345,7 +345,7 @@ entries:
     es: verde rápido FCF | verde sólido FCF | verde 3
     it: verde solido FCF
     nl: fast green FCF
-    pt: verde rápido FCF
+    pt: verde rápido FCF | verde rápido
     pl: zieleń trwała FCF
     short: A sea-green synthetic dye, called Green 3 in the US.
     more: It is petroleum-based and among the least used American food colours. The EU does not permit it.
@@ -505,6 +505,7 @@ entries:
     name: Carotenes
     origin: plant
     number: E160a
+    all: Blakeslea trispora
     en: carotene | carotenes | beta-carotene | mixed carotenes | algal carotenes | b-carotene | provitamin A
     fr: carotène | carotènes | bêta-carotène | carotènes mélangés | provitamine A
     de: Carotin | Carotine | Karotin | Beta-Carotin | Betakarotin | Provitamin A
@@ -598,11 +599,11 @@ entries:
     number: E161
     otherNumbers: E161a | E161c | E161d | E161e | E161f
     en: xanthophylls | flavoxanthin | cryptoxanthin | rubixanthin | violaxanthin | rhodoxanthin
-    fr: xanthophylles | flavoxanthine
+    fr: xanthophylles | flavoxanthine | cryptoxanthine | violaxanthine
     de: Xanthophylle | Flavoxanthin
     es: xantofilas | flavoxantina
     it: xantofille | flavoxantina
-    nl: xanthofyllen | flavoxanthine
+    nl: xanthofyllen | flavoxanthine | xanthofylen
     pt: xantofilas | flavoxantina
     pl: ksantofile | flawoksantyna
     short: A group of yellow pigments found in petals and leaves.
@@ -768,7 +769,7 @@ entries:
     de: Calciumcarbonat | Kalziumkarbonat | Calciumkarbonat | Kalziumcarbonat | kohlensaurer Kalk
     es: carbonato de calcio | carbonato cálcico
     it: carbonato di calcio | calcio carbonato
-    nl: calciumcarbonaat
+    nl: calciumcarbonaat | calciumcarbonaten
     pt: carbonato de cálcio
     pl: węglan wapnia | węglanu wapnia
     short: Purified chalk or limestone, used as a white colour and a source of calcium.
@@ -779,7 +780,7 @@ entries:
     origin: plant
     number: E171
     en: titanium dioxide | titanium oxide
-    fr: dioxyde de titane
+    fr: dioxyde de titane | oxyde de titane
     de: Titandioxid
     es: dióxido de titanio | bióxido de titanio
     it: biossido di titanio | diossido di titanio

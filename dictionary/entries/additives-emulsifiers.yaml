@@ -736,7 +736,7 @@ entries:
     en: sucrose acetate isobutyrate
     fr: acétate isobutyrate de saccharose
     de: Saccharoseacetatisobutyrat
-    es: acetato isobutirato de sacarosa
+    es: acetato isobutirato de sacarosa | acetato de isobutirato de sacarosa
     it: acetato isobutirrato di saccarosio | saccarosio acetato isobutirrato
     nl: sucroseacetaatisobutyraat
     pt: acetoisobutirato de sacarose | acetato isobutirato de sacarose
@@ -751,7 +751,7 @@ entries:
     en: glycerol esters of wood rosin | glycerol ester of wood rosin | glycerol ester of rosin | glycerol ester of gum rosin | ester gum
     fr: esters glycériques de résine de bois | gomme ester
     de: Glycerinester aus Wurzelharz
-    es: ésteres glicéridos de colofonia de madera | ésteres de glicerol de colofonia | goma éster
+    es: ésteres glicéridos de colofonia de madera | ésteres de glicerol de colofonia | goma éster | ésteres glicéridos de resina de madera
     it: esteri della glicerina della resina del legno | esteri glicerici di resina del legno
     nl: glycerolesters van houthars
     pt: ésteres de glicerol de colofónia | goma éster
@@ -797,7 +797,7 @@ entries:
     all: quillaia | quillaja
     en: quillaia extract | quillaja extract | soapbark extract
     fr: extrait de quillaia
-    de: Quillajaextrakt
+    de: Quillajaextrakt | Quillajarindenextrakt
     es: extracto de quilaya | quillay
     it: estratto di quillaia
     nl: quillaja-extract
@@ -826,13 +826,13 @@ entries:
     name: Choline salts
     origin: plant
     number: E1001
-    en: choline salts | choline | choline chloride | choline bitartrate | choline citrate
-    fr: sels de choline | choline | chlorure de choline | bitartrate de choline
-    de: Cholinsalze | Cholin | Cholinchlorid | Cholinbitartrat
-    es: sales de colina | colina | cloruro de colina | bitartrato de colina
-    it: sali di colina | colina | cloruro di colina | bitartrato di colina
-    nl: cholinezouten | choline | cholinechloride | cholinebitartraat
-    pt: sais de colina | colina | cloreto de colina | bitartarato de colina
-    pl: sole choliny | cholina | chlorek choliny | dwuwinian choliny
+    en: choline salts | choline chloride | choline citrate
+    fr: sels de choline | chlorure de choline
+    de: Cholinsalze | Cholinchlorid
+    es: sales de colina | cloruro de colina
+    it: sali di colina | cloruro di colina
+    nl: cholinezouten | cholinechloride
+    pt: sais de colina | cloreto de colina
+    pl: sole choliny | chlorek choliny
     short: Synthetic forms of the nutrient choline, added to formulas and fortified drinks.
     more: Egg and liver are rich in choline, but the added kind is made from simple industrial chemicals. In infant formula, look at the protein and the vitamin D instead.

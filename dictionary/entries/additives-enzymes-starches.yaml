@@ -19,7 +19,7 @@ entries:
     origin: either
     en: enzyme | enzymes | food enzymes
     fr: enzyme | enzymes
-    de: Enzym | Enzyme
+    de: Enzym | Enzyme | Labaustauschstoff
     es: enzima | enzimas
     it: enzima | enzimi
     nl: enzym | enzymen
@@ -50,7 +50,7 @@ entries:
     en: protease | proteinase | peptidase
     fr: protéase
     de: Protease | Proteasen
-    es: proteasa
+    es: proteasa | peptidasa
     it: proteasi
     nl: protease
     pt: protease
@@ -92,7 +92,7 @@ entries:
     number: E1102
     en: glucose oxidase
     fr: glucose oxydase
-    de: Glucoseoxidase
+    de: Glucoseoxidase | Glukose-Oxidase
     es: glucosa oxidasa
     it: glucosio ossidasi
     nl: glucose-oxidase
@@ -268,7 +268,7 @@ entries:
     number: E1405
     en: enzyme-treated starch
     fr: amidon traité aux enzymes
-    de: enzymatisch behandelte Stärke
+    de: enzymatisch behandelte Stärke | enzymatisch modifizierte Stärke
     es: almidón tratado con enzimas
     it: amido trattato con enzimi
     nl: met enzymen behandeld zetmeel

@@ -116,7 +116,7 @@ entries:
     en: monoammonium glutamate | ammonium glutamate
     fr: glutamate d'ammonium
     de: Monoammoniumglutamat
-    es: glutamato monoamónico
+    es: glutamato monoamónico | glutamato de monoamonio
     it: glutammato monoammonico
     nl: monoammoniumglutamaat
     pt: glutamato monoamónico
@@ -144,7 +144,7 @@ entries:
     origin: either
     number: E626
     sources: any
-    en: guanylic acid
+    en: guanylic acid | guanosine monophosphate
     fr: acide guanylique
     de: Guanylsäure
     es: ácido guanílico
@@ -215,7 +215,7 @@ entries:
     it: inosinato dipotassico
     nl: dikaliuminosinaat
     pt: inosinato dipotássico
-    pl: inozynian dipotasowy
+    pl: inozynian dipotasowy | inozynian potasu
     short: The potassium counterpart of E631, for savoury foods with less sodium.
     more: It can be fermented from sugar or extracted from meat and fish. Look for a vegan claim before trusting it.
 
@@ -242,7 +242,7 @@ entries:
     sources: any
     en: calcium 5'-ribonucleotides | calcium ribonucleotides
     fr: 5'-ribonucléotide calcique
-    de: Calcium-5'-ribonucleotid
+    de: Calcium-5'-ribonucleotid | Calcium-5'-ribonukleotid
     es: 5'-ribonucleótidos cálcicos
     it: 5'-ribonucleotidi di calcio
     nl: calcium-5'-ribonucleotiden

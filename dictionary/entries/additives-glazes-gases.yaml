@@ -10,7 +10,7 @@ entries:
     fr: cire d'abeille | cire d'abeilles | cire d'abeille blanche et jaune
     de: Bienenwachs | Bienenwachs weiß und gelb
     es: cera de abeja | cera de abejas | cera de abejas blanca y amarilla
-    it: cera d'api | cera di api
+    it: cera d'api | cera di api | cera vergine
     nl: bijenwas
     pt: cera de abelha | cera de abelhas
     pl: wosk pszczeli | wosku pszczelego | wosk pszczeli biały i żółty
@@ -40,6 +40,7 @@ entries:
     kind: other
     vegetarian: yes
     number: E913
+    all: adeps lanae
     en: lanolin | wool wax | wool grease | wool fat
     fr: lanoline | graisse de laine
     de: Lanolin | Wollwachs | Wollfett
@@ -78,7 +79,7 @@ entries:
     es: cera de candelilla | cera candelilla
     it: cera di candelilla | cera candelilla
     nl: candelillawas
-    pt: cera de candelila
+    pt: cera de candelila | cera de candelilha
     pl: wosk kandelila | wosk candelilla
     short: A wax boiled from the stems of a desert shrub in northern Mexico.
     more: It glazes sweets and firms chewing gum. Vegan recipes use it as a direct swap for beeswax.
@@ -289,7 +290,7 @@ entries:
     number: E942
     en: nitrous oxide
     fr: protoxyde d'azote
-    de: Distickstoffmonoxid | Lachgas
+    de: Distickstoffmonoxid | Lachgas | Distickstoffoxid
     es: óxido nitroso
     it: protossido di azoto | protossido d'azoto
     nl: distikstofoxide | distikstofmonoxide | lachgas
@@ -446,8 +447,8 @@ entries:
     es: citrato de trietilo
     it: citrato di trietile
     nl: triëthylcitraat
-    pt: citrato de trietilo | citrato de trietila
-    pl: cytrynian trietylu
+    pt: citrato de trietilo | citrato de trietila | citrato trietílico
+    pl: cytrynian trietylu | cytrynian trietylowy
     short: A flavour solvent made from citric acid and alcohol.
     more: Both are fermented from plants. It is also a whipping aid for egg white, so see what it is listed with.
 

@@ -172,7 +172,7 @@ entries:
     name: Sulphites
     origin: plant
     en: sulphite | sulphites | sulfite | sulfites | sulphiting agents | sulfiting agents | metabisulphite | metabisulfite
-    fr: sulfite | sulfites | disulfite | métabisulfite
+    fr: sulfite | sulfites | disulfite | métabisulfite | bisulfite
     de: Sulfit | Sulfite
     es: sulfito | sulfitos | metabisulfito
     it: solfito | solfiti | metabisolfito
@@ -220,7 +220,7 @@ entries:
     fr: bisulfite de sodium | sulfite acide de sodium
     de: Natriumhydrogensulfit | Natriumbisulfit
     es: bisulfito de sodio | bisulfito sódico | sulfito ácido de sodio
-    it: bisolfito di sodio
+    it: bisolfito di sodio | sodio bisolfito
     nl: natriumwaterstofsulfiet | natriumbisulfiet
     pt: bissulfito de sódio | hidrogenossulfito de sódio
     pl: wodorosiarczyn sodu
@@ -237,7 +237,7 @@ entries:
     es: metabisulfito de sodio | metabisulfito sódico | disulfito sódico | disulfito de sodio
     it: metabisolfito di sodio | sodio metabisolfito
     nl: natriummetabisulfiet | natriumdisulfiet
-    pt: metabissulfito de sódio
+    pt: metabissulfito de sódio | metabissulfito
     pl: pirosiarczyn sodu | disiarczyn sodu
     short: A powder that releases sulphur dioxide, used to preserve food and relax biscuit dough.
     more: It keeps coconut white and prawns from blackening. As a dough softener it is a mineral alternative to L-cysteine.
@@ -387,7 +387,7 @@ entries:
     de: Natamycin
     es: natamicina | pimaricina
     it: natamicina
-    nl: natamycine
+    nl: natamycine | pimaricine
     pt: natamicina
     pl: natamycyna
     short: An antifungal made by a soil bacterium in fermentation tanks.
@@ -403,7 +403,7 @@ entries:
     de: Ameisensäure
     es: ácido fórmico
     it: acido formico
-    nl: mierenzuur
+    nl: mierenzuur | mierezuur
     pt: ácido fórmico
     pl: kwas mrówkowy
     short: A pungent preserving acid, named after ants but made from methanol.
@@ -432,7 +432,7 @@ entries:
     en: dimethyl dicarbonate
     fr: dicarbonate de diméthyle
     de: Dimethyldicarbonat
-    es: dicarbonato de dimetilo
+    es: dicarbonato de dimetilo | dimetil dicarbonato
     it: dimetildicarbonato
     nl: dimethyldicarbonaat
     pt: dicarbonato de dimetilo
@@ -755,3 +755,12 @@ entries:
     pl: 4-heksylorezorcynol
     short: A synthetic dip that prevents black spots on prawns.
     more: The chemical is made from petroleum. It is authorised only for crustaceans, so the food itself will not be vegan.
+  - id: imazalil
+    name: Imazalil
+    origin: plant
+    all: imazalil | pyrimethanil | fludioxonil
+    es: pirimetanil
+    it: pirimetanil
+    pt: pirimetanil
+    short: A synthetic fungicide that is applied to the peel of citrus fruit.
+    more: It is often applied together with a wax, which may be shellac or beeswax and is named separately.

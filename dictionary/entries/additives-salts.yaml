@@ -5,7 +5,7 @@ entries:
     origin: plant
     number: E500
     en: baking soda | bicarbonate of soda | sodium bicarbonate | bicarbonate | bicarb | bicarb soda | sodium hydrogen carbonate | sodium acid carbonate | sodium carbonate | sodium sesquicarbonate | soda ash
-    fr: bicarbonate de sodium | bicarbonate de soude | bicarbonate | carbonate de sodium | carbonates de sodium | carbonate acide de sodium | hydrogénocarbonate de sodium
+    fr: bicarbonate de sodium | bicarbonate de soude | bicarbonate | carbonate de sodium | carbonates de sodium | carbonate acide de sodium | hydrogénocarbonate de sodium | sesquicarbonate de sodium
     de: Natron | Speisenatron | Backnatron | Natriumcarbonat | Natriumkarbonat | Natriumhydrogencarbonat | Natriumbicarbonat
     es: bicarbonato de sodio | bicarbonato sódico | bicarbonato | carbonato de sodio | carbonatos de sodio | carbonato sódico | carbonato ácido de sodio | hidrogenocarbonato de sodio
     it: bicarbonato di sodio | bicarbonato | carbonato di sodio | carbonati di sodio | carbonato acido di sodio | idrogenocarbonato di sodio
@@ -24,7 +24,7 @@ entries:
     de: Ammoniumcarbonat | Ammoniumhydrogencarbonat | Ammoniumbicarbonat | Hirschhornsalz
     es: carbonato de amonio | carbonatos de amonio | carbonato amónico | bicarbonato de amonio | bicarbonato amónico | carbonato ácido de amonio
     it: carbonato di ammonio | carbonati di ammonio | carbonato d'ammonio | carbonati d'ammonio | carbonato acido di ammonio | carbonato acido d'ammonio | bicarbonato di ammonio | bicarbonato d'ammonio
-    nl: ammoniumcarbonaat | ammoniumcarbonaten | ammoniumbicarbonaat | ammoniumwaterstofcarbonaat
+    nl: ammoniumcarbonaat | ammoniumcarbonaten | ammoniumbicarbonaat | ammoniumwaterstofcarbonaat | hertshoornzout
     pt: carbonato de amónio | carbonatos de amónio | bicarbonato de amónio | hidrogenocarbonato de amónio
     pl: węglan amonu | węglany amonu | wodorowęglan amonu | amoniak spożywczy
     short: A raising agent for crisp biscuits that turns wholly to gas in the oven.
@@ -50,14 +50,14 @@ entries:
     origin: plant
     number: E450
     otherNumbers: E450a
-    en: diphosphate | disodium diphosphate | sodium acid pyrophosphate | disodium dihydrogen pyrophosphate | disodium dihydrogen diphosphate | disodium pyrophosphate | sodium pyrophosphate | tetrasodium pyrophosphate | tetrasodium diphosphate | tetrapotassium pyrophosphate | calcium acid pyrophosphate | sodium diphosphate | pyrophosphate | SAPP
-    fr: diphosphate | diphosphates | diphosphate disodique | diphosphate de sodium | diphosphates de sodium | diphosphate tétrasodique | pyrophosphate acide de sodium | pyrophosphate de sodium | pyrophosphate disodique
-    de: Diphosphat | Diphosphate | Dinatriumdiphosphat | Natriumdiphosphat | Tetranatriumdiphosphat | Dinatriumdihydrogendiphosphat | Natriumpyrophosphat
-    es: difosfato | difosfatos | difosfato disódico | difosfato de sodio | pirofosfato ácido de sodio | pirofosfato de sodio | pirofosfato disódico | pirofosfato tetrasódico
-    it: difosfato | difosfati | difosfato disodico | difosfato di sodio | pirofosfato acido di sodio | pirofosfato di sodio | pirofosfato disodico | sodio pirofosfato
-    nl: difosfaat | difosfaten | dinatriumdifosfaat | natriumdifosfaat | natriumpyrofosfaat | natriumzuurpyrofosfaat
-    pt: difosfato | difosfatos | difosfato dissódico | pirofosfato ácido de sódio | pirofosfato de sódio | pirofosfato dissódico | pirofosfato tetrassódico | difosfato tetrassódico
-    pl: difosforan | difosforany | difosforan disodowy | pirofosforan sodu | pirofosforan disodowy | dwufosforany
+    en: diphosphate | disodium diphosphate | sodium acid pyrophosphate | disodium dihydrogen pyrophosphate | disodium dihydrogen diphosphate | disodium pyrophosphate | sodium pyrophosphate | tetrasodium pyrophosphate | tetrasodium diphosphate | tetrapotassium pyrophosphate | calcium acid pyrophosphate | sodium diphosphate | pyrophosphate | SAPP | tetrapotassium diphosphate | trisodium diphosphate | calcium dihydrogen diphosphate
+    fr: diphosphate | diphosphates | diphosphate disodique | diphosphate de sodium | diphosphates de sodium | diphosphate tétrasodique | pyrophosphate acide de sodium | pyrophosphate de sodium | pyrophosphate disodique | pyrophosphate de sodium acide | pyrophosphate acide de soude | diphosphate tétrapotassique | diphosphate trisodique
+    de: Diphosphat | Diphosphate | Dinatriumdiphosphat | Natriumdiphosphat | Tetranatriumdiphosphat | Dinatriumdihydrogendiphosphat | Natriumpyrophosphat | Tetranatriumpyrophosphat | Tetrakaliumdiphosphat | Trinatriumdiphosphat
+    es: difosfato | difosfatos | difosfato disódico | difosfato de sodio | pirofosfato ácido de sodio | pirofosfato de sodio | pirofosfato disódico | pirofosfato tetrasódico | difosfato tetrasódico | difosfato tetrapotásico | difosfato trisódico | pirofosfato ácido de calcio
+    it: difosfato | difosfati | difosfato disodico | difosfato di sodio | pirofosfato acido di sodio | pirofosfato di sodio | pirofosfato disodico | sodio pirofosfato | pirofosfato | difosfato tetrasodico | difosfato trisodico
+    nl: difosfaat | difosfaten | dinatriumdifosfaat | natriumdifosfaat | natriumpyrofosfaat | natriumzuurpyrofosfaat | tetranatriumdifosfaat | tetranatriumpyrofosfaat | tetrakaliumdifosfaat
+    pt: difosfato | difosfatos | difosfato dissódico | pirofosfato ácido de sódio | pirofosfato de sódio | pirofosfato dissódico | pirofosfato tetrassódico | difosfato tetrassódico | pirofosfato | pirofosfato ácido de cálcio
+    pl: difosforan | difosforany | difosforan disodowy | pirofosforan sodu | pirofosforan disodowy | dwufosforany | difosforan tetrasodowy | pirofosforan czterosodowy
     short: Mineral salts that supply the acid half of most baking powders.
     more: They also keep frozen chips from greying. They are made by heating phosphates refined from rock.
 
@@ -70,7 +70,7 @@ entries:
     es: fosfato | fosfatos
     it: fosfato | fosfati
     nl: fosfaat | fosfaten
-    pt: fosfato | fosfatos
+    pt: fosfato | fosfatos | monofosfato
     pl: fosforan | fosforany
     short: A general name for the mineral salts of phosphoric acid.
     more: They raise cakes, hold water and steady proteins, and are produced from mined rock. The one animal kind, bone phosphate, has its own name and the number E542.
@@ -83,10 +83,10 @@ entries:
     fr: phosphate de sodium | phosphates de sodium | phosphate disodique | phosphate monosodique | phosphate trisodique | orthophosphate de sodium
     de: Natriumphosphat | Dinatriumphosphat | Mononatriumphosphat | Trinatriumphosphat
     es: fosfato de sodio | fosfatos de sodio | fosfato sódico | fosfato disódico | fosfato monosódico | fosfato trisódico
-    it: fosfato di sodio | fosfati di sodio | fosfato disodico | fosfato monosodico
-    nl: natriumfosfaat | natriumfosfaten | dinatriumfosfaat
+    it: fosfato di sodio | fosfati di sodio | fosfato disodico | fosfato monosodico | fosfato trisodico
+    nl: natriumfosfaat | natriumfosfaten | dinatriumfosfaat | mononatriumfosfaat | trinatriumfosfaat
     pt: fosfato de sódio | fosfatos de sódio | fosfato dissódico | fosfato monossódico | fosfato trissódico
-    pl: fosforan sodu | fosforany sodu | fosforan disodowy
+    pl: fosforan sodu | fosforany sodu | fosforan disodowy | fosforan monosodowy | fosforan trisodowy
     short: Salts of phosphoric acid and soda that control acidity and keep sauces smooth.
     more: They help instant puddings thicken and quick pasta cook. The phosphorus is from rock, so any concern lies with the dairy they often accompany.
 
@@ -95,13 +95,13 @@ entries:
     origin: plant
     number: E340
     en: potassium phosphate | dipotassium phosphate | monopotassium phosphate | tripotassium phosphate | dipotassium hydrogen phosphate | potassium dihydrogen phosphate
-    fr: phosphate de potassium | phosphates de potassium | phosphate dipotassique | phosphate monopotassique
-    de: Kaliumphosphat | Dikaliumphosphat | Monokaliumphosphat | Dikaliumhydrogenphosphat
-    es: fosfato de potasio | fosfatos de potasio | fosfato potásico | fosfato dipotásico | fosfato monopotásico
-    it: fosfato di potassio | fosfati di potassio | fosfato dipotassico | fosfato monopotassico
-    nl: kaliumfosfaat | kaliumfosfaten | dikaliumfosfaat | monokaliumfosfaat
-    pt: fosfato de potássio | fosfatos de potássio | fosfato dipotássico | fosfato monopotássico
-    pl: fosforan potasu | fosforany potasu | fosforan dipotasowy
+    fr: phosphate de potassium | phosphates de potassium | phosphate dipotassique | phosphate monopotassique | phosphate tripotassique | orthophosphates de potassium
+    de: Kaliumphosphat | Dikaliumphosphat | Monokaliumphosphat | Dikaliumhydrogenphosphat | Trikaliumphosphat
+    es: fosfato de potasio | fosfatos de potasio | fosfato potásico | fosfato dipotásico | fosfato monopotásico | fosfato tripotásico
+    it: fosfato di potassio | fosfati di potassio | fosfato dipotassico | fosfato monopotassico | fosfato tripotassico
+    nl: kaliumfosfaat | kaliumfosfaten | dikaliumfosfaat | monokaliumfosfaat | trikaliumfosfaat | kaliumorthofosfaten
+    pt: fosfato de potássio | fosfatos de potássio | fosfato dipotássico | fosfato monopotássico | fosfato tripotássico
+    pl: fosforan potasu | fosforany potasu | fosforan dipotasowy | fosforan monopotasowy | fosforan tripotasowy
     short: Mineral buffers that stop plant drinks and whiteners from curdling in coffee.
     more: They are what makes many oat drinks a "barista" edition. Both the potassium and the phosphate are mined.
 
@@ -110,13 +110,13 @@ entries:
     origin: plant
     number: E341
     en: calcium phosphate | monocalcium phosphate | dicalcium phosphate | tricalcium phosphate | calcium hydrogen phosphate | calcium acid phosphate | calcium salts of orthophosphoric acid
-    fr: phosphate de calcium | phosphates de calcium | phosphate tricalcique | phosphate monocalcique | phosphate dicalcique | orthophosphate de calcium
+    fr: phosphate de calcium | phosphates de calcium | phosphate tricalcique | phosphate monocalcique | phosphate dicalcique | orthophosphate de calcium | orthophosphate monocalcique
     de: Calciumphosphat | Kalziumphosphat | Tricalciumphosphat | Monocalciumphosphat | Dicalciumphosphat | Calciumorthophosphat
     es: fosfato de calcio | fosfatos de calcio | fosfato cálcico | fosfato tricálcico | fosfato monocálcico | fosfato dicálcico
-    it: fosfato di calcio | fosfati di calcio | fosfato tricalcico | fosfato monocalcico | fosfato dicalcico
-    nl: calciumfosfaat | calciumfosfaten | tricalciumfosfaat | monocalciumfosfaat | dicalciumfosfaat
+    it: fosfato di calcio | fosfati di calcio | fosfato tricalcico | fosfato monocalcico | fosfato dicalcico | tricalcio fosfato
+    nl: calciumfosfaat | calciumfosfaten | tricalciumfosfaat | monocalciumfosfaat | dicalciumfosfaat | calciumorthofosfaten
     pt: fosfato de cálcio | fosfatos de cálcio | fosfato tricálcico | fosfato monocálcico | fosfato dicálcico
-    pl: fosforan wapnia | fosforany wapnia | fosforan triwapniowy | fosforan trójwapniowy
+    pl: fosforan wapnia | fosforany wapnia | fosforan triwapniowy | fosforan trójwapniowy | fosforan monowapniowy | fosforan diwapniowy
     short: Mineral salts that raise self-raising flour and add calcium to plant drinks.
     more: Bones are made of the same compound, but this additive is produced from lime and rock phosphate. The bone-derived version has its own number, E542.
 
@@ -141,10 +141,10 @@ entries:
     number: E343
     en: magnesium phosphate | dimagnesium phosphate | trimagnesium phosphate
     fr: phosphate de magnésium | phosphates de magnésium
-    de: Magnesiumphosphat
+    de: Magnesiumphosphat | Dimagnesiumphosphat
     es: fosfato de magnesio | fosfatos de magnesio
     it: fosfato di magnesio
-    nl: magnesiumfosfaat
+    nl: magnesiumfosfaat | dimagnesiumfosfaat
     pt: fosfato de magnésio
     pl: fosforan magnezu
     short: White mineral powders that add magnesium and prevent caking.
@@ -154,14 +154,14 @@ entries:
     name: Triphosphates
     origin: plant
     number: E451
-    en: triphosphate | sodium tripolyphosphate | sodium triphosphate | pentasodium triphosphate | potassium tripolyphosphate
-    fr: triphosphate | triphosphate pentasodique | tripolyphosphate de sodium | triphosphate de sodium
-    de: Triphosphat | Pentanatriumtriphosphat | Natriumtripolyphosphat
-    es: trifosfato | trifosfato pentasódico | tripolifosfato de sodio | trifosfato de sodio
-    it: trifosfato | trifosfati | tripolifosfato di sodio
-    nl: trifosfaat | trifosfaten | pentanatriumtrifosfaat
-    pt: trifosfato | tripolifosfato de sódio | trifosfato pentassódico | tripolifosfato de potássio
-    pl: trifosforany | trójfosforany | trifosforan pentasodowy
+    en: triphosphate | sodium tripolyphosphate | sodium triphosphate | pentasodium triphosphate | potassium tripolyphosphate | pentapotassium triphosphate | pentasodium tripolyphosphate
+    fr: triphosphate | triphosphate pentasodique | tripolyphosphate de sodium | triphosphate de sodium | triphosphate pentapotassique
+    de: Triphosphat | Pentanatriumtriphosphat | Natriumtripolyphosphat | Tripolyphosphat | Pentakaliumtriphosphat
+    es: trifosfato | trifosfato pentasódico | tripolifosfato de sodio | trifosfato de sodio | tripolifosfato | tripolifosfato pentasódico | trifosfato de pentasodio
+    it: trifosfato | trifosfati | tripolifosfato di sodio | trifosfato pentasodico
+    nl: trifosfaat | trifosfaten | pentanatriumtrifosfaat | natriumtripolyfosfaat | pentakaliumtrifosfaat
+    pt: trifosfato | tripolifosfato de sódio | trifosfato pentassódico | tripolifosfato de potássio | tripolifosfato
+    pl: trifosforany | trójfosforany | trifosforan pentasodowy | tripolifosforan sodu
     short: Mineral salts that make protein foods hold on to water.
     more: They plump ham and frozen seafood and give instant noodles their chew. The salts come from rock whatever they are added to.
 
@@ -170,7 +170,7 @@ entries:
     origin: plant
     number: E452
     en: polyphosphate | sodium polyphosphate | sodium hexametaphosphate | sodium metaphosphate | potassium polyphosphate | calcium polyphosphate
-    fr: polyphosphate | polyphosphate de sodium | polyphosphates de sodium | hexamétaphosphate de sodium
+    fr: polyphosphate | polyphosphate de sodium | polyphosphates de sodium | hexamétaphosphate de sodium | polyphosphate potassique
     de: Polyphosphat | Natriumpolyphosphat
     es: polifosfato | polifosfato de sodio | polifosfato sódico | hexametafosfato de sodio
     it: polifosfato | polifosfati | polifosfato di sodio | polifosfati di sodio
@@ -236,7 +236,7 @@ entries:
     it: cloruro di potassio
     nl: kaliumchloride
     pt: cloreto de potássio
-    pl: chlorek potasu
+    pl: chlorek potasu | sól potasowa
     short: A mined salt that replaces part of the sodium in reduced-salt foods.
     more: It tastes salty with a bitter edge and also firms seaweed gels. It is dug from the beds of ancient seas.
 
@@ -263,7 +263,7 @@ entries:
     fr: chlorure d'ammonium
     de: Ammoniumchlorid | Salmiak | Salmiaksalz
     es: cloruro de amonio | cloruro amónico
-    it: cloruro di ammonio
+    it: cloruro di ammonio | cloruro d'ammonio
     nl: ammoniumchloride | salmiak | salmiakzout
     pt: cloreto de amónio
     pl: chlorek amonu | salmiak
@@ -500,12 +500,12 @@ entries:
     name: Calcium hydroxide
     origin: plant
     number: E526
-    en: calcium hydroxide | slaked lime | hydrated lime | pickling lime
+    en: calcium hydroxide | slaked lime | hydrated lime | pickling lime | trace of lime
     fr: hydroxyde de calcium | chaux éteinte
-    de: Calciumhydroxid | Löschkalk
-    es: hidróxido de calcio | hidróxido cálcico | cal apagada
-    it: idrossido di calcio
-    nl: calciumhydroxide | gebluste kalk
+    de: Calciumhydroxid | Löschkalk | Kalkmilch
+    es: hidróxido de calcio | hidróxido cálcico | cal apagada | cal
+    it: idrossido di calcio | latte di calce
+    nl: calciumhydroxide | gebluste kalk | kalkmelk
     pt: hidróxido de cálcio | cal hidratada
     pl: wodorotlenek wapnia
     short: Slaked lime, made by burning limestone and adding water.
@@ -530,13 +530,13 @@ entries:
     name: Magnesium hydroxide
     origin: plant
     number: E528
-    en: magnesium hydroxide
-    fr: hydroxyde de magnésium
+    en: magnesium hydroxide | milk of magnesia
+    fr: hydroxyde de magnésium | lait de magnésie
     de: Magnesiumhydroxid
-    es: hidróxido de magnesio
+    es: hidróxido de magnesio | leche de magnesia | hidróxido magnésico
     it: idrossido di magnesio
     nl: magnesiumhydroxide
-    pt: hidróxido de magnésio
+    pt: hidróxido de magnésio | leite de magnésia
     pl: wodorotlenek magnezu
     short: A gentle mineral alkali that helps tinned peas stay green.
     more: Stirred into water it is "milk of magnesia", which is milky only in looks. It is precipitated from sea water.
@@ -607,7 +607,7 @@ entries:
     number: E536
     en: potassium ferrocyanide | potassium hexacyanoferrate
     fr: ferrocyanure de potassium
-    de: Kaliumferrocyanid | Kaliumhexacyanoferrat
+    de: Kaliumferrocyanid | Kaliumhexacyanoferrat | gelbes Blutlaugensalz
     es: ferrocianuro de potasio | ferrocianuro potásico
     it: ferrocianuro di potassio
     nl: kaliumferrocyanide | kaliumhexacyanoferraat
@@ -670,7 +670,7 @@ entries:
     fr: phosphate d'os
     de: Knochenphosphat
     es: fosfato de huesos | fosfato de hueso
-    it: fosfato d'ossa | fosfato di ossa
+    it: fosfato d'ossa | fosfato di ossa | fosfato osseo
     nl: beenderfosfaat
     pt: fosfato de osso | fosfato de ossos
     pl: fosforan kostny

@@ -173,7 +173,7 @@ entries:
     fr: néohespéridine DC | néohespéridine dihydrochalcone
     de: Neohesperidin DC
     es: neohesperidina DC | neohesperidina dihidrocalcona
-    it: neoesperidina DC
+    it: neoesperidina DC | neoesperidina diidrocalcone
     nl: neohesperidine-DC
     pt: neo-hesperidina DC
     pl: neohesperydyna DC
@@ -186,11 +186,11 @@ entries:
     number: E960
     otherNumbers: E960a | E960b | E960c | E960d
     en: steviol glycosides | steviol glycosides from stevia | stevia extract | stevia leaf extract | rebaudioside A | rebaudioside M | reb A | reb M | stevioside | enzymatically produced steviol glycosides | glucosylated steviol glycosides
-    fr: glycosides de stéviol | glycosides de stéviol issus de stévia | extrait de stévia | rébaudioside A
-    de: Steviolglycoside | Steviolglykoside | Steviolglycoside aus Stevia | Steviaextrakt
-    es: glucósidos de esteviol | glicósidos de esteviol | glucósidos de esteviol procedentes de estevia | extracto de estevia
-    it: glicosidi steviolici | glicosidi dello steviolo | glicosidi steviolici da stevia
-    nl: steviolglycosiden | steviolglycosiden uit stevia
+    fr: glycosides de stéviol | glycosides de stéviol issus de stévia | extrait de stévia | rébaudioside A | glucosides de stéviol | glycosides de stéviol glucosylés
+    de: Steviolglycoside | Steviolglykoside | Steviolglycoside aus Stevia | Steviaextrakt | enzymatisch hergestellte Steviolglycoside
+    es: glucósidos de esteviol | glicósidos de esteviol | glucósidos de esteviol procedentes de estevia | extracto de estevia | glucósidos de esteviol producidos enzimáticamente
+    it: glicosidi steviolici | glicosidi dello steviolo | glicosidi steviolici da stevia | glicosidi steviolici prodotti enzimaticamente
+    nl: steviolglycosiden | steviolglycosiden uit stevia | enzymatisch geproduceerde steviolglycosiden
     pt: glicosídeos de esteviol | glicósidos de esteviol
     pl: glikozydy stewiolowe | glikozydy stewiolowe ze stewii
     short: The sweet compounds of the stevia leaf, purified into a calorie-free sweetener.
@@ -229,7 +229,9 @@ entries:
   - id: e963
     name: Tagatose
     origin: either
+    vegetarian: yes
     number: E963
+    sources: any
     en: tagatose | D-tagatose
     fr: tagatose
     de: Tagatose
@@ -276,12 +278,13 @@ entries:
     origin: animal
     kind: dairy
     number: E966
+    all: lactositol
     en: lactitol
     fr: lactitol
     de: Lactit | Lactitol | Laktit
     es: lactitol
     it: lattitolo
-    nl: lactitol
+    nl: lactitol | lactiet
     pt: lactitol
     pl: laktitol | laktytol
     short: A sugar alcohol made from lactose, the sugar of cow's milk.

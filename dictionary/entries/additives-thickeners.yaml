@@ -34,12 +34,12 @@ entries:
     name: Locust bean gum
     origin: plant
     number: E410
-    en: locust bean gum | carob bean gum | carob gum | carob seed flour
+    en: locust bean gum | carob bean gum | carob gum | carob seed flour | carobin | locust gum
     fr: farine de graines de caroube | gomme de caroube | gomme caroube | gomme de graines de caroube
-    de: Johannisbrotkernmehl | Carubin
+    de: Johannisbrotkernmehl | Carubin | Johannisbrotgummi | Carobin
     es: goma garrofín | goma de garrofín | garrofín | goma de algarrobo | goma de algarroba | harina de semillas de algarroba
     it: farina di semi di carrube | farina di semi di carruba | gomma di carrube
-    nl: johannesbroodpitmeel | johannesbroodpitgom
+    nl: johannesbroodpitmeel | johannesbroodpitgom | carobbegom
     pt: farinha de semente de alfarroba | farinha de sementes de alfarroba | goma de alfarroba | goma jataí | goma alfarroba
     pl: mączka chleba świętojańskiego | guma karobowa | mączka z nasion chleba świętojańskiego
     short: A thickener milled from the seeds of the carob tree.
@@ -70,7 +70,7 @@ entries:
     de: Pektin | Pektine | Pectin | amidiertes Pektin
     es: pectina | pectinas | pectina amidada
     it: pectina | pectine | pectina amidata
-    nl: pectine | pectinen | pectines
+    nl: pectine | pectinen | pectines | geamideerde pectine
     pt: pectina | pectinas | pectina amidada
     pl: pektyna | pektyny | pektyna amidowana
     short: A gelling fibre extracted from citrus peel and apple pulp.
@@ -560,7 +560,7 @@ entries:
     number: E468
     en: croscarmellose sodium | croscarmellose | cross-linked sodium carboxymethyl cellulose | cross-linked cellulose gum
     fr: croscarmellose sodique | carboxyméthylcellulose de sodium réticulée
-    de: Croscarmellose-Natrium | vernetzte Natriumcarboxymethylcellulose
+    de: Croscarmellose-Natrium | vernetzte Natriumcarboxymethylcellulose | vernetzte Carboxymethylcellulose
     es: croscarmelosa sódica | carboximetilcelulosa sódica entrelazada
     it: croscarmellosa sodica | carbossimetilcellulosa sodica reticolata
     nl: croscarmellosenatrium | vernette natriumcarboxymethylcellulose

@@ -20,11 +20,11 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    en: processed cheese | process cheese | american cheese | cheese spread | cheese food | velveeta
+    en: processed cheese | process cheese | american cheese | cheese spread | cheese food | velveeta | provel
     fr: fromage fondu | fromages fondus | crème de gruyère | cancoillotte
     de: Schmelzkäse | Schmelzkäsezubereitung | Kochkäse
     es: queso fundido | queso procesado | queso americano
-    it: formaggio fuso | formaggino | formaggini | sottilette
+    it: formaggio fuso | formaggino | formaggini | sottilette | galbanino
     nl: smeltkaas | smeerkaas
     pt: queijo fundido | queijo processado
     pl: ser topiony | serek topiony
@@ -35,12 +35,12 @@ entries:
     origin: animal
     kind: dairy
     vegetarian: unsure
-    all: cream cheese
-    en: full fat soft cheese | medium fat soft cheese | neufchatel cheese
+    all: cream cheese | Philadelphia cheese
+    en: full fat soft cheese | medium fat soft cheese | neufchatel cheese | schmear
     fr: fromage à la crème | fromage à tartiner
     de: Frischkäse | Doppelrahmfrischkäse | Rahmfrischkäse | Frischkäsezubereitung
     es: queso crema | queso de untar
-    it: formaggio spalmabile | formaggio fresco
+    it: formaggio spalmabile | formaggio fresco | philadelphia
     nl: roomkaas | verse kaas | zuivelspread | monchou
     pt: queijo creme | queijo para barrar
     pl: serek śmietankowy | serek | serka | serki | serek kremowy
@@ -80,7 +80,8 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: fromage frais | fromage blanc | petit-suisse | petits-suisses
-    fr: faisselle | fromages frais | fontainebleau
+    en: faiselle
+    fr: faisselle | fromages frais | fontainebleau | maquée
     es: queso batido
     pl: serek homogenizowany
     short: A smooth French fresh cheese with the texture of thick yogurt.
@@ -139,7 +140,8 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: double gloucester | caerphilly
-    en: single gloucester | cheshire cheese | lancashire cheese | sage derby | derby cheese | dunlop cheese | cornish yarg | yarg | lincolnshire poacher | stinking bishop | crowdie | caboc | dubliner | red windsor | berkswell | tunworth | gubbeen | coolea
+    en: single gloucester | cheshire cheese | lancashire cheese | sage derby | derby cheese | dunlop cheese | cornish yarg | yarg | lincolnshire poacher | stinking bishop | crowdie | caboc | dubliner | red windsor | berkswell | tunworth | gubbeen | coolea | lancashire
+    de: Lancashire
     it: doppio gloucester
     short: A traditional cow's milk cheese named after a British or Irish county or town.
     more: They range from crumbly Caerphilly to Double Gloucester, which is dyed with annatto. Most now use microbial rennet, but all are dairy, unlike the coconut-based blocks sold beside them.
@@ -166,8 +168,10 @@ entries:
     kind: dairy
     vegetarian: no
     all: parmesan | parmigiano reggiano | parmigiano
+    en: parm
     de: Parmesankäse
     es: parmesano | reggianito
+    it: reggiano
     nl: parmezaan | parmezaanse kaas | parmezaanse
     pt: parmesão
     pl: parmezan | parmezanu
@@ -263,7 +267,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: fontal | squacquerone | caciotta | bel paese
-    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | raviggiolo | prescinseua | casciotta | burrino | stracciatella vaccina | marzolino | formaggio tuma
+    it: tomino | tomini | primo sale | primosale | casatella | caprino | formaggella | raviggiolo | prescinseua | casciotta | burrino | stracciatella vaccina | marzolino | formaggio tuma | tuma
     short: A young, mild Italian cheese of cow, goat or sheep's milk.
     more: Kinds such as squacquerone and casatella are spread inside piadina and focaccia. Italian shops sell soya and rice versions for the same use.
   - id: italian-hard-cheese
@@ -272,7 +276,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: castelmagno | cacioricotta | raschera | bagoss
-    it: toma | bitto | casera | valtellina casera | puzzone | murazzano | formai de mut | formaggio di fossa | bra duro | bra tenero | spressa | piacentinu | vastedda | silter | maiorchino | formaggio stelvio | formaggio ubriaco
+    it: toma | bitto | casera | valtellina casera | puzzone | murazzano | formai de mut | formaggio di fossa | bra duro | bra tenero | spressa | piacentinu | vastedda | silter | maiorchino | formaggio stelvio | formaggio ubriaco | branzi | morlacco
     short: A firm regional Italian cheese, matured for months in cellars or caves.
     more: Most protected kinds are set with animal rennet and end up in filled pasta. Ravioli of squash or mushroom can be free of them, but check the dough for egg.
   - id: emmental
@@ -396,7 +400,7 @@ entries:
     vegetarian: unsure
     all: livarot | pont-l'évêque | limburger | romadur
     en: langres
-    fr: langres | soumaintrain | vieux lille | boulette d'avesnes | fromage de herve
+    fr: langres | soumaintrain | vieux lille | boulette d'avesnes | fromage de herve | herve | oka | saint-florentin
     de: Weißlacker | Backsteinkäse | Rotschmierkäse
     nl: hervekaas | rommedoe
     short: A soft cow's milk cheese rubbed with brine or spirits until it turns orange and pungent.
@@ -417,7 +421,7 @@ entries:
     vegetarian: unsure
     all: chèvre | crottin | chabichou | picodon | rocamadour | sainte-maure de touraine
     en: goat's cheese | goat cheese
-    fr: fromage de chèvre | bûche de chèvre | crottin de chavignol | sainte-maure | valençay | selles-sur-cher | pélardon | banon | cabécou | pouligny-saint-pierre | rigotte | mothais
+    fr: fromage de chèvre | bûche de chèvre | crottin de chavignol | sainte-maure | valençay | selles-sur-cher | pélardon | banon | cabécou | pouligny-saint-pierre | rigotte | mothais | pouligny | mâconnais
     de: Ziegenkäse | Ziegenfrischkäse
     es: queso de cabra | rulo de cabra
     it: formaggio di capra | formaggio caprino
@@ -470,6 +474,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: kefalotyri | kefalograviera | graviera | tulum peyniri | akkawi | nabulsi | sulguni | anthotyro | peynir | trappista | hermelín | korbáčik
+    en: tulum
     short: A regional cheese from the lands between Hungary and the Levant, often of sheep's milk.
     more: These are fried as saganaki or baked into börek and knafeh. Pastries filled with potato, spinach or nuts are the ones to check instead.
   - id: gouda
@@ -479,6 +484,7 @@ entries:
     vegetarian: unsure
     all: gouda
     de: Goudakäse
+    es: gauda
     nl: goudse kaas | goudse | goudakaas
     pl: goudy
     short: A Dutch cow's milk cheese, mild when young and crystalline when old.
@@ -511,7 +517,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: butterkäse
-    de: Steppenkäse | Wilstermarschkäse | Rauchkäse | Räucherkäse | Bierkäse | Moosbacher | Milbenkäse
+    de: Steppenkäse | Wilstermarschkäse | Rauchkäse | Räucherkäse | Bierkäse | Moosbacher | Milbenkäse | Mondseer
     short: A cow's milk cheese from the German-speaking countries.
     more: The range runs from mild Butterkäse to smoked and beer-washed kinds. Sunflower-seed spreads are the common plant choice for the same bread.
   - id: nordic-cheese
@@ -537,7 +543,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: torta del casar | majorero | arzúa-ulloa | zamorano
-    es: queso de tetilla | tetilla | mahón | roncal | queso de burgos | san simón da costa | queso ibérico | ibores | garrotxa | afuega'l pitu | cebreiro | payoyo | queso de la serena | tronchón | queso curado | queso semicurado | queso tierno
+    es: queso de tetilla | tetilla | mahón | roncal | queso de burgos | san simón da costa | queso ibérico | ibores | garrotxa | afuega'l pitu | cebreiro | payoyo | queso de la serena | tronchón | queso curado | queso semicurado | queso tierno | arzúa | san simón | recuit
     short: A Spanish cheese of sheep, goat or cow's milk, from salty Mahón to soft tetilla.
     more: A few are curdled with thistle flowers in place of rennet, which makes them vegetarian but not vegan. Olives and marinated artichokes are tapas without milk.
   - id: portuguese-cheese
@@ -563,7 +569,7 @@ entries:
     kind: dairy
     vegetarian: unsure
     all: queijo minas | queijo coalho | queijo prato
-    pt: minas frescal | minas padrão | queijo de coalho | queijo canastra | queijo meia cura | queijo colonial | queijo manteiga | queijo serrano
+    pt: minas frescal | minas padrão | queijo de coalho | queijo canastra | queijo meia cura | queijo colonial | queijo manteiga | queijo serrano | meia cura
     short: A mild cow's milk cheese from Brazil, such as Minas, prato or coalho.
     more: It is kneaded into pão de queijo and grilled on sticks. Cassava rolls made with mashed potato have the same chew.
   - id: queso-fresco
@@ -582,7 +588,7 @@ entries:
     vegetarian: unsure
     all: asadero | queso chihuahua
     en: queso | queso quesadilla | chihuahua cheese | enchilado cheese | anejo cheese
-    es: queso añejo | queso menonita | queso adobera | queso doble crema
+    es: queso añejo | queso menonita | queso adobera | queso doble crema | chihuahua | adobera
     short: A Mexican cow's milk cheese, either stringy for melting or dry for grating.
     more: Asadero and Chihuahua are melted into dips and burritos. Refried beans cooked in oil, or squash flowers, are traditional fillings without it.
   - id: south-american-cheese
@@ -593,7 +599,7 @@ entries:
     en: chanco cheese
     fr: fromage chanco
     de: Chanco-Käse
-    es: queso chanco | queso mantecoso | queso cremoso | cuartirolo | pategrás | queso mar del plata | queso tybo | tybo | queso colonia | queso paria | queso andino | queso gauda | queso paipa | queso de máquina
+    es: queso chanco | queso mantecoso | queso cremoso | cuartirolo | pategrás | queso mar del plata | queso tybo | tybo | queso colonia | queso paria | queso andino | queso gauda | queso paipa | queso de máquina | chanco | paipa | guayanés | telita
     it: formaggio chanco
     nl: chanco-kaas
     pt: queijo chanco
@@ -622,7 +628,7 @@ entries:
     it: formaggio tylzycki
     nl: tylzycki-kaas
     pt: queijo tylzycki
-    pl: ser tylżycki | tylżycki | ser podlaski | ser morski | ser królewski | ser salami | ser zamojski | ser koryciński | ser radamer | radamer | ser bursztyn | ser liliput | ser wędzony | rolada ustrzycka | ser smażony
+    pl: ser tylżycki | tylżycki | ser podlaski | ser morski | ser królewski | ser salami | ser zamojski | ser koryciński | ser radamer | radamer | ser bursztyn | ser liliput | ser wędzony | rolada ustrzycka | ser smażony | gołka | korbacz | korbacze | koryciński
     short: A mild, semi-hard cow's milk cheese from Poland.
     more: It is melted over zapiekanka and sliced for breakfast. A product called seropodobny swaps in vegetable fat but still contains milk protein.
   - id: brunost

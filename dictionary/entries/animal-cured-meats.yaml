@@ -6,12 +6,12 @@ entries:
     kind: meat
     en: ham | hams | gammon | york ham | cooked ham
     fr: jambon | jambonneau | jambon blanc | jambon de paris | épaule cuite
-    de: Schinken | Kochschinken | Hinterschinken | Vorderschinken | Beinschinken | Formschinken
+    de: Schinken | Kochschinken | Hinterschinken | Vorderschinken | Beinschinken | Formschinken | Rollschinkli
     es: jamón | jamones | jamón cocido | jamón york | lacón | fiambre | jamonada
     it: prosciutto cotto | spalla cotta
-    nl: ham | hammen | achterham | schouderham | beenham | boerenham | hamblokjes | hamreepjes | gekookte ham | yorkham
+    nl: ham | hammen | achterham | schouderham | beenham | boerenham | hamblokjes | hamreepjes | gekookte ham | yorkham | hesp | hespen | filet de saxe
     pt: fiambre | presunto | apresuntado
-    pl: szynka | szynki | szynkę | szynkowy | szynek
+    pl: szynka | szynki | szynkę | szynkowy | szynek | ogonówka
     short: The hind leg of a pig, cured with salt and usually cooked.
     more: Packaged slices often add water, gelatine or milk protein. Deli slices of wheat or pea protein fit the same sandwich.
   - id: prosciutto
@@ -120,7 +120,7 @@ entries:
     en: capicollo | gabagool
     es: bondiola | cabecero de lomo
     it: capicollo | ossocollo
-    pt: copa lombo
+    pt: copa lombo | copa
     pl: baleron
     short: The neck muscle of a pig, cured whole and sliced thinly.
     more: Marbled with fat, it appears in antipasto packs and Italian-American sandwiches. Grilled peppers and aubergine are the plant half of that platter.
@@ -195,14 +195,14 @@ entries:
     name: Sausage
     origin: animal
     kind: meat
-    en: sausage | sausagemeat | banger | bangers | cumberland sausage | lincolnshire sausage | lorne sausage | boerewors
-    fr: saucisse | saucisses | saucisse de toulouse | crépinette | diot | godiveau
-    de: Wurst | Würste | Würstchen | Würstel | Würstl | Brühwurst | Rohwurst | Kochwurst
-    es: salchicha | salchichas
-    it: salsiccia | salsicce | luganega | salamella | salamelle
-    nl: worst | worsten | worstje | worstjes | saucijs | saucijzen
-    pt: salsicha | salsichas
-    pl: kiełbasa | kiełbasy | kiełbaska | kiełbaski | kiełbas | kiełbasek
+    en: sausage | sausagemeat | banger | bangers | cumberland sausage | lincolnshire sausage | lorne sausage | boerewors | hot dog | kransky | makanek | brats | goetta
+    fr: saucisse | saucisses | saucisse de toulouse | crépinette | diot | godiveau | montbéliard | longeole | boutefas | sabodet | grenier médocain
+    de: Wurst | Würste | Würstchen | Würstel | Würstl | Brühwurst | Rohwurst | Kochwurst | Schüblig | Salsiz | Wienerli | Brät | Pinkel | Nürnberger | Knacker | Adrio | Ahle Wurscht | Stracke | Klobasse
+    es: salchicha | salchichas | androlla | farinato | prieta
+    it: salsiccia | salsicce | luganega | salamella | salamelle | mazzafegato
+    nl: worst | worsten | worstje | worstjes | saucijs | saucijzen | boulogne
+    pt: salsicha | salsichas | painho | maranho | paiola
+    pl: kiełbasa | kiełbasy | kiełbaska | kiełbaski | kiełbas | kiełbasek | krakowska | myśliwska | żywiecka | toruńska | podwawelska | lisiecka | berlinki
     short: Minced meat and fat, most often pork, seasoned and stuffed into a skin.
     more: The skin is normally gut or collagen, so it is animal too. Meat-free sausages may be bound with egg white, so look for a vegan mark.
   - id: charcuterie
@@ -310,7 +310,7 @@ entries:
     origin: animal
     kind: meat
     all: saucisson | saucisson sec
-    fr: rosette de lyon | saucisse sèche | jésus de lyon | figatellu | figatelli | saucisson à l'ail
+    fr: rosette de lyon | saucisse sèche | jésus de lyon | figatellu | figatelli | saucisson à l'ail | rosette
     nl: droge worst
     short: A French dry sausage of coarsely chopped pork under a bloom of white mould.
     more: Nuts, cheese or herbs may be mixed in, but it remains meat and fat. Rolls of dried fig and walnut are sliced the same way at aperitif time.
@@ -382,7 +382,7 @@ entries:
     origin: animal
     kind: meat
     all: mortadella
-    en: bologna sausage | baloney | boloney | polony | devon sausage
+    en: bologna sausage | baloney | boloney | polony | devon sausage | bologna
     fr: mortadelle
     es: mortadela | chopped de cerdo
     nl: boterhamworst
@@ -474,12 +474,12 @@ entries:
     origin: animal
     kind: meat
     all: pâté de campagne | pâté de foie
-    en: liver sausage | liverwurst | braunschweiger | liver pate | pate | brussels pate | ardennes pate
-    fr: pâté en croûte | pâté croûte | mousse de foie | confit de foie | terrine de campagne | pâté forestier
-    de: Leberwurst | Leberpastete | Streichwurst
+    en: liver sausage | liverwurst | braunschweiger | liver pate | pate | brussels pate | ardennes pate | livermush
+    fr: pâté en croûte | pâté croûte | mousse de foie | confit de foie | terrine de campagne | pâté forestier | pâté de porc | pâté lorrain | pâté breton | pâté de canard | pâté ardennais | pâté crème | pâté gaumais | pâté de viande | pâté en terrine | pâté pur porc | pâté basque | pâté Hénaff
+    de: Leberwurst | Leberpastete | Streichwurst | Verhackertes
     es: paté de hígado | paté de campaña | paté ibérico
     it: paté di fegato | salsiccia di fegato
-    nl: leverworst | leverpastei | leverpaté | smeerworst | roompaté | leverkaas
+    nl: leverworst | leverpastei | leverpaté | smeerworst | roompaté | leverkaas | hausmacher
     pt: patê de fígado | pasta de fígado
     pl: pasztetowa | wątrobianka | pasztet
     short: Liver and fat, usually from pigs, cooked and ground into a spread.
@@ -504,7 +504,7 @@ entries:
     de: Sülze | Presssack | Presskopf | Schwartenmagen | Sulz
     es: cabeza de jabalí | queso de cerdo | queso de puerco | queso de cabeza
     it: coppa di testa | testa in cassetta
-    nl: zult | hoofdkaas | preskop | kopvlees
+    nl: zult | hoofdkaas | preskop | kopvlees | kipkap
     pt: cabeça de xara | queijo de porco
     pl: salceson | salcesonu | galareta wieprzowa | studzienina
     short: Meat from a pig's head, set in the jelly that it makes when boiled.
@@ -514,13 +514,13 @@ entries:
     origin: animal
     kind: meat
     all: luncheon meat
-    en: spam | chopped pork | pork roll
-    fr: jambon en conserve
+    en: spam | chopped pork | pork roll | haslet
+    fr: jambon en conserve | galantine | ballottine
     de: Frühstücksfleisch
-    es: fiambre de cerdo | magro de cerdo
+    es: fiambre de cerdo | magro de cerdo | chopped pork
     it: carne pressata
     nl: smac | lunchworst
-    pt: fiambre de lata | afiambrado
+    pt: fiambre de lata | afiambrado | blanquet
     pl: konserwa mięsna | konserwa turystyczna
     short: Finely chopped pork, cured and cooked in its tin.
     more: It is fried with rice and noodles across East Asia and the Pacific. Soya-based blocks are now sold for the same dishes.
@@ -604,7 +604,7 @@ entries:
     en: tasso | tasso ham | smoked hock | smoked neck bones | streak o' lean
     fr: jarret fumé | palette fumée | petit salé
     de: Räucherhaxe | Rauchspeck
-    es: codillo ahumado | compango
+    es: codillo ahumado
     it: stinco affumicato
     nl: gerookte schenkel | hamschijf
     pt: pernil fumado | costela defumada

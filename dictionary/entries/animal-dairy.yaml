@@ -20,7 +20,7 @@ entries:
     kind: dairy
     en: dairy | dairy product | dairy ingredient | dairy blend | milk product | milk derivative | milk ingredient | modified milk ingredients | milk component | lacteal
     fr: laitier | laitière | laitage | produit laitier | produits laitiers | substances laitières | substances laitières modifiées | dérivés du lait
-    de: Milcherzeugnis | Milchprodukt | Milchbestandteil | Molkereiprodukt | Milchmischerzeugnis | Milchzubereitung
+    de: Milcherzeugnis | Milchprodukt | Milchbestandteil | Molkereiprodukt | Milchmischerzeugnis | Milchzubereitung | Milcherzeugnisse
     es: lácteo | láctea | derivados lácteos | producto lácteo | derivados de leche | derivados de la leche
     it: latticino | latticini | lattiero | lattiero caseario | caseario | latteo | derivati del latte
     nl: zuivel | zuivelproduct | melkbestanddeel | melkbestanddelen | melkproduct | melkderivaat
@@ -32,7 +32,7 @@ entries:
     name: Milk solids
     origin: animal
     kind: dairy
-    en: milk solids | milk solid | dairy solids | nonfat milk solids | non fat milk solids | milk solids non fat | dairy whitener | milk crumb
+    en: milk solids | milk solid | dairy solids | nonfat milk solids | non fat milk solids | milk solids non fat | dairy whitener | milk crumb | NFDM | MSNF | SMP
     fr: solides du lait | solides de lait | extrait sec de lait | matière sèche du lait | matières sèches laitières
     de: Milchtrockenmasse | Milchfeststoffe | Trockenmilch | Trockenmilcherzeugnis
     es: sólidos lácteos | sólidos de leche | sólidos de la leche
@@ -60,7 +60,7 @@ entries:
     name: Butter oil
     origin: animal
     kind: dairy
-    en: butteroil | concentrated butter | clarified butter
+    en: butteroil | concentrated butter | clarified butter | AMF
     fr: beurre concentré | huile de beurre | beurre clarifié | beurre pâtissier
     de: Butteröl | Butterschmalz | Bratbutter
     es: aceite de mantequilla | mantequilla concentrada | mantequilla clarificada | aceite de manteca
@@ -74,7 +74,7 @@ entries:
     name: Milk protein
     origin: animal
     kind: dairy
-    en: milk protein | milkprotein | dairy protein | lactoprotein | milk protein concentrate | milk protein isolate
+    en: milk protein | milkprotein | dairy protein | lactoprotein | milk protein concentrate | milk protein isolate | MPC | lactium
     fr: protéine de lait | protéines de lait | protéines du lait | protéines laitières | lactoprotéine | protéine lactique | protéines lactiques
     de: Milcheiweiß | Milchprotein | Milcheiweißerzeugnis
     es: proteína de leche | proteínas de leche | proteínas de la leche | proteína láctea | proteínas lácteas | lactoproteína
@@ -162,7 +162,7 @@ entries:
     fr: lactosérum | petit-lait | sérum de lait
     de: Molke | Molken | Süßmolke | Sauermolke | Molkenerzeugnis | Milchserum | Sirte | Käsemilch
     es: suero de leche | lactosuero | suero lácteo | suero | suero de queso | suero lácteo dulce | lactoserum
-    it: siero di latte | siero del latte | siero | lattosiero
+    it: siero di latte | siero del latte | siero | lattosiero | lattoinnesto
     nl: wei | melkwei | weipoeder | melkweipoeder | weiproduct | kaaswei | weiderivaat | weibestanddelen | weiconcentraat | weipoederconcentraat | weifiltraat | weifiltraatpoeder
     pt: soro de leite | soro lácteo | soro do leite | soro | lactossoro | lactosoro
     pl: serwatka | serwatki | serwatkowy | serwatkę
@@ -172,7 +172,7 @@ entries:
     name: Whey protein
     origin: animal
     kind: dairy
-    en: whey protein | whey isolate | whey protein isolate | whey protein concentrate
+    en: whey protein | whey isolate | whey protein isolate | whey protein concentrate | WPC | WPI | simplesse
     fr: protéine de lactosérum | protéines de lactosérum | protéines sériques | whey | protéines de sérum
     de: Molkeneiweiß | Molkenprotein | Molkeneiweißkonzentrat | Whey
     es: proteína de suero | proteínas de suero | proteína de suero de leche | seroproteína | whey
@@ -256,7 +256,7 @@ entries:
     name: Milk minerals
     origin: animal
     kind: dairy
-    en: milk minerals | milk calcium | whey minerals | dairy minerals | milk salts
+    en: milk minerals | milk calcium | whey minerals | dairy minerals
     fr: minéraux du lait | minéraux de lait | calcium de lait | calcium laitier
     de: Milchmineralien | Milchcalcium | Milchmineralstoffe
     es: minerales de la leche | minerales lácteos | calcio lácteo
@@ -315,9 +315,9 @@ entries:
     origin: animal
     kind: dairy
     en: cream | double cream | single cream | heavy cream | whipping cream | whipped cream | sweet cream | sweetcream | dairy cream | malai | chantilly
-    fr: crème | crème fleurette | crème liquide | crème de lait | crème fouettée | crème entière | chantilly
+    fr: crème | crème fleurette | crème liquide | crème de lait | crème fouettée | crème entière | chantilly | gratin dauphinois
     de: Sahne | Rahm | Schlagsahne | Obers | Schlagobers | Süßrahm | Kaffeesahne | Vollrahm | Halbrahm | Nidel | Nidle
-    es: nata | crema de leche | crema láctea | media crema | crema para batir | chantilly | crema batida | crema doble | crema fresca | crema entera | crema de vaca
+    es: nata | crema de leche | crema láctea | media crema | crema para batir | chantilly | crema batida | crema doble | crema fresca | crema entera | crema de vaca | doble crema
     it: panna | crema di latte | crema del latte | fior di panna | crema leggera
     nl: room | slagroom | kookroom | koffieroom
     pt: nata | natas | creme de leite
@@ -366,7 +366,7 @@ entries:
     kind: dairy
     en: butter | buttered | dairy butter | creamery butter | makhan | makkhan | beurre noisette | beurre
     fr: beurre | beurré | beurre noisette
-    de: Butter | Süßrahmbutter | Sauerrahmbutter | Markenbutter
+    de: Butter | Süßrahmbutter | Sauerrahmbutter | Markenbutter | Anke
     es: mantequilla | manteca de vaca | manteca de leche
     it: burro
     nl: boter | roomboter | grasboter
@@ -409,7 +409,7 @@ entries:
     origin: animal
     kind: dairy
     all: yogurt | yoghurt
-    en: yoghourt | yogourt | greek yogurt | dahi | curd yogurt
+    en: yoghourt | yogourt | greek yogurt | dahi | curd yogurt | matzoon
     fr: yaourt | yogourt | yoghourt
     de: Joghurt | Jogurt | Joghurterzeugnis
     es: yogur | yogures | yoghourt
@@ -423,7 +423,7 @@ entries:
     name: Yogurt drink
     origin: animal
     kind: dairy
-    all: lassi | ayran | doogh
+    all: lassi | ayran | doogh | Yakult | Actimel
     en: drinking yogurt
     fr: yaourt à boire
     de: Trinkjoghurt
@@ -512,7 +512,8 @@ entries:
     name: Malted milk
     origin: animal
     kind: dairy
-    en: malted milk
+    all: Ovomaltine | Ovaltine
+    en: malted milk | horlicks
     fr: lait malté
     de: Malzmilch
     es: leche malteada
@@ -663,3 +664,13 @@ entries:
     pl: serwatka fermentowana
     short: Whey soured by bacteria, used to start cheeses or to keep bread from going mouldy.
     more: Bakers choose it because it reads better than a preservative's name. Cultured wheat flour does the same without milk.
+  - id: milk-sweet
+    name: Milk sweet
+    origin: animal
+    kind: dairy
+    all: gulab jamun | rasgulla | rasmalai | barfi | burfi | kalakand | kheer | brigadeiro
+    en: sandesh | milk cake | milk peda | kesar peda
+    es: glorias | jamoncillo
+    pt: beijinho
+    short: A sweet made by boiling milk down with sugar, or from fresh curds in syrup.
+    more: Most also hold ghee or butter. Sweets based on cashews or coconut are sometimes free of milk, so read their own lists.

@@ -236,19 +236,19 @@ entries:
     kind: meat
     en: lard | pork lard | leaf lard | lard oil
     fr: saindoux | panne de porc
-    de: Schmalz | Schweineschmalz | Griebenschmalz | Flomen
-    es: manteca | manteca de cerdo | unto de cerdo
+    de: Schmalz | Schweineschmalz | Griebenschmalz | Flomen | Liesen
+    es: manteca | manteca de cerdo | unto de cerdo | unto
     it: strutto | sugna
     nl: reuzel | varkensreuzel | smout
     pt: banha | banha de porco | pingue
-    pl: smalec | smalcu | smalcem | sadło
+    pl: smalec | smalcu | smalcem | sadło | okrasa
     short: Pig fat, melted down and strained.
     more: It shortens pastry and is traditional in refried beans, tamales and many Spanish and Italian breads. Vegetable shortening or olive oil takes its place.
   - id: tallow
     name: Tallow
     origin: animal
     kind: meat
-    en: tallow | dripping | drippings | beef dripping | oleo stock | oleostearin | premier jus
+    en: tallow | dripping | drippings | beef dripping | oleo stock | oleostearin | premier jus | tallowate
     fr: suif | blanc de bœuf
     de: Talg | Rindertalg | Unschlitt
     es: sebo | primer jugo bovino
@@ -306,7 +306,7 @@ entries:
     kind: fish
     en: fish oil | marine oil | fish body oil
     fr: huile de poisson | huiles de poissons | huile marine
-    de: Fischöl | Lachsöl | Thunfischöl
+    de: Fischöl | Lachsöl | Thunfischöl | Tran
     es: aceite de pescado
     it: olio di pesce
     nl: visolie
@@ -342,34 +342,6 @@ entries:
     pl: olej z wątroby rekina
     short: A squalene-rich oil from the livers of deep-sea sharks.
     more: These sharks breed slowly, and several species are threatened. Olives and amaranth yield the same squalene.
-  - id: chitosan
-    name: Chitosan
-    origin: animal
-    kind: shellfish
-    en: chitosan | chitin
-    fr: chitosane | chitosan | chitine
-    de: Chitosan | Chitin
-    es: quitosano | quitosán | quitina
-    it: chitosano | chitina
-    nl: chitosan | chitine
-    pt: quitosana | quitosano | quitina
-    pl: chitozan | chityna
-    short: A fibre made from the shells of prawns and crabs.
-    more: It is sold in slimming pills and used to clear drinks and coat fruit. A version grown from fungi exists, and its label will say so.
-  - id: glucosamine
-    name: Glucosamine
-    origin: animal
-    kind: shellfish
-    en: glucosamine | glucosamine sulphate | glucosamine sulfate | glucosamine hydrochloride
-    fr: glucosamine | sulfate de glucosamine
-    de: Glucosamin | Glukosamin | Glucosaminsulfat
-    es: glucosamina | sulfato de glucosamina
-    it: glucosamina | glucosammina | glucosamina solfato
-    nl: glucosamine | glucosaminesulfaat
-    pt: glucosamina | glicosamina | sulfato de glucosamina
-    pl: glukozamina | siarczan glukozaminy
-    short: An amino sugar for joint supplements, normally made from shellfish shells.
-    more: The shells are dissolved in acid to release it. Some brands ferment it from maize instead and mark the pack as vegan.
   - id: chondroitin
     name: Chondroitin
     origin: animal

@@ -4,7 +4,7 @@ entries:
     name: Egg
     origin: animal
     kind: egg
-    en: egg | eggs | whole egg | hen's egg | hen egg | chicken egg | chicken eggs | free range egg | egg solids | egg product
+    en: egg | eggs | whole egg | hen's egg | hen egg | chicken egg | chicken eggs | free range egg | egg solids | egg product | eggy
     fr: œuf | œufs | œuf de poule | œufs de poule | œufs de poules | ovoproduit
     de: Ei | Eier | Eiern | Eies | Vollei | Volleier | Hühnerei | Hühnereier | Hühnereiern | Hühnervollei | Eipulver | Volleipulver | Hühnereipulver | Hühnervolleipulver | Trockenei | Trockenvollei | Flüssigei | Flüssigvollei | Frischei | Frischeier | Freilandei | Freilandeier | Bodenhaltungsei | Eiprodukt | Eierzeugnis | Eimasse | Eibestandteile | Bioei | Eizubereitung | Eianteil | Eigehalt
     es: huevo | huevos | huevo de gallina | ovoproducto | huevina
@@ -19,7 +19,7 @@ entries:
     origin: animal
     kind: egg
     en: egg white | eggwhite | egg whites | egg albumen | albumen | egg albumin | egg protein
-    fr: blanc d'œuf | blancs d'œufs | blanc d'œufs | blancs d'œuf | albumen | albumine d'œuf | protéine d'œuf | protéines d'œuf
+    fr: blanc d'œuf | blancs d'œufs | blanc d'œufs | blancs d'œuf | albumen | albumine d'œuf | protéine d'œuf | protéines d'œuf | blancs en neige
     de: Eiklar | Eiklarpulver | Hühnereiweiß | Hühnereiklar | Hühnerei-Eiweiß | Eieiweiß | Eiereiweiß | Trockeneiweiß | Trockeneiklar | Eischnee | Eialbumin | Eiprotein | Eiweiß aus Freilandhaltung | Eiweiß aus Bodenhaltung | Eiweiß vom Ei | Hühnereiweißpulver | Freilandeiweiß
     es: clara de huevo | claras de huevo | albúmina de huevo | proteína de huevo | albumen | claras | clara pasteurizada | clara en polvo | clara líquida | clara deshidratada
     it: albume | albumi | albume d'uovo | bianco d'uovo | chiara d'uovo | proteine dell'uovo
@@ -90,7 +90,7 @@ entries:
     kind: egg
     en: egg wash | egg glaze
     fr: dorure à l'œuf | dorure aux œufs
-    de: Eistreiche | Eiglasur
+    de: Eistreiche | Eiglasur | Eiaustrich | Eianstrich
     es: baño de huevo
     it: doratura all'uovo
     nl: eiglans | eistrijksel
@@ -149,7 +149,7 @@ entries:
     de: Stangenei | Solei | Soleier
     es: huevo líquido | huevo duro | huevo hilado
     it: uovo sodo | uova sode
-    nl: vloeibaar ei | gekookt ei
+    nl: vloeibaar ei | gekookt ei | struif
     pt: ovo líquido | ovo cozido | fios de ovos
     pl: jajko na twardo | jaja gotowane
     short: Hens' eggs shelled by machine and sold to factories by the tank or ready cooked.

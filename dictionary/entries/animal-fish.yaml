@@ -4,14 +4,14 @@ entries:
     name: Fish
     origin: animal
     kind: fish
-    en: fish | fishes | whitefish | white fish | fishmeal | machli | machhli
-    fr: poisson | poissons | fumet de poisson | produits de la pêche | produit de la pêche
-    de: Fisch | Fische | Seefisch | Weißfisch
-    es: pescado | pez | peces
-    it: pesce | pesci | ittico
-    nl: vis | vissen | witvis | visfilet | vispoeder | visextract | viseiwit | vismeel | visvlees | zeevis | visbouillon | visfond | zoetwatervis | zoutwatervis
-    pt: peixe | pescado
-    pl: ryba | ryby | ryb | rybę | rybą | rybny | rybi | rybie | rybia
+    en: fish | fishes | whitefish | white fish | fishmeal | machli | machhli | tarakihi | warehou | opah | tilefish | cisco | crappie | bluegill | black drum
+    fr: poisson | poissons | fumet de poisson | produits de la pêche | produit de la pêche | achigan
+    de: Fisch | Fische | Seefisch | Weißfisch | Reinanke | Äsche | Trüsche
+    es: pescado | pez | peces | reineta
+    it: pesce | pesci | ittico | san pietro | murena
+    nl: vis | vissen | witvis | visfilet | vispoeder | visextract | viseiwit | vismeel | visvlees | zeevis | zoetwatervis | zoutwatervis | lekkerbekje
+    pt: peixe | pescado | achigã | namorado | mapará
+    pl: ryba | ryby | ryb | rybę | rybą | rybny | rybi | rybie | rybia | kargulena | nototenia
     short: The flesh of fish, with the species left unnamed.
     more: It hides as powder, stock or oil in sauces, snacks and instant noodles. Nori and other seaweeds give a taste of the sea from plants.
   - id: anchovy
@@ -23,7 +23,7 @@ entries:
     fr: anchois | anchoïade
     de: Sardelle | Sardellen | Anchovis
     es: anchoa | boquerón | boquerones | anchoveta | bocarte
-    it: acciuga | acciughe | alice | alici
+    it: acciuga | acciughe | alice | alici | bagna cauda
     nl: ansjovis
     pt: anchova | biqueirão | enchova | manjuba | aliche
     pl: anchois | sardela | sardele | sardeli | sardelowy | sardelowate
@@ -40,7 +40,7 @@ entries:
     es: sardina | sardinilla
     it: sardina | sardine | sarde
     nl: sardine | sardien | sardientjes
-    pt: sardinha | petinga
+    pt: sardinha | petinga | sardinhas
     pl: sardynka | sardynki | sardynek | sardynela
     short: A small shoaling fish of the herring family, mostly sold in tins.
     more: Much of the catch is turned into fish oil and feed. Walnuts and linseed supply a plant form of omega-3.
@@ -49,11 +49,11 @@ entries:
     origin: animal
     kind: fish
     all: Clupea harengus | Clupea
-    en: herring | sild
-    fr: hareng
+    en: herring | sild | shad
+    fr: hareng | bouffi
     de: Hering | Herings
-    es: arenque
-    it: aringa | aringhe
+    es: arenque | parrochas
+    it: aringa | aringhe | alaccia | agone | missoltini
     nl: haring
     pt: arenque
     pl: śledź | śledzia | śledzie | śledzi | śledziowy
@@ -85,7 +85,7 @@ entries:
     es: caballa | verdel | estornino | macarela
     it: sgombro | sgombri | maccarello | lanzardo | scombro
     nl: makreel | makrelen
-    pt: cavala | sarda | cavalinha
+    pt: cavala | sarda
     pl: makrela | makreli | makrelowy
     short: A striped, oily sea fish that is commonly smoked or tinned.
     more: Dried flakes of it also go into Japanese soup stocks. Smoked tofu mashed with horseradish makes a similar pâté.
@@ -94,7 +94,7 @@ entries:
     origin: animal
     kind: fish
     all: Trachurus | Trachurus trachurus | Trachurus murphyi | Seriola | Decapterus
-    en: horse mackerel | jack mackerel | trevally | amberjack | yellowtail | hamachi | pompano | cobia
+    en: horse mackerel | jack mackerel | trevally | amberjack | yellowtail | hamachi | pompano | cobia | scad
     fr: chinchard | sériole | carangue | coulirou
     de: Stöcker | Bastardmakrele | Gelbschwanzmakrele
     es: jurel | chicharro | pez limón | medregal
@@ -109,11 +109,11 @@ entries:
     origin: animal
     kind: fish
     all: Thunnus | Thunnus alalunga | Thunnus obesus | Thunnus thynnus | Euthynnus
-    en: tuna | tunny | albacore | bluefin
+    en: tuna | tunny | albacore | bluefin | tongol | ahi
     fr: thon | thons | germon | thon germon
     de: Thunfisch | Tunfisch | Thon | Thun
     es: atún | atunes | ventresca | mojama | bonito del norte | albacora
-    it: tonno | tonni | tonnetto | ventresca | alalunga | tonnato
+    it: tonno | tonni | tonnetto | ventresca | alalunga | tonnato | mosciame
     nl: tonijn
     pt: atum | atuns | albacora
     pl: tuńczyk | tuńczyka | tuńczykowy
@@ -148,7 +148,7 @@ entries:
     all: Salmo salar | Oncorhynchus | gravlax | gravadlax
     en: salmon | lox
     fr: saumon
-    de: Lachs | Räucherlachs | Stremellachs | Graved Lachs
+    de: Lachs | Räucherlachs | Stremellachs | Graved Lachs | Huchen
     es: salmón
     it: salmone
     nl: zalm | zalmfilet
@@ -177,7 +177,7 @@ entries:
     kind: fish
     all: Salvelinus | Salvelinus alpinus | Coregonus | Thymallus
     en: arctic char | arctic charr | grayling | vendace
-    fr: omble | omble chevalier | corégone | féra | lavaret
+    fr: omble | omble chevalier | corégone | féra | lavaret | touladi
     de: Saibling | Felchen | Renke | Maräne
     es: salvelino | corégono
     it: salmerino | coregone | lavarello | temolo
@@ -222,7 +222,7 @@ entries:
     kind: fish
     all: Melanogrammus aeglefinus
     en: haddock | finnan haddie | arbroath smokie
-    fr: églefin | aiglefin | haddock
+    fr: églefin | aiglefin | haddock | ânon
     de: Schellfisch
     es: eglefino
     it: eglefino
@@ -253,7 +253,7 @@ entries:
     all: Pollachius | Pollachius virens | Pollachius pollachius
     en: pollock | pollack | saithe | coley | coalfish
     fr: lieu noir | lieu jaune | colin lieu | filet de lieu | filets de lieu
-    de: Seelachs | Köhlerfilet | Pollack
+    de: Seelachs | Köhlerfilet | Pollack | Köhler
     es: abadejo | carbonero | fogonero
     it: merluzzo carbonaro | pollack
     nl: koolvis | pollak
@@ -296,12 +296,12 @@ entries:
     origin: animal
     kind: fish
     all: hoki | Macruronus | Macruronus novaezelandiae | Macruronus magellanicus | Coryphaenoides rupestris
-    en: blue grenadier | orange roughy | patagonian grenadier | roundnose grenadier
-    fr: grenadier de roche | hoplostète | grenadier bleu | grenadier patagonien
+    en: blue grenadier | orange roughy | patagonian grenadier | roundnose grenadier | grenadier
+    fr: grenadier de roche | hoplostète | grenadier bleu | grenadier patagonien | grenadier
     de: Grenadierfisch | Granatbarsch
     es: merluza de cola | granadero
     it: merluzzo granatiere | granatiere
-    nl: grenadiervis
+    nl: grenadiervis | grenadier
     pt: granadeiro
     pl: miruna | miruny | buławik
     short: Deep-water white fish trawled off New Zealand and Patagonia.
@@ -311,7 +311,7 @@ entries:
     origin: animal
     kind: fish
     all: Molva molva | Molva | Brosme brosme | Genypterus | Lota lota
-    en: ling | kingklip | burbot
+    en: ling | kingklip | burbot | cusk | tusk fish
     fr: lingue | brosme | abadèche | filet de julienne | lingue bleue
     de: Leng | Lengfisch | Lumb | Quappe
     es: maruca | brótola | congribadejo
@@ -356,12 +356,12 @@ entries:
     origin: animal
     kind: fish
     all: Platichthys flesus | Limanda | Limanda limanda | Limanda aspera | Lepidorhombus | Paralichthys
-    en: flounder | megrim | yellowfin sole | sanddab | common dab
+    en: flounder | megrim | yellowfin sole | sanddab | common dab | dab
     fr: limande | flet | cardine
     de: Flunder | Kliesche
     es: limanda | pez gallo
-    it: limanda | passera di mare
-    nl: schar | botfilet
+    it: limanda | passera di mare | passera
+    nl: schar | botfilet | pladijs
     pt: patruça | areiro | limanda
     pl: flądra | flądry | stornia | limanda | zimnica
     short: Small, cheap flatfish of coasts and estuaries.
@@ -391,7 +391,7 @@ entries:
     de: Steinbutt | Glattbutt
     es: rodaballo | rémol
     it: rombo
-    nl: tarbot
+    nl: tarbot | griet
     pt: pregado | rodovalho
     pl: turbot
     short: Costly round flatfish, now often farmed in tanks in Spain and China.
@@ -417,10 +417,10 @@ entries:
     kind: fish
     all: Sparus aurata | Pagellus | Pagrus | Dentex | Diplodus
     en: sea bream | bream | gilthead | porgy
-    fr: dorade | daurade | pageot | pagre | sar commun
+    fr: dorade | daurade | pageot | pagre | sar commun | denté | sar
     de: Dorade | Goldbrasse | Meerbrasse | Brasse
-    es: besugo | sargo | pargo | dentón | dorada | breca
-    it: orata | orate | dentice | sarago | pagello | pagro
+    es: besugo | sargo | pargo | dentón | dorada | breca | palometa | japuta | urta
+    it: orata | orate | dentice | sarago | pagello | pagro | mormora | occhiata | salpa
     nl: dorade | zeebrasem | goudbrasem
     pt: besugo | sargo | pargo | goraz | dourada
     pl: dorada | dorady | morlesz
@@ -481,7 +481,7 @@ entries:
     de: Knurrhahn | Petersfisch
     es: pez de san pedro | bejel
     it: gallinella | pesce san pietro | pesce coccio
-    nl: zonnevis | rode poon
+    nl: zonnevis | rode poon | poon
     pt: peixe galo | cabrinha | peixe ruivo
     pl: kurek czerwony | piotrosz
     short: Big-headed fish that live near the seabed.
@@ -551,7 +551,7 @@ entries:
     origin: animal
     kind: fish
     all: Squalus acanthias | Prionace glauca | Mustelus | Scyliorhinus | Isurus oxyrinchus
-    en: shark | shark fin | dogfish | rock salmon
+    en: shark | shark fin | dogfish | rock salmon | huss
     fr: requin | roussette | saumonette | aiguillat | émissole
     de: Hai | Haifisch | Dornhai | Schillerlocken
     es: tiburón | cazón | tintorera | marrajo | tollo
@@ -566,7 +566,7 @@ entries:
     origin: animal
     kind: fish
     all: Raja clavata
-    en: skate | skate wing | stingray
+    en: skate | skate wing | stingray | ray wings | thornback ray
     fr: raie | aile de raie
     de: Rochen
     es: aleta de raya | raya
@@ -596,14 +596,14 @@ entries:
     origin: animal
     kind: fish
     all: Cyprinus carpio | Hypophthalmichthys | Ctenopharyngodon idella | Carassius | Tinca tinca
-    en: carp | tench | gefilte fish
+    en: carp | tench | gefilte fish | roach | dace | rudd | chub | barbel
     fr: carpe | tanche | goujon
     de: Karpfen | Schleie | Karausche
     es: carpa | tenca | barbo
-    it: carpa | carpe | tinca
+    it: carpa | carpe | tinca | alborella
     nl: karper | zeelt
     pt: carpa | tenca | barbo
-    pl: karp | karpia | karpie | tołpyga | amur | karaś
+    pl: karp | karpia | karpie | tołpyga | amur | karaś | lin | ukleja | certa
     short: A freshwater fish that has been farmed in ponds for thousands of years.
     more: It is the Christmas Eve dish of Poland and Czechia. Celeriac wrapped in nori and fried is the Polish vegan answer.
   - id: pike
@@ -691,7 +691,7 @@ entries:
     origin: animal
     kind: fish
     all: rohu | hilsa | catla | Labeo rohita | Tenualosa ilisha | Harpadon nehereus
-    en: pomfret | ilish | bombay duck | bombil | rawas fish | mrigal | karimeen | nethili
+    en: pomfret | ilish | bombay duck | bombil | rawas fish | mrigal | karimeen | nethili | rawas | katla
     short: River and coastal fish eaten in India and Bangladesh, such as rohu, hilsa and pomfret.
     more: They go into curries and pickles, and Bombay duck is one of them despite its name. Packs sold in India carry a brown mark for them, where green means vegetarian.
   - id: south-american-fish
@@ -710,7 +710,7 @@ entries:
     kind: fish
     all: Argyrosomus regius | Micropogonias | Cynoscion | corvina
     en: croaker | meagre | corvina | weakfish | red drum | mulloway
-    fr: maigre commun | ombrine | courbine
+    fr: maigre commun | ombrine | courbine | filet de maigre
     de: Adlerfisch | Umberfisch
     es: corvina | corvinón
     it: ombrina
@@ -740,7 +740,7 @@ entries:
     kind: fish
     all: Osmerus | Osmerus eperlanus | Mallotus villosus | Ammodytes | Atherina | Brevoortia
     en: smelt | capelin | shishamo | sand eel | menhaden | caplin
-    fr: éperlan | capelan | lançon | alose | athérine
+    fr: éperlan | capelan | lançon | alose | athérine | équille
     de: Stint | Lodde | Sandaal | Maifisch | Kapelan
     es: eperlano | capelán | alosa
     it: sperlano | latterini | capelano | capelin
@@ -785,7 +785,7 @@ entries:
     kind: fish
     all: tobiko | masago | ikura | mentaiko | tarako
     en: roe | fish eggs | cod roe | soft roe | milt
-    fr: œufs de poisson | œufs de saumon | œufs de truite | œufs de cabillaud | laitance
+    fr: œufs de poisson | œufs de saumon | œufs de truite | œufs de cabillaud | laitance | rogue
     de: Rogen | Fischrogen | Fischeier
     es: hueva | huevas
     it: uova di pesce | uova di salmone | lattume
@@ -831,7 +831,7 @@ entries:
     origin: animal
     kind: fish
     all: nam pla | nuoc mam | garum | colatura | colatura di alici
-    en: fish sauce | patis | anchovy sauce | anchovy essence | aekjeot
+    en: fish sauce | patis | anchovy sauce | anchovy essence | aekjeot | budu | jeotgal
     fr: sauce de poisson | sauce poisson | sauce au poisson
     de: Fischsauce | Fischsoße
     es: salsa de pescado
@@ -861,7 +861,7 @@ entries:
     origin: animal
     kind: fish
     all: surimi | kamaboko | narutomaki | chikuwa | kanikama
-    en: crab stick | imitation crab | imitation crab meat | seafood stick | fish ball | eomuk
+    en: crab stick | imitation crab | imitation crab meat | seafood stick | fish ball | eomuk | hanpen
     fr: bâtonnet de surimi
     de: Krebsfleischimitat
     es: palitos de cangrejo | palitos de mar | gulas
@@ -893,7 +893,7 @@ entries:
     en: skipjack | skipjack tuna
     fr: listao | thon listao
     de: Echter Bonito | Skipjack
-    es: atún listado | barrilete
+    es: atún listado | barrilete | listado
     it: tonnetto striato
     nl: gestreepte tonijn | skipjack
     pt: gaiado | atum bonito
@@ -946,8 +946,8 @@ entries:
     origin: animal
     kind: fish
     all: Oncorhynchus keta | Oncorhynchus nerka | Oncorhynchus gorbuscha | Oncorhynchus kisutch | Oncorhynchus tshawytscha
-    en: sockeye | coho | pink salmon | chum salmon | chinook salmon
-    fr: saumon du Pacifique | saumon kéta
+    en: sockeye | coho | pink salmon | chum salmon | chinook salmon | keta | chinook
+    fr: saumon du Pacifique | saumon kéta | ouananiche
     de: Wildlachs | Ketalachs | Buckellachs | Rotlachs
     es: salmón del Pacífico | salmón keta
     it: salmone del Pacifico | salmone selvaggio
@@ -1022,7 +1022,7 @@ entries:
     kind: fish
     all: Trachinus | Trachinus draco | Labrus | Labrus bergylta
     en: weever | wrasse
-    fr: grande vive | poissons de roche | labre | girelle
+    fr: grande vive | poissons de roche | labre | girelle | filet de vive
     de: Petermännchen | Lippfisch
     es: pez araña | maragota | morralla
     it: tracina | tordo di mare
@@ -1091,3 +1091,18 @@ entries:
     pl: minóg
     short: A jawless, eel-shaped fish that runs up rivers in spring.
     more: Bordeaux and Portugal stew it in wine and its own blood. Leeks braised in red wine are the plant part of that dish.
+  - id: seafood-soup
+    name: Fish or shellfish stock
+    origin: animal
+    kind: fish
+    all: fumet | bouillabaisse
+    en: clam chowder | cullen skink
+    fr: bourride | court-bouillon de poisson
+    de: Fischextrakt | Fischfond
+    es: suquet | caldo de pescado
+    it: fumetto di pesce | cacciucco | brodetto
+    nl: visbouillon | visfond
+    pt: caldeirada | vatapá
+    pl: wywar rybny | zupa rybna
+    short: A stock or soup simmered from fish bones or from shells.
+    more: It is the base of many sauces and rice dishes in which no fish can be seen. Kelp and dried mushrooms give a similar depth.

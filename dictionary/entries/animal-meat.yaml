@@ -38,7 +38,7 @@ entries:
     es: carne separada mecánicamente | carne mecánicamente separada
     it: carne separata meccanicamente
     nl: separatorvlees
-    pt: carne mecanicamente separada | carne separada mecanicamente
+    pt: carne mecanicamente separada | carne separada mecanicamente | CMS
     pl: mięso oddzielone mechanicznie | mięso oddzielane mechanicznie | MOM
     short: A paste made by forcing stripped carcasses through a sieve.
     more: It is mostly chicken or pork and bulks out cheap hot dogs and nuggets. Soya and wheat versions of both have much the same smooth texture.
@@ -67,8 +67,8 @@ entries:
     es: ternera | ternero | lechal de ternera
     it: vitello | vitella
     nl: kalf | kalfs | kalfsvlees | kalveren
-    pt: vitela | vitelo
-    pl: cielęcina | cielęcy | cielęciny
+    pt: vitela | vitelo | bezerro
+    pl: cielęcina | cielęcy | cielęciny | cielę
     short: The pale meat of calves, killed at under a year old.
     more: Most are male calves born to keep dairy cows in milk. Breaded celeriac or seitan makes a good schnitzel instead.
   - id: pork
@@ -76,14 +76,14 @@ entries:
     origin: animal
     kind: meat
     all: Sus scrofa domesticus
-    en: pork | pig | pigs | porcine | swine | hog | hogs | piglet | suckling pig
-    fr: porc | porcs | porcin | porcine | cochon | porcelet | cochon de lait
-    de: Schwein | Schweine | Schweins | Schweinefleisch | Ferkel | Spanferkel
-    es: cerdo | porcino | puerco | chancho | cochino | cochinillo | lechón | marrano | cerdo ibérico
-    it: maiale | suino | suina | suini | porco | maialino | cinta senese
-    nl: varken | varkens | varkensvlees | speenvarken
-    pt: porco | suíno | suína | porcino | leitão
-    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosięcy | prosiak
+    en: pork | pig | pigs | porcine | swine | hog | hogs | piglet | suckling pig | chashu | hock | jowl | chine
+    fr: porc | porcs | porcin | porcine | cochon | porcelet | cochon de lait | truie
+    de: Schwein | Schweine | Schweins | Schweinefleisch | Ferkel | Spanferkel | Schweinekamm | Schweinebrust | Schopf | Schopfbraten | Sau | Eber | Schäufele | Gnagi | Wädli
+    es: cerdo | porcino | puerco | chancho | cochino | cochinillo | lechón | marrano | cerdo ibérico | secreto ibérico | presa ibérica | pluma ibérica | gorrín
+    it: maiale | suino | suina | suini | porco | maialino | cinta senese | scrofa | bombette
+    nl: varken | varkens | varkensvlees | speenvarken | hamlap | hamlappen
+    pt: porco | suíno | suína | porcino | leitão | leitoa | costelinha | febras | secretos | cachaço de porco
+    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosięcy | prosiak | prosię | prosięcina | pachwina | biodrówka
     short: The meat of pigs, which are slaughtered at about six months old.
     more: It is the basis of ham, bacon and most sausages, and a main source of gelatine. Young jackfruit shreds like pulled pork.
   - id: lamb
@@ -91,7 +91,7 @@ entries:
     origin: animal
     kind: meat
     en: lamb
-    fr: agneau | agneaux
+    fr: agneau | agneaux | agnelet
     de: Lamm | Lämmer | Lammfleisch
     es: cordero | lechazo | ternasco | borrego
     it: agnello | abbacchio
@@ -107,7 +107,7 @@ entries:
     all: Ovis aries
     en: mutton | sheep | ovine | ewe | ewes | hogget
     fr: mouton | ovin | ovine | brebis
-    de: Hammel | Schaf | Schafs | Schafe
+    de: Hammel | Schaf | Schafs | Schafe | Schaffleisch
     es: carnero | oveja | ovino
     it: montone | pecora | ovino | castrato
     nl: schaap | schapen | schapenvlees
@@ -121,11 +121,11 @@ entries:
     kind: meat
     en: goat | caprine | chevon | kid goat | cabrito
     fr: chevreau | caprin | caprine | cabri | viande de chèvre
-    de: Ziege | Ziegen | Zicklein
+    de: Ziege | Ziegen | Zicklein | Kitz | Gitzi
     es: cabra | cabrito | chivo | caprino
     it: capra | capretto
     nl: geit | geiten | geitenvlees
-    pt: cabra | cabrito | bode | caprino
+    pt: cabra | cabrito | bode | caprino | chanfana
     pl: koza | kozi | kozie | koziego | koźlina | koźlęcina | kozina
     short: The meat or another product of the domestic goat.
     more: It is widely eaten in South Asia, Africa and the Caribbean, and in Europe comes largely from the dairy trade's male kids. Green jackfruit suits the same curries.
@@ -134,14 +134,14 @@ entries:
     origin: animal
     kind: meat
     all: Gallus gallus
-    en: chicken | hen | hens | broiler | capon | poussin | rooster | cockerel | murgh | chook
+    en: chicken | hen | hens | broiler | capon | poussin | rooster | cockerel | murgh | chook | bantam
     fr: poulet | poule | coq | chapon | coquelet | poularde
-    de: Huhn | Hühner | Hühnchen | Hähnchen | Hahn | Henne | Hendl | Poulet | Suppenhuhn | Poularde | Kapaun | Chicken
-    es: pollo | gallina | capón | pollito
+    de: Huhn | Hühner | Hühnchen | Hähnchen | Hahn | Henne | Hendl | Poulet | Suppenhuhn | Poularde | Kapaun | Chicken | Stubenküken | Gockel | Mistkratzerli
+    es: pollo | gallina | capón | pollito | pularda
     it: pollo | polli | gallina | cappone
-    nl: kip | kippen | kippenvlees | kipfilet | kippetje | kuiken | haantje | kipvlees | kippenvet | kipvet | kippoeder | kipextract | kipdij | kipdijfilet | scharrelkip | kipseparatorvlees
+    nl: kip | kippen | kippenvlees | kipfilet | kippetje | kuiken | haantje | kipvlees | kippenvet | kipvet | kippoeder | kipextract | kipdij | kipdijfilet | scharrelkip | kipseparatorvlees | kippendij | kippendijen | haan
     pt: frango | galinha | galeto | galo | capão
-    pl: kurczak | kurczaka | kurczę | kurczęcy | kurcząt | kurczęcia | kura | kury | kur | kurzy | kurze | kurzego | kogut | brojler | kurczęta
+    pl: kurczak | kurczaka | kurczę | kurczęcy | kurcząt | kurczęcia | kura | kury | kur | kurzy | kurze | kurzego | kogut | brojler | kurczęta | kapłon
     short: The meat of the domestic fowl, usually killed at five to seven weeks old.
     more: Its fat and powder also season instant noodles, crisps and stock. Soya or pea pieces copy the texture, and some chicken-style seasonings are all plant.
   - id: turkey
@@ -154,8 +154,8 @@ entries:
     de: Pute | Puten | Truthahn | Truthühner | Truten
     es: pavo | pavita | guajolote
     it: tacchino | tacchina
-    nl: kalkoen | kalkoenen
-    pt: peru
+    nl: kalkoen | kalkoenen | kalkoenvel
+    pt: peru | peito de peru
     pl: indyk | indyka | indyczy | indyków | indyczka
     short: The meat of a large farmed bird that came from North America.
     more: Beyond the holiday roast, it is used for lean ham, rashers and mince. Nut roasts and seitan slices cover both uses.
@@ -184,7 +184,7 @@ entries:
     it: oca | oche
     nl: gans | ganzen
     pt: ganso
-    pl: gęś | gęsi | gęsina | gęsiny | gęsie | gęsiego
+    pl: gęś | gęsi | gęsina | gęsiny | gęsie | gęsiego | półgęsek
     short: The rich meat of a large waterfowl, eaten mostly at winter feasts.
     more: The birds are also kept for fat, liver and down. A stuffed squash goes with the same red cabbage and chestnuts.
   - id: poultry
@@ -317,6 +317,7 @@ entries:
     name: Venison
     origin: animal
     kind: meat
+    all: alce
     en: venison | deer | roe deer | stag
     fr: cerf | biche | chevreuil | daim | venaison
     de: Hirsch | Reh | Rehe | Rehfleisch | Rehrücken | Rehkeule | Damwild | Rotwild | Rehwild
@@ -348,7 +349,7 @@ entries:
     all: Sus scrofa
     en: wild boar | boar
     fr: sanglier | marcassin
-    de: Wildschwein
+    de: Wildschwein | Schwarzwild
     es: jabalí
     it: cinghiale
     nl: wild zwijn | everzwijn | zwijn | zwijnen
@@ -362,7 +363,7 @@ entries:
     kind: meat
     en: game | game meat | game bird
     fr: gibier
-    de: Wildbret | Wildfleisch | Wildgeflügel | Wildfond
+    de: Wildbret | Wildfleisch | Wildgeflügel | Wildfond | Gams | Gämse
     es: carne de caza | caza
     it: selvaggina | cacciagione
     nl: wildvlees | wildbraad | wildfond
@@ -378,7 +379,7 @@ entries:
     fr: cheval | chevaline | poulain | équin
     de: Pferd | Pferde | Fohlen
     es: caballo | equino | potro
-    it: cavallo | equino | puledro
+    it: cavallo | equino | puledro | sfilacci
     nl: paard | paarden | paardenvlees
     pt: cavalo | equino
     pl: konina | koński | koniny | koń
@@ -409,7 +410,7 @@ entries:
     it: bufalo | bufala | bufalino | bisonte
     nl: buffel | bizon
     pt: búfalo | búfala | bubalino | bisonte
-    pl: bawół | bawoli | bizon | żubrzyna
+    pl: bawół | bawoli | bizon | żubrzyna | mięso żubra
     short: Meat from the heavy wild and farmed relatives of cattle.
     more: India exports much water buffalo from its dairy herds. Buffalo sauce is named after the American city, though it often contains butter.
   - id: kangaroo
@@ -472,7 +473,7 @@ entries:
     name: Crocodile, turtle and snake
     origin: animal
     kind: meat
-    en: crocodile | alligator | turtle meat | softshell turtle | terrapin | snake meat | iguana
+    en: crocodile | alligator | turtle meat | softshell turtle | terrapin | snake meat | iguana | turtle soup
     fr: crocodile | alligator | tortue
     de: Krokodil | Alligator | Schildkröte
     es: cocodrilo | caimán | tortuga | iguana
@@ -501,14 +502,14 @@ entries:
     origin: animal
     kind: meat
     all: ribeye | entrecôte | chateaubriand | tournedos | picanha
-    en: steak | beefsteak | sirloin | rump steak | t-bone | porterhouse | filet mignon | topside | silverside | striploin | flank steak | skirt steak | chuck steak
-    fr: steak | bifteck | rumsteck | faux-filet | bavette d'aloyau | onglet | filet mignon | aloyau
-    de: Steak | Rumpsteak | Beefsteak | Tafelspitz | Hochrippe
-    es: bistec | bife | entrecot | chuletón | arrachera | churrasco | bisté
-    it: bistecca | controfiletto | costata | scamone | girello di manzo
+    en: steak | beefsteak | sirloin | rump steak | t-bone | porterhouse | filet mignon | topside | silverside | striploin | flank steak | skirt steak | chuck steak | chuck | tri-tip | burnt ends | rump | prime rib
+    fr: steak | bifteck | rumsteck | faux-filet | bavette d'aloyau | onglet | filet mignon | aloyau | bavette
+    de: Steak | Rumpsteak | Beefsteak | Tafelspitz | Hochrippe | Beiried
+    es: bistec | bife | entrecot | chuletón | arrachera | churrasco | bisté | entraña | cuadril | peceto
+    it: bistecca | controfiletto | costata | scamone | girello di manzo | girello
     nl: biefstuk | ossenhaas | kogelbiefstuk
-    pt: bife | alcatra | contrafilé | maminha | fraldinha | filé mignon | coxão
-    pl: stek | befsztyk | antrykot | rostbef | rumsztyk
+    pt: bife | alcatra | contrafilé | maminha | fraldinha | filé mignon | coxão | patinho
+    pl: stek | befsztyk | antrykot | rostbef | rumsztyk | ligawa
     short: A thick slice of muscle, from cattle unless another animal is named.
     more: The tender cuts come from the back and hindquarters. A slab of seitan or a portobello mushroom can be seared the same way.
   - id: brisket
@@ -561,7 +562,7 @@ entries:
     all: roast beef | pulled pork | porchetta | carnitas | char siu
     en: barbacoa meat
     fr: rosbif | rôti de porc | rôti de bœuf
-    de: Schweinebraten | Rinderbraten | Sauerbraten | Krustenbraten
+    de: Schweinebraten | Rinderbraten | Krustenbraten
     es: rosbif | cochinita pibil | carne asada | carne mechada
     it: rosbif | arrosto di maiale | brasato di manzo
     nl: rosbief | fricandeau
@@ -590,11 +591,11 @@ entries:
     en: chicken wing | drumettes | chicken drumstick | buffalo wings
     fr: pilon de poulet | manchon de poulet | aiguillette | manchons
     de: Hähnchenflügel | Chicken Wings | Hähnchenkeule
-    es: alitas | pechuga | contramuslo | jamoncitos
+    es: pechuga | jamoncitos
     it: alette di pollo | sovracosce | fusi di pollo
     nl: kippenvleugel | kippenpoot | drumsticks
-    pt: sobrecoxa | coxinha da asa | asa de frango
-    pl: skrzydełka | podudzie | udko | udka
+    pt: coxinha da asa | asa de frango
+    pl: skrzydełka | podudzie | udko
     short: Joints of chicken or other poultry, usually sold on the bone.
     more: Their skin and fat make them the usual cut for frying and hot sauce. Battered cauliflower takes the same coating.
   - id: meatball
@@ -626,3 +627,32 @@ entries:
     pl: tatar wołowy
     short: Raw lean beef, chopped finely or shaved thin.
     more: It is generally served with egg yolk or Parmesan. Roast beetroot or dried tomato is prepared in the same two ways.
+  - id: breast-or-leg
+    name: Breast or leg meat
+    origin: animal
+    kind: meat
+    en: breast | thigh | leg meat | wings | shank | shoulder
+    fr: poitrine | cuisse | haut de cuisse | pilons | épaule
+    de: Brust | Keule | Nacken | Bauch | Hüfte | Flügel | Schulter
+    es: muslo | contramuslo | pierna | espaldilla | alitas
+    it: petto | coscia | cosce | sovracoscia | spalla
+    nl: borst | dij | dijen | bout | vleugels | schouder
+    pt: peito | coxa | sobrecoxa | perna | asas
+    pl: pierś | piersi | udziec | udo | uda | udka | goleń | giczka
+    short: A cut from the chest or limbs of a bird or a mammal.
+    more: Labels leave out the animal when the name of the product gives it. Seitan and pressed tofu slice and roast in much the same way.
+  - id: meat-dish
+    name: Meat dish
+    origin: animal
+    kind: meat
+    all: bulgogi | feijoada | coxinha | cassoulet
+    en: scotch egg | cottage pie | shepherd's pie | coq au vin
+    fr: blanquette de veau | bourguignon | tourtière | pieds paquets | pot-au-feu | tartiflette
+    de: Königsberger Klopse | Sauerbraten | Labskaus
+    es: fabada | cocido madrileño | chilorio | compango
+    it: amatriciana | bollito misto | saltimbocca
+    nl: hachee | bitterballen | huzarensalade | blinde vink
+    pt: cozido à portuguesa | rojões | sarapatel
+    pl: bigos | rosół | galareta
+    short: A traditional dish whose recipe is built on meat.
+    more: Meat-free versions exist, and say so in their name. The plain name means that meat, its fat or its stock is inside.

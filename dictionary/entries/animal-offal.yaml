@@ -5,7 +5,7 @@ entries:
     origin: animal
     kind: meat
     en: offal | organ meat | variety meats | meat by-products
-    fr: abats | abat | fressure
+    fr: abats | abat | fressure | amourettes
     de: Innereien | Schlachtnebenerzeugnisse
     es: vísceras | despojos | casquería | menudencias | achuras | asadura
     it: frattaglie | interiora | coratella
@@ -74,11 +74,11 @@ entries:
     kind: meat
     en: tongue | ox tongue | lunch tongue
     fr: langue de bœuf | langue de porc | langue de veau
-    de: Rinderzunge | Schweinezunge | Kalbszunge | Pökelzunge
-    es: lengua de res | lengua de ternera | lengua de cerdo
-    it: lingua di manzo | lingua salmistrata | lingua di vitello
+    de: Rinderzunge | Schweinezunge | Kalbszunge | Pökelzunge | Zunge
+    es: lengua de res | lengua de ternera | lengua de cerdo | lengua
+    it: lingua di manzo | lingua salmistrata | lingua di vitello | lingua
     nl: rundertong | ossentong | varkenstong
-    pt: língua bovina | língua de vaca | língua de porco
+    pt: língua bovina | língua de vaca | língua de porco | língua
     pl: ozór | ozorek | ozorki | ozory
     short: The tongue of an ox, calf or pig, boiled and often pressed.
     more: It is sliced cold or tinned in sauce. Braised king oyster mushroom has a similarly smooth bite.
@@ -114,7 +114,7 @@ entries:
     name: Sweetbreads
     origin: animal
     kind: meat
-    en: sweetbreads | thymus gland | pancreas
+    en: sweetbreads | thymus gland | pancreas | thymus
     fr: ris de veau | ris d'agneau
     de: Bries | Kalbsbries
     es: mollejas | lechecillas
@@ -201,7 +201,7 @@ entries:
     en: trotter | pig's feet | pig's ear | snout | ham hock | cow heel | chicken feet
     fr: pied de porc | pieds de porc | oreille de porc | pied de veau | groin | tête de veau
     de: Schweinefüße | Schweineohr | Schweinskopf | Kalbskopf | Spitzbein
-    es: manitas de cerdo | oreja de cerdo | morro | patas de pollo | careta
+    es: manitas de cerdo | oreja de cerdo | morro | patas de pollo | careta | manitas
     it: piedini di maiale | zampetti | nervetti | musetto
     nl: varkenspoot | varkenspoten | varkensoor
     pt: chispe | mocotó | pé de porco | orelheira | focinho
@@ -258,7 +258,7 @@ entries:
     fr: joue de bœuf | joue de porc | joues de porc
     de: Ochsenbacke | Schweinebacke | Kopffleisch | Rinderbacke
     es: carrillera | carrillada | cachete de res
-    it: guancia di manzo | guancia di maiale
+    it: guancia di manzo | guancia di maiale | guancia
     nl: runderwang | varkenswang
     pt: bochecha | bochechas
     pl: policzki wołowe | policzki wieprzowe | głowizna
@@ -268,7 +268,7 @@ entries:
     name: Chicken skin
     origin: animal
     kind: meat
-    en: chicken skin | turkey skin | poultry skin
+    en: chicken skin | turkey skin | poultry skin | gribenes
     fr: peau de poulet | peau de dinde | peau de volaille
     de: Hähnchenhaut | Hühnerhaut | Geflügelhaut | Putenhaut
     es: piel de pollo | piel de pavo

@@ -19,14 +19,14 @@ entries:
     origin: animal
     kind: shellfish
     all: Crustacea
-    en: crustacean
-    fr: crustacé | crustacés
-    de: Krebstier | Krebstiere | Krustentier | Krustentiere
-    es: crustáceo
-    it: crostaceo | crostacei
-    nl: schaaldier | schaaldieren
-    pt: crustáceo
-    pl: skorupiak | skorupiaki | skorupiaków
+    en: crustacean | chitin
+    fr: crustacé | crustacés | chitine
+    de: Krebstier | Krebstiere | Krustentier | Krustentiere | Chitin
+    es: crustáceo | quitina
+    it: crostaceo | crostacei | chitina
+    nl: schaaldier | schaaldieren | chitine
+    pt: crustáceo | quitina
+    pl: skorupiak | skorupiaki | skorupiaków | chityna
     short: The group of jointed, hard-shelled animals that includes prawns, crabs and lobsters.
     more: They are a major allergen, so labels must flag even a little in a curry paste. British law recognises many of them as able to feel pain.
   - id: mollusc
@@ -50,7 +50,7 @@ entries:
     kind: shellfish
     all: Penaeus | Penaeus vannamei | Litopenaeus vannamei | Penaeus monodon | Pandalus borealis | Pandalus | Pleoticus muelleri | Metapenaeus | Parapenaeus longirostris | Macrobrachium | Solenocera | Parapenaeopsis | Penaeidae | Heterocarpus | Plesiopenaeus edwardsianus | Aristaeomorpha foliacea | Fenneropenaeus
     en: prawn | shrimp | king prawn | tiger prawn | jhinga | ebi
-    fr: crevette | gambas
+    fr: crevette | gambas | ouassous
     de: Garnele | Garnelen | Shrimp | Shrimps | Crevette | Gambas | Riesengarnele | Carabineros
     es: gamba | gambas | langostino | camarón | camarones | gambón | carabinero
     it: gambero | gamberi | gamberetto | gamberetti | gamberone | gamberoni | mazzancolla | mazzancolle
@@ -111,7 +111,7 @@ entries:
     es: cangrejo | centollo | centolla | buey de mar | nécora | jaiba
     it: granchio | granchi | granseola | granciporro | moeche
     nl: krab | krabben | krabvlees | noordzeekrab
-    pt: caranguejo | sapateira | santola | siri | navalheira | caranguejola
+    pt: caranguejo | sapateira | santola | siri | navalheira | caranguejola | aratu | guaiamum
     pl: krab | kraba | kraby | krabów | krabowy
     short: A broad-shelled crustacean, caught in pots and usually boiled alive.
     more: Its extract flavours seafood sticks and soups. Artichoke hearts or lion's mane mushroom shred into good cakes, and crab apples are only fruit.
@@ -167,7 +167,7 @@ entries:
     all: Procambarus clarkii | Astacus | Astacus astacus | Pacifastacus leniusculus
     en: crayfish | crawfish | crawdad | yabby | yabbies | marron crayfish
     fr: écrevisse
-    de: Flusskrebs | Krebs | Krebse
+    de: Flusskrebs | Krebs | Krebse | Flusskrebse
     es: cangrejo de río | acocil
     it: gambero di fiume | gamberi di fiume
     nl: rivierkreeft | rivierkreeftjes
@@ -199,10 +199,10 @@ entries:
     fr: moule | moules
     de: Miesmuschel | Muschel | Muscheln | Muschelfleisch
     es: mejillón | mejillones | chorito | cholga
-    it: cozza | cozze | mitilo | mitili
+    it: cozza | cozze | mitilo | mitili | datteri di mare
     nl: mossel | mosselen | mosselvlees
     pt: mexilhão | mexilhões | sururu
-    pl: małż | małże | małży | omułek | omułki
+    pl: małż | małże | małży | omułek | omułki | mule
     short: A dark-shelled mollusc, grown on ropes or stakes in the sea.
     more: It has no brain, but it is an animal, and vegan standards exclude it. Mushrooms steamed with wine and shallots make a similar broth.
   - id: green-lipped-mussel
@@ -269,13 +269,13 @@ entries:
     origin: animal
     kind: shellfish
     all: Ruditapes | Ruditapes philippinarum | Ruditapes decussatus | Chamelea gallina | Venus gallina | Meretrix | Meretrix lyrata | Paphia undulata | Mercenaria mercenaria | Donax | vongole | Paratapes undulatus | Paphia textile
-    en: clam | quahog | geoduck | clamato
-    fr: palourde | praire | clam | telline | amande de mer | clovisse
+    en: clam | quahog | geoduck | clamato | pipi
+    fr: palourde | praire | clam | telline | amande de mer | clovisse | mye
     de: Venusmuschel | Teppichmuschel
-    es: almeja | chirla | coquina
-    it: vongola | tellina | telline | arselle | fasolari | lupini di mare
+    es: almeja | chirla | coquina | machas
+    it: vongola | tellina | telline | arselle | fasolari | lupini di mare | tartufi di mare
     nl: venusschelp | tapijtschelp | clam
-    pt: amêijoa | conquilha | vôngole | lambreta
+    pt: amêijoa | conquilha | vôngole | lambreta | cadelinhas
     pl: małże wenus
     short: A two-shelled mollusc dug or dredged from sand.
     more: Its juice is the base of chowder and of some tomato cocktails. Diced mushrooms and kelp make a chowder with the same tang.
@@ -285,7 +285,7 @@ entries:
     kind: shellfish
     all: Cerastoderma edule | Cardium edule | Anadara
     en: cockle
-    fr: bucarde | coques de mer | coques décortiquées
+    fr: bucarde | coques de mer | coques décortiquées | chair de coques
     de: Herzmuschel
     es: berberecho
     it: cuore edule | cuori di mare
@@ -351,7 +351,7 @@ entries:
     it: lumaca | chiocciola | chiocciole | bava di lumaca
     nl: slak | slakken | wijngaardslak
     pt: caracol | caracóis | caracoleta
-    pl: ślimak | ślimaki | ślimaków | winniczek
+    pl: ślimak | ślimaki | ślimaków | winniczek | winniczki
     short: A land mollusc, gathered or farmed and served in garlic butter.
     more: Its slime is also put into cough syrups in southern Europe. Button mushrooms baked with garlic and parsley taste nearly the same.
   - id: squid
@@ -419,7 +419,7 @@ entries:
     origin: animal
     kind: shellfish
     all: Paracentrotus lividus | Strongylocentrotus
-    en: sea urchin | uni roe | kina
+    en: sea urchin | uni roe | kina | uni
     fr: oursin
     de: Seeigel
     es: erizo de mar | erizos de mar | oricio
@@ -455,7 +455,7 @@ entries:
     es: medusa | ortiguillas
     it: medusa | meduse
     nl: kwal | kwallen
-    pt: água-viva | alforreca | medusa
+    pt: alforreca | medusa | água-viva
     pl: meduza | meduzy
     short: A drifting sea animal, salted and cut into crunchy strips.
     more: In a sesame-dressed salad it is easily mistaken for noodles. Kelp noodles or wood ear fungus crunch the same way.

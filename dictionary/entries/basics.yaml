@@ -7,8 +7,8 @@ entries:
     fr: eau | eaux | eau potable | eau de source | eau minérale | eau de mer | eau de cuisson | eau de constitution | glaçon | aqua
     de: Wasser | Trinkwasser | Quellwasser | Mineralwasser | Tafelwasser | Brauwasser | Meerwasser | Leitungswasser | aqua
     es: agua | agua potable | agua mineral | agua de manantial | agua de mar | agua de cocción | hielo
-    it: acqua | acqua potabile | acqua minerale | acqua di sorgente | acqua di mare | acqua oligominerale | ghiaccio | aqua
-    nl: water | drinkwater | bronwater | mineraalwater | zeewater | leidingwater | brouwwater | aqua
+    it: acqua | acqua potabile | acqua minerale | acqua di sorgente | acqua di mare | acqua oligominerale | ghiaccio | aqua | acqua di cottura
+    nl: water | drinkwater | bronwater | mineraalwater | zeewater | leidingwater | brouwwater | aqua | kookwater
     pt: água | água potável | água mineral | água de nascente | água do mar | gelo
     pl: woda | wody | wodą | wodę | wodzie | woda pitna | woda źródlana | woda mineralna | lód | aqua
     short: Drinking water from the mains, a well or a spring.
@@ -21,7 +21,7 @@ entries:
     de: kohlensäurehaltiges Wasser | Sodawasser | Sprudelwasser
     es: agua carbonatada | agua con gas | agua gasificada
     it: acqua gassata | acqua frizzante | acqua gasata
-    nl: koolzuurhoudend water | bruiswater | sprankelend water | spuitwater
+    nl: koolzuurhoudend water | bruiswater | sprankelend water | spuitwater | sodawater
     pt: água gaseificada | água com gás | água carbonatada
     pl: woda gazowana | woda sodowa
     short: Water with carbon dioxide dissolved in it under pressure.
@@ -29,28 +29,28 @@ entries:
   - id: salt
     name: Salt
     origin: plant
-    en: salt | table salt | cooking salt | common salt | rock salt | kosher salt | Himalayan salt | sodium chloride | vacuum salt
+    en: salt | table salt | cooking salt | common salt | rock salt | kosher salt | Himalayan salt | sodium chloride | vacuum salt | sendha namak
     fr: sel | sels | sel de table | sel de cuisine | sel gemme | sel alimentaire | chlorure de sodium
-    de: Salz | Speisesalz | Kochsalz | Steinsalz | Siedesalz | Tafelsalz | Ursalz | Kristallsalz | Natriumchlorid
-    es: sal | sales | sal común | sal de mesa | sal gema | cloruro de sodio | cloruro sódico
-    it: sale | sali | sale da cucina | sale alimentare | salgemma | cloruro di sodio
-    nl: zout | keukenzout | tafelzout | steenzout | bakkerszout | natriumchloride
+    de: Salz | Speisesalz | Kochsalz | Steinsalz | Siedesalz | Tafelsalz | Ursalz | Kristallsalz | Natriumchlorid | Himalayasalz
+    es: sal | sales | sal común | sal de mesa | sal gema | cloruro de sodio | cloruro sódico | sal de cocina | sal de roca
+    it: sale | sali | sale da cucina | sale alimentare | salgemma | cloruro di sodio | sale a grana fine | sale a grana grossa | sale grana grossa | sale grana fine
+    nl: zout | keukenzout | tafelzout | steenzout | bakkerszout | natriumchloride | kookzout
     pt: sal | sais | sal de cozinha | sal de mesa | sal-gema | cloreto de sódio
-    pl: sól | soli | solą | sól kuchenna | sól kamienna | sól spożywcza | sól warzona | sól kłodawska | chlorek sodu
+    pl: sól | soli | sól kuchenna | sól kamienna | sól spożywcza | sól warzona | sól kłodawska | chlorek sodu | z solą | solą kamienną | solą kuchenną | solą himalajską
     short: Sodium chloride, a mineral that is mined as rock or evaporated from brine.
     more: It seasons and preserves, and the anti-caking agents that keep it running freely are mineral or synthetic too.
   - id: sea-salt
     name: Sea salt
     origin: plant
-    all: fleur de sel
+    all: fleur de sel | sel gris
     en: sea salt | marine salt | solar salt
     fr: sel marin | sel de mer | sel de Guérande | sel de Camargue
     de: Meersalz | Meeressalz | Seesalz
-    es: sal marina | sal de mar | flor de sal
+    es: sal marina | sal de mar | flor de sal | sal del mar
     it: sale marino | sale di mare | fior di sale
     nl: zeezout
     pt: sal marinho | sal do mar | flor de sal
-    pl: sól morska | soli morskiej | kwiat soli
+    pl: sól morska | soli morskiej | kwiat soli | solą morską
     short: Salt left behind when sea water evaporates.
     more: Traces of other minerals and the shape of its crystals are all that set it apart from table salt.
   - id: iodised-salt
@@ -76,7 +76,7 @@ entries:
     it: sale nitritato | sale per salagione
     nl: pekelzout | nitrietzout | nitrietpekelzout | colorozozout
     pt: sal de cura | sal nitrificado
-    pl: sól peklująca | sól peklowa | peklosól | mieszanka peklująca
+    pl: sól peklująca | sól peklowa | peklosól | mieszanka peklująca | sól peklująca azotynowa
     short: Salt mixed with a little sodium nitrite or nitrate.
     more: It is mineral itself, but its usual job is to keep ham and sausages pink, so read the rest of the list with care.
   - id: black-salt
@@ -111,7 +111,7 @@ entries:
     origin: plant
     en: sugar | sucrose | saccharose | cane sugar | beet sugar | caster sugar | castor sugar | granulated sugar | pearl sugar | nib sugar | liquid sugar | sugar syrup | evaporated cane juice | evaporated cane syrup | cane syrup | rock sugar | candy sugar
     fr: sucre | saccharose | sucre de canne | sucre de betterave | sucre semoule | sucre perlé | sucre candi | sirop de sucre
-    de: Zucker | Saccharose | Rohrzucker | Rübenzucker | Kristallzucker | Hagelzucker | Kandiszucker | Kandis | Zuckersirup | Flüssigzucker | Raffinade
+    de: Zucker | Saccharose | Rohrzucker | Rübenzucker | Kristallzucker | Hagelzucker | Kandiszucker | Kandis | Zuckersirup | Flüssigzucker | Raffinade | Rohrrohzucker | Streuzucker
     es: azúcar | azúcares | sacarosa | azúcar de caña | azúcar de remolacha | azúcar blanquilla | azúcar dorada
     it: zucchero | zuccheri | saccarosio | zucchero di canna | zucchero di barbabietola | zucchero semolato
     nl: suiker | sacharose | saccharose | sucrose | rietsuiker | bietsuiker | kristalsuiker | parelsuiker | kandij | kandijsuiker | suikerstroop | kandijstroop | kandijsiroop
@@ -142,7 +142,7 @@ entries:
     de: Jaggery
     es: piloncillo | chancaca | papelón
     it: jaggery
-    nl: jaggery
+    nl: jaggery | goela djawa | oerzoet
     pt: jaggery
     pl: jaggery
     short: Cane or palm juice boiled down and set in blocks without refining.
@@ -154,10 +154,10 @@ entries:
     en: palm sugar | coconut sugar | coconut blossom sugar | coconut palm sugar
     fr: sucre de palme | sucre de coco | sucre de fleur de coco
     de: Palmzucker | Kokosblütenzucker | Kokoszucker
-    es: azúcar de palma | azúcar de coco | azúcar de flor de coco
+    es: azúcar de palma | azúcar de coco | azúcar de flor de coco | miel de palma | miel de coco
     it: zucchero di palma | zucchero di cocco | zucchero di fiori di cocco
     nl: palmsuiker | kokosbloesemsuiker | kokossuiker
-    pt: açúcar de palma | açúcar de coco
+    pt: açúcar de palma | açúcar de coco | mel de palma | mel de coco
     pl: cukier palmowy | cukier kokosowy
     short: Sugar boiled down from the sap of palm flowers.
     more: Tappers cut the flower stalk and collect what drips out, which cooks to a toffee-like taste.
@@ -197,7 +197,7 @@ entries:
     it: zucchero caramellato | zucchero caramellizzato | zucchero bruciato
     nl: gekarameliseerde suiker | gebrande suiker | karamelsuikerstroop | karamelstroop | karamelsuiker
     pt: açúcar caramelizado | açúcar queimado
-    pl: cukier karmelizowany | cukier palony | syrop karmelowy
+    pl: cukier karmelizowany | cukier palony | syrop karmelowy | cukier skarmelizowany
     short: Sugar heated on its own until it turns brown and slightly bitter.
     more: Unlike caramel sweets and sauces, it is made with no butter or cream.
   - id: vanilla-sugar
@@ -216,13 +216,13 @@ entries:
   - id: glucose
     name: Glucose
     origin: plant
-    en: glucose | liquid glucose | glucose syrup | glucose solids | corn syrup | corn syrup solids | starch syrup
+    en: glucose | liquid glucose | glucose syrup | glucose solids | corn syrup | corn syrup solids | starch syrup | mizuame
     fr: glucose | sirop de glucose
     de: Glukose | Glucose | Glukosesirup | Glucosesirup | Stärkesirup | Glykose
-    es: glucosa | jarabe de glucosa | jarabe de maíz
+    es: glucosa | jarabe de glucosa | jarabe de maíz | miel de maíz | miel Karo
     it: glucosio | sciroppo di glucosio
     nl: glucose | glucosestroop | glucosesiroop | glukose
-    pt: glucose | glicose | xarope de glicose | xarope de glucose
+    pt: glucose | glicose | xarope de glicose | xarope de glucose | mel de milho
     pl: glukoza | glukozowy | syrop glukozowy | syrop skrobiowy
     short: A simple sugar made by breaking down maize, wheat or potato starch.
     more: As a syrup it stops sweets going grainy and gives them their chew.
@@ -247,7 +247,7 @@ entries:
     de: Fruktose | Fructose | Fruchtzucker | Fruchtsüße | Traubensüße | Apfelsüße
     es: fructosa | fructuosa | levulosa
     it: fruttosio
-    nl: fructose | vruchtensuiker | fruitsuiker | fructosestroop
+    nl: fructose | vruchtensuiker | fruitsuiker | fructosestroop | fructosesiroop
     pt: frutose | fructose
     pl: fruktoza | fruktozowy | cukier owocowy
     short: The very sweet sugar of fruit, made commercially from starch or sucrose.
@@ -310,10 +310,10 @@ entries:
     en: molasses | treacle | black treacle | blackstrap molasses | blackstrap
     fr: mélasse
     de: Melasse | Zuckerrübensirup | Rübenkraut
-    es: melaza | miel de caña
+    es: melaza | miel de caña | miel de panela | miel de chancaca | miel de piloncillo
     it: melassa
     nl: melasse | keukenstroop
-    pt: melaço | melado | mel de cana
+    pt: melaço | melado | mel de cana | mel de engenho
     pl: melasa
     short: The dark syrup left when sugar has been crystallised out of cane or beet juice.
     more: Spanish and Portuguese labels may call it cane honey, but it owes nothing to bees.
@@ -386,8 +386,8 @@ entries:
   - id: tagatose
     name: Tagatose
     origin: either
-    sources: any
     vegetarian: yes
+    sources: any
     en: tagatose | d-tagatose
     fr: tagatose
     de: Tagatose
@@ -448,20 +448,20 @@ entries:
     it: aceto | aceti | aceto di alcol | aceto di alcool | aceto di riso
     nl: azijn | natuurazijn | alcoholazijn | rijstazijn | tafelazijn | moutazijn
     pt: vinagre | vinagre de álcool | vinagre de arroz
-    pl: ocet | octu | octem | occie | ocet spirytusowy | ocet ryżowy
+    pl: ocet | octu | octem | occie | ocet spirytusowy | ocet ryżowy | octu spirytusowego | zalewa octowa | zalewie octowej
     short: A sour liquid made by letting bacteria turn alcohol into acetic acid.
     more: The alcohol comes from grain, sugar beet or fruit, and the bacteria need only air to do their work.
   - id: wine-vinegar
     name: Wine vinegar
     origin: plant
-    en: wine vinegar | sherry vinegar | champagne vinegar
+    en: wine vinegar | sherry vinegar | champagne vinegar | white wine vinegar | red wine vinegar
     fr: vinaigre de vin | vinaigre de vin blanc | vinaigre de vin rouge | vinaigre de Xérès
     de: Weinessig | Weißweinessig | Rotweinessig | Sherryessig
     es: vinagre de vino | vinagre de vino blanco | vinagre de vino tinto | vinagre de Jerez
-    it: aceto di vino | aceto di vino bianco | aceto di vino rosso
+    it: aceto di vino | aceto di vino bianco | aceto di vino rosso | aceto di sherry
     nl: wijnazijn | wittewijnazijn | rodewijnazijn | sherryazijn
     pt: vinagre de vinho | vinagre de vinho branco | vinagre de vinho tinto
-    pl: ocet winny | octu winnego | ocet z białego wina | ocet z czerwonego wina
+    pl: ocet winny | octu winnego | ocet z białego wina | ocet z czerwonego wina | octu z białego wina | ocet z wina białego | ocet z wina czerwonego
     short: Vinegar soured from red or white wine.
     more: It is a grape product, though the wine is now and then cleared with animal finings that only a vegan mark rules out.
   - id: cider-vinegar
@@ -474,7 +474,7 @@ entries:
     it: aceto di mele | aceto di sidro
     nl: appelazijn | ciderazijn | appelciderazijn
     pt: vinagre de sidra | vinagre de maçã
-    pl: ocet jabłkowy
+    pl: ocet jabłkowy | ocet cydrowy | ocet z cydru
     short: Vinegar made from fermented apple juice.
     more: The cloudy "mother" in unfiltered bottles is a mat of bacteria and cellulose.
   - id: balsamic-vinegar
@@ -482,12 +482,12 @@ entries:
     origin: plant
     all: balsamico | aceto balsamico | aceto balsamico di Modena
     en: balsamic vinegar | balsamic | balsamic vinegar of Modena
-    fr: vinaigre balsamique | balsamique | vinaigre balsamique de Modène
-    de: Balsamessig | Balsamicoessig
-    es: vinagre balsámico | vinagre de Módena
-    it: aceto balsamico
-    nl: balsamicoazijn
-    pt: vinagre balsâmico
+    fr: vinaigre balsamique | balsamique | vinaigre balsamique de Modène | crème de balsamique | crème balsamique | crème de vinaigre balsamique | condiment balsamique
+    de: Balsamessig | Balsamicoessig | Balsamicocreme | Condimento bianco | Condimento balsamico
+    es: vinagre balsámico | vinagre de Módena | crema de vinagre balsámico | crema balsámica | reducción de vinagre balsámico
+    it: aceto balsamico | crema di aceto balsamico | condimento balsamico
+    nl: balsamicoazijn | balsamicocrème
+    pt: vinagre balsâmico | creme balsâmico
     pl: ocet balsamiczny
     short: A dark, sweet vinegar made from cooked grape must and wine vinegar.
     more: Its colour comes from the must, from years in wood or from added caramel colour.
@@ -495,7 +495,7 @@ entries:
     name: Alcohol
     origin: plant
     number: E1510
-    en: alcohol | ethanol | ethyl alcohol | grain alcohol | neutral spirit
+    en: alcohol | ethanol | ethyl alcohol | grain alcohol | neutral spirit | rectified spirit
     fr: alcool | éthanol | alcool éthylique
     de: Alkohol | Ethanol | Ethylalkohol | Äthylalkohol | Weingeist | Trinkalkohol | Agraralkohol
     es: alcohol | etanol | alcohol etílico
@@ -522,13 +522,13 @@ entries:
     name: Sourdough
     origin: plant
     en: sourdough | sourdough starter | sourdough culture | leaven | levain
-    fr: levain
-    de: Sauerteig | Natursauerteig | Backferment | Anstellgut
+    fr: levain | levain panaire
+    de: Sauerteig | Natursauerteig | Backferment | Anstellgut | Sauerteigstarter
     es: masa madre
     it: lievito madre | pasta madre | lievito naturale | pasta acida
     nl: zuurdesem | desem | zuurdeeg
     pt: massa mãe | massa madre | fermento natural | massa azeda
-    pl: zakwas | zakwasie | kwas chlebowy
+    pl: zakwas | zakwasie | kwas chlebowy | zakwas chlebowy
     short: Flour and water left to ferment with wild yeasts and bacteria.
     more: Its lactic acid bacteria live on the flour, so no milk is needed to keep it going.
   - id: caffeine
@@ -594,7 +594,7 @@ entries:
     it: aroma | aromi | aromatizzante | aromatizzato | gusto | sapore | essenza
     nl: aroma | aroma's | aromastof | smaak | smaakstof | smaakstoffen | gearomatiseerd | essence
     pt: aroma | aromatizante | aromatizado | saborizante | flavorizante | sabor | sabores | essência
-    pl: aromat | aromatyzowany | smak | smaku | smakowy | esencja | substancja aromatyzująca | substancje aromatyzujące
+    pl: aromat | aromatyzowany | smak | smaku | smakowy | esencja | substancja aromatyzująca | substancje aromatyzujące | środek aromatyzujący
     short: A concentrated mix of taste and smell compounds whose recipe need not be declared.
     more: Most are plant or synthetic, but "natural" flavourings may also be made from milk, meat or seafood. It turns green when the label names a plant as its source; otherwise look for a vegan mark or ask the maker.
   - id: vanillin
@@ -639,15 +639,15 @@ entries:
   - id: cultures
     name: Cultures
     origin: either
-    all: Lactobacillus | Lactobacillus acidophilus | Lactobacillus bulgaricus | Lactobacillus delbrueckii | Lactobacillus delbrueckii subsp bulgaricus | Lactobacillus casei | Lactobacillus paracasei | Lactobacillus rhamnosus | Lactobacillus plantarum | Lactobacillus reuteri | Lactobacillus helveticus | Lacticaseibacillus | Lactiplantibacillus | Lactococcus | Lactococcus lactis | Leuconostoc | Streptococcus thermophilus | Bifidobacterium | Bifidobacterium lactis | Bifidobacterium animalis | Bifidobacterium bifidum | Bifidobacterium longum | Bacillus coagulans | Bacillus subtilis | Pediococcus | Propionibacterium | bifidus | acidophilus | bulgaricus | thermophilus | rhamnosus | paracasei | L acidophilus | L bulgaricus | L casei | L paracasei | L rhamnosus | L plantarum | S thermophilus | B lactis | B bifidum
-    en: culture | lactic culture | lactic acid culture | lactic acid bacteria | lactic acid starter culture | lactic ferment | starter culture | starter | live culture | active culture | live and active cultures | bacterial culture | bacteria | yogurt culture | yoghurt culture | live yogurt culture | kefir culture | ripening culture | probiotic | probiotic culture | ferment
-    fr: ferment | ferment lactique | ferments lactiques | ferments du yaourt | ferments de yaourt | ferments d'affinage | ferments de maturation | bactéries lactiques | culture lactique | cultures lactiques | culture bactérienne | cultures bactériennes | cultures | levains lactiques | probiotique | flore de surface
-    de: Kultur | Kulturen | Milchsäurebakterien | Milchsäurekulturen | Milchsäurebakterienkulturen | Starterkulturen | Joghurtkulturen | Kefirkulturen | Reifekulturen | Reifungskulturen | Säuerungskulturen | Bakterienkulturen | Bakterien | Säurewecker | Bifidobakterien | Jogurtkulturen
-    es: fermento | fermento láctico | fermentos lácticos | fermentos del yogur | cultivo láctico | cultivos lácticos | cultivos | cultivos iniciadores | cultivo iniciador | bacterias lácticas | bacterias ácido lácticas | probiótico | bifidobacterias | fermento lácteo | fermentos lácteos | cultivo lácteo | cultivos lácteos
-    it: fermenti | fermenti lattici | fermenti lattici vivi | fermenti dello yogurt | colture starter | colture batteriche | colture | batteri lattici | probiotici | bifidobatteri
-    nl: zuursel | cultuur | culturen | melkzuurbacteriën | melkzuurcultuur | melkzuurculturen | melkzuurfermenten | yoghurtcultuur | yoghurtculturen | yoghurtfermenten | startercultuur | starterculturen | fermenten | bacteriën | probiotica
+    all: Lactobacillus | Lactobacillus acidophilus | Lactobacillus bulgaricus | Lactobacillus delbrueckii | Lactobacillus delbrueckii subsp bulgaricus | Lactobacillus casei | Lactobacillus paracasei | Lactobacillus rhamnosus | Lactobacillus plantarum | Lactobacillus reuteri | Lactobacillus helveticus | Lacticaseibacillus | Lactiplantibacillus | Lactococcus | Lactococcus lactis | Leuconostoc | Streptococcus thermophilus | Bifidobacterium | Bifidobacterium lactis | Bifidobacterium animalis | Bifidobacterium bifidum | Bifidobacterium longum | Bacillus coagulans | Bacillus subtilis | Pediococcus | Propionibacterium | bifidus | acidophilus | bulgaricus | thermophilus | rhamnosus | paracasei | L acidophilus | L bulgaricus | L casei | L paracasei | L rhamnosus | L plantarum | S thermophilus | B lactis | B bifidum | L reuteri | L helveticus | L lactis | B animalis | B longum | B breve | B infantis | Lactobacillus rhamnosus GG
+    en: culture | lactic culture | lactic acid culture | lactic acid bacteria | lactic acid starter culture | lactic ferment | starter culture | starter | live culture | active culture | live and active cultures | bacterial culture | bacteria | yogurt culture | yoghurt culture | live yogurt culture | kefir culture | ripening culture | probiotic | probiotic culture | ferment | cheese culture | yogurt ferments | kefir ferments
+    fr: ferment | ferment lactique | ferments lactiques | ferments du yaourt | ferments de yaourt | ferments d'affinage | ferments de maturation | bactéries lactiques | culture lactique | cultures lactiques | culture bactérienne | cultures bactériennes | cultures | levains lactiques | probiotique | flore de surface | ferments du kéfir | ferments de kéfir | ferments lactiques du yaourt
+    de: Kultur | Kulturen | Milchsäurebakterien | Milchsäurekulturen | Milchsäurebakterienkulturen | Starterkulturen | Joghurtkulturen | Kefirkulturen | Reifekulturen | Reifungskulturen | Säuerungskulturen | Bakterienkulturen | Bakterien | Säurewecker | Bifidobakterien | Jogurtkulturen | Käsereikulturen | Käsekulturen | Milchsäuerungskulturen
+    es: fermento | fermento láctico | fermentos lácticos | fermentos del yogur | cultivo láctico | cultivos lácticos | cultivos | cultivos iniciadores | cultivo iniciador | bacterias lácticas | bacterias ácido lácticas | probiótico | bifidobacterias | fermento lácteo | fermentos lácteos | cultivo lácteo | cultivos lácteos | fermentos de kéfir
+    it: fermenti | fermenti lattici | fermenti lattici vivi | fermenti dello yogurt | colture starter | colture batteriche | colture | batteri lattici | probiotici | bifidobatteri | fermenti di kefir | fermenti lattici dello yogurt
+    nl: zuursel | cultuur | culturen | melkzuurbacteriën | melkzuurcultuur | melkzuurculturen | melkzuurfermenten | yoghurtcultuur | yoghurtculturen | yoghurtfermenten | startercultuur | starterculturen | fermenten | bacteriën | probiotica | kaasculturen | kefirculturen
     pt: fermento lático | fermentos láticos | fermento láctico | fermentos lácticos | cultura lática | culturas láticas | culturas lácticas | culturas | culturas de arranque | bactérias láticas | bactérias lácticas | probiótico | fermentos | fermento lácteo | fermentos lácteos | cultura láctea | culturas lácteas
-    pl: kultury | kultury bakterii | kultury bakterii mlekowych | kultury bakterii fermentacji mlekowej | bakterie fermentacji mlekowej | bakterie kwasu mlekowego | bakterie mlekowe | kultury bakterii jogurtowych | bakterie jogurtowe | kultury jogurtowe | kultury starterowe | bakterie | bakterii | probiotyk
+    pl: kultury | kultury bakterii | kultury bakterii mlekowych | kultury bakterii fermentacji mlekowej | bakterie fermentacji mlekowej | bakterie kwasu mlekowego | bakterie mlekowe | kultury bakterii jogurtowych | bakterie jogurtowe | kultury jogurtowe | kultury starterowe | bakterie | bakterii | probiotyk | kultury kefirowe
     short: Live bacteria added to sour or ripen a food.
     more: The bacteria are not animals, but they are often grown on milk before they are added. Makers of plant yogurts use dairy-free ones, so look for the words vegan cultures or a vegan mark.
   - id: mould-culture

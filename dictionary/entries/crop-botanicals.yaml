@@ -31,7 +31,10 @@ entries:
     origin: plant
     all: agave | Agave tequilana
     en: blue agave | agave nectar
-    es: maguey | miel de agave
+    fr: miel d'agave
+    es: maguey | miel de agave | miel de maguey | aguamiel de maguey
+    it: miele di agave
+    pt: mel de agave
     pl: agawa | agawy
     short: A spiky Mexican succulent with a sugar-rich core.
     more: Its juice is made into syrup or fermented for tequila.
@@ -42,7 +45,7 @@ entries:
     en: maple | maple sap | maple water
     fr: érable
     de: Ahorn
-    es: arce | maple | miel de maple
+    es: arce | maple | miel de maple | miel de arce
     it: acero
     nl: esdoorn | ahorn
     pt: ácer | bordo
@@ -81,11 +84,11 @@ entries:
     name: Aloe vera
     origin: plant
     all: aloe vera | aloe | Aloe barbadensis
+    en: aloe vera gel
     fr: aloès | gel d'aloe vera | aloe vera gel
     es: sábila
     pt: babosa
     pl: aloes | aloesowy
-    en: aloe vera gel
     short: A desert succulent whose leaves are filled with clear gel.
     more: The bitter yellow sap under the skin is removed before the gel is diced into drinks.
   - id: chamomile
@@ -126,7 +129,7 @@ entries:
     it: rosa | rose | acqua di rose
     nl: roos | rozen | rozenwater
     pt: rosa | rosas | água de rosas
-    pl: róża | róży | różany | woda różana
+    pl: róża | róży | różany | woda różana | płatki róż
     short: The scented petals of the rose, or water distilled from them.
     more: It is the traditional flavour of Turkish delight.
   - id: orange-blossom
@@ -281,7 +284,7 @@ entries:
     name: Daisy
     origin: plant
     all: Bellis perennis
-    en: daisy
+    en: daisy | ox eye daisy
     fr: pâquerette
     de: Gänseblümchen
     es: margarita común
@@ -365,7 +368,7 @@ entries:
     name: Lemon balm
     origin: plant
     all: melissa | Melissa officinalis
-    en: lemon balm | bee balm
+    en: lemon balm
     fr: mélisse
     de: Melisse | Zitronenmelisse
     es: melisa | toronjil
@@ -452,9 +455,9 @@ entries:
     fr: prêle | queue-de-cheval
     de: Schachtelhalm | Ackerschachtelhalm | Zinnkraut
     es: cola de caballo
-    it: equiseto | coda cavallina
+    it: equiseto | coda cavallina | coda di cavallo
     nl: heermoes | paardenstaart
-    pt: erva-cavalinha | equisseto
+    pt: erva-cavalinha | equisseto | chá de cavalinha | extrato de cavalinha | folhas de cavalinha | cavalinha erva | cavalinha em pó
     pl: skrzyp
     short: An ancient, brush-like plant that is rich in silica.
     more: Its wiry green stems, which look like a tail, are dried for herbal tea.
@@ -463,7 +466,7 @@ entries:
     origin: plant
     all: Achillea millefolium
     en: yarrow
-    fr: achillée
+    fr: achillée | achillée millefeuille
     de: Schafgarbe
     es: milenrama
     it: achillea
@@ -495,7 +498,7 @@ entries:
     de: Spitzwegerich | Wegerich
     es: llantén
     it: piantaggine
-    nl: weegbree
+    nl: weegbree | smalle weegbree
     pt: tanchagem
     pl: babka lancetowata | babki lancetowatej
     short: A wayside weed with narrow, ribbed leaves.
@@ -516,7 +519,7 @@ entries:
     origin: plant
     all: Althaea officinalis
     en: marshmallow root | marshmallow leaf
-    fr: racine de guimauve
+    fr: racine de guimauve | guimauve officinale
     de: Eibisch | Eibischwurzel
     es: raíz de malvavisco
     it: altea
@@ -656,7 +659,7 @@ entries:
     origin: plant
     all: Artemisia absinthium
     en: wormwood
-    fr: grande absinthe
+    fr: grande absinthe | absinthe
     de: Wermutkraut
     es: ajenjo
     it: assenzio
@@ -858,7 +861,7 @@ entries:
     name: Moringa
     origin: plant
     all: moringa | Moringa oleifera
-    en: drumstick tree | drumstick leaves
+    en: drumstick tree | drumstick leaves | drumstick pods
     de: Meerrettichbaum
     short: A fast-growing Indian tree with edible leaves and pods.
     more: The dried leaf makes a green powder with a taste of spinach and horseradish.
@@ -1048,7 +1051,7 @@ entries:
     name: Gotu kola
     origin: plant
     all: gotu kola | Centella asiatica | centella
-    en: pennywort | brahmi
+    en: pennywort
     de: Tigergras
     pl: wąkrota
     short: A creeping Asian marsh herb with round leaves.
@@ -1117,7 +1120,7 @@ entries:
     origin: plant
     all: Nepeta cataria
     en: catnip | catmint
-    fr: cataire
+    fr: cataire | herbe à chat
     de: Katzenminze
     es: hierba gatera
     it: erba gatta
@@ -1131,7 +1134,6 @@ entries:
     origin: plant
     all: Arctostaphylos uva-ursi | uva ursi
     en: bearberry
-    fr: busserole
     de: Bärentraube
     es: gayuba
     it: uva ursina
@@ -1201,7 +1203,7 @@ entries:
     origin: plant
     all: Pinus sylvestris
     en: pine | pine needle
-    fr: pin | pins | bourgeons de pin
+    fr: pin | pins | bourgeons de pin | pin sylvestre
     de: Kiefer | Latschenkiefer | Zirbe
     es: pino
     it: pino | pino mugo
@@ -1541,3 +1543,118 @@ entries:
     pl: podbiał
     short: A yellow spring wildflower with hoof-shaped leaves.
     more: It gives its name to coltsfoot rock, a brittle sweet from Lancashire.
+  - id: dead-nettle
+    name: Dead-nettle
+    origin: plant
+    all: Lamium album
+    en: dead-nettle
+    fr: lamier | ortie blanche
+    de: Taubnessel
+    es: ortiga blanca
+    it: falsa ortica | ortica bianca
+    nl: dovenetel
+    pt: urtiga-branca
+    pl: jasnota
+    short: A stingless herb of the mint family whose white flowers go into teas.
+    more: The Taub of its German name means deaf or numb, and has nothing to do with pigeons.
+  - id: horse-chestnut
+    name: Horse chestnut
+    origin: plant
+    all: Aesculus hippocastanum
+    en: horse chestnut
+    fr: marron d'Inde | marronnier d'Inde
+    de: Rosskastanie
+    es: castaño de Indias | castaña de Indias
+    it: ippocastano
+    nl: paardenkastanje
+    pt: castanha-da-índia | castanheiro-da-índia
+    pl: kasztanowiec | kasztanowca
+    short: The seed of the conker tree, whose extract is sold in supplements for the veins.
+    more: It is unrelated to the sweet chestnut, and nothing in it comes from a horse.
+  - id: epimedium
+    name: Horny goat weed
+    origin: plant
+    all: Epimedium
+    en: horny goat weed | barrenwort
+    fr: épimède
+    de: Ziegenkraut | Elfenblume
+    es: hierba de cabra en celo
+    nl: geil geitenkruid
+    short: A Chinese woodland herb sold in supplements.
+    more: Its name comes from a story about goats that grazed on it. Only the leaves are used.
+  - id: dragons-blood
+    name: Dragon's blood
+    origin: plant
+    all: Croton lechleri
+    en: dragon's blood
+    fr: sang de dragon
+    de: Drachenblut
+    es: sangre de drago | sangre de grado
+    it: sangue di drago
+    nl: drakenbloed
+    pt: sangue de dragão
+    pl: smocza krew
+    short: The dark red sap of several tropical trees.
+    more: It is tapped from the bark and is named only for its colour.
+  - id: cinquefoil
+    name: Cinquefoil
+    origin: plant
+    all: Potentilla
+    en: cinquefoil | tormentil | silverweed
+    fr: potentille | tormentille
+    de: Blutwurz | Gänsefingerkraut | Fingerkraut
+    es: tormentila | cincoenrama
+    it: tormentilla
+    nl: tormentil | zilverschoon | ganzerik
+    pt: tormentilha
+    pl: pięciornik | pięciornik gęsi | pięciornika gęsiego | kurze ziele
+    short: A low herb of the rose family whose astringent root flavours teas and bitters.
+    more: Its folk names speak of blood, geese and hens, after its red root and the yards where it grows.
+  - id: lungwort
+    name: Lungwort
+    origin: plant
+    all: Pulmonaria
+    en: lungwort
+    fr: pulmonaire
+    de: Lungenkraut
+    it: polmonaria
+    nl: longkruid
+    pl: miodunka | miodunki
+    short: A woodland herb with spotted leaves, used in cough teas.
+    more: Herbalists thought that the leaves looked like lungs, which is all that the name means.
+  - id: bedstraw
+    name: Bedstraw
+    origin: plant
+    all: Galium
+    en: bedstraw | cleavers | goosegrass
+    fr: gaillet | caille-lait
+    de: Labkraut
+    es: cuajaleche | galio
+    it: caglio zolfino
+    nl: walstro | kleefkruid
+    pt: erva-coalheira
+    pl: przytulia
+    short: A scrambling meadow herb that is dried for teas.
+    more: It was once used to curdle milk, so several languages name it after rennet.
+  - id: bauhinia
+    name: Bauhinia
+    origin: plant
+    all: Bauhinia
+    es: pezuña de vaca | hojas de pata de vaca
+    pt: pata de vaca
+    short: The leaf of a South American tree, brewed as a tea.
+    more: It is called cow's foot because the leaf is cleft like a hoof.
+  - id: medicinal-herb
+    name: Medicinal herb
+    origin: plant
+    all: Bacopa | Tribulus | Tribulus terrestris | Mucuna pruriens | Griffonia | Griffonia simplicifolia | Gymnema | Gymnema sylvestre | triphala | shatavari | Serenoa repens | Vitex agnus-castus | Cimicifuga | kava kava | yohimbe | Andrographis | Euphrasia | Helichrysum | Ononis spinosa | guggul | tongkat ali
+    en: saw palmetto | black cohosh | chaste tree | chasteberry | feverfew | slippery elm | skullcap | goldenseal | eyebright | butcher's broom | kava | motherwort | cat's whiskers | bee balm | goat's beard | fish mint | immortelle | cramp bark | brahmi | restharrow | wild lettuce
+    fr: palmier nain | gattilier | grande camomille | euphraise | fragon | petit houx | agripaume | orthosiphon | immortelle | frêne | piloselle | fumeterre | bugrane | vigne rouge | hamamélis | pied de chat | aigremoine | busserole
+    de: Sägepalme | Mönchspfeffer | Mutterkraut | Augentrost | Mäusedorn | Herzgespann | Katzenbart | Katzenpfötchen | Hauhechel | Blutweiderich | Leberblümchen | Bärwurz | Hahnenfuß | Odermennig | Erdrauch | Tausendgüldenkraut | Weidenröschen | Vogelknöterich | Storchschnabel | Bärlapp | Goldmelisse | Bienenbalsam | Eschenblätter | Hirschzunge
+    es: sauzgatillo | eufrasia | rusco | fumaria | hamamelis | agrimonia | siempreviva | fresno | cuachalalate | chancapiedra
+    it: agnocasto | eufrasia | pungitopo | fumaria | amamelide | elicriso | pilosella | frassino | ononide
+    nl: zaagpalm | monnikspeper | moederkruid | ogentroost | muizendoorn | hartgespan | kattensnor | kattenstaart | varkensgras | berenklauw | geitenbaard | boterbloem | duizendguldenkruid | wilgenroosje
+    pt: espinheira-santa | chapéu-de-couro | quebra-pedra | guaco | mulungu | catuaba | marapuama | barbatimão | macela
+    pl: palma sabałowa | niepokalanek | świetlik | ruszczyk | serdecznik | kocanka | kocanki | rzepik | wierzbownica | rdest ptasi | jaskółcze ziele | glistnik | kozibród | tarczyca bajkalska
+    short: One of the many plants that are dried or extracted for herbal teas and supplements.
+    more: Folk names often borrow from animals, but only the plant is used. In a supplement, check the capsule, which may be gelatine.

@@ -10,15 +10,15 @@ entries:
     es: cacao | cocoa | haba de cacao
     it: cacao | fave di cacao
     nl: cacao | cacaoboon | cacaobonen | cacaonibs
-    pt: cacau
-    pl: kakao | kakaowy | kakaowiec | kakaowca
+    pt: cacau | mel de cacau
+    pl: kakao | kakaowy | kakaowiec | kakaowca | masa kakaowa | pasta kakaowa
     short: The fermented, roasted seed of a tropical tree, and the base of chocolate.
     more: Cocoa powder is what remains when most of the fat has been pressed out, and holds no milk.
   - id: cocoa-mass
     name: Cocoa mass
     origin: plant
     en: cocoa mass | cocoa liquor | cocoa paste | cacao mass | cacao liquor | cacao paste | chocolate liquor | unsweetened chocolate
-    fr: pâte de cacao | masse de cacao | liqueur de cacao
+    fr: pâte de cacao | masse de cacao | liqueur de cacao | pâte et beurre de cacao
     de: Kakaomasse
     es: pasta de cacao | masa de cacao | licor de cacao
     it: pasta di cacao | massa di cacao | pasta cacao
@@ -44,10 +44,10 @@ entries:
     name: Carob
     origin: plant
     all: Ceratonia siliqua
-    en: carob | locust bean | St John's bread
+    en: carob | locust bean | St John's bread | honey locust
     fr: caroube | caroubier
     de: Johannisbrot | Carob
-    es: algarroba | algarrobo | garrofa
+    es: algarroba | algarrobo | garrofa | algarrobina
     it: carruba | carrube | carrubo
     nl: johannesbrood | carobe | carob
     pt: alfarroba
@@ -148,7 +148,7 @@ entries:
     es: mate | yerba
     it: mate | erba mate
     nl: maté
-    pt: erva-mate | mate
+    pt: erva-mate | mate | chimarrão
     pl: mate | ostrokrzew paragwajski
     short: The leaves of a South American holly, brewed for their caffeine.
     more: In Argentina and Uruguay it is sipped from a gourd through a metal straw.

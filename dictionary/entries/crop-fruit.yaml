@@ -3,7 +3,7 @@ entries:
   - id: fruit
     name: Fruit
     origin: plant
-    en: fruit | tropical fruit | exotic fruit | stone fruit | vine fruit | fruit flesh | multifruit
+    en: fruit | tropical fruit | exotic fruit | stone fruit | vine fruit | fruit flesh | multifruit | snake fruit | salak
     fr: fruit | fruits exotiques | chair de fruit | multifruits
     de: Frucht | Früchte | Früchten | Obst | Fruchtfleisch | Trockenobst | Mehrfrucht | Wildfrucht | Wildfrüchte
     es: fruta | fruto
@@ -16,7 +16,7 @@ entries:
   - id: berry
     name: Berries
     origin: plant
-    en: berry | berries | forest fruits | fruits of the forest | summer fruits | red fruits
+    en: berry | berries | forest fruits | fruits of the forest | summer fruits | red fruits | forest berries | buffalo berry
     fr: baie | baies | fruits rouges | fruits des bois | petits fruits
     de: Beere | Waldbeeren | Waldfrucht | Waldfrüchte | Wildbeeren
     es: baya | bayas | frutos rojos | frutas del bosque | frutos del bosque
@@ -44,11 +44,11 @@ entries:
     name: Apple
     origin: plant
     all: Malus domestica | Granny Smith | Golden Delicious | Braeburn | Elstar | Jonagold | Boskoop | Pink Lady | Royal Gala | Gala | Fuji
-    en: apple | Bramley | applesauce | Cox | apple butter
-    fr: pomme | reinette
-    de: Apfel | Äpfel | Äpfeln | Apfelmus
-    es: manzana | manzana reineta
-    it: mela | mele | renetta | annurca
+    en: apple | Bramley | applesauce | Cox | apple butter | honeycrisp | dessert apple | cider apple | cooking apple | apple cider
+    fr: pomme | reinette | pomme à cidre | pomme à cuire
+    de: Apfel | Äpfel | Äpfeln | Apfelmus | Apfelbutter | Mostäpfel
+    es: manzana | manzana reineta | manzana de sidra
+    it: mela | mele | renetta | annurca | mela da sidro
     nl: appel | appelen | appelmoes | goudreinet
     pt: maçã | maçãs
     pl: jabłko | jabłka | jabłek | jabłkowy | jabłeczny
@@ -73,12 +73,12 @@ entries:
     origin: plant
     all: Pyrus communis | nashi | Conference
     en: pear | Bartlett | Williams pear
-    fr: poire | poire Williams | poire conférence
-    de: Birne | Butterbirne | Williamsbirne | Williams Christ
-    es: pera | peras | pera conferencia
-    it: pera | pere
+    fr: poire | poire Williams | poire conférence | poire beurré | beurré hardy | poire beurré hardy
+    de: Birne | Butterbirne | Williamsbirne | Williams Christ | Speckbirne | Birnel | Mostbirne
+    es: pera | peras | pera conferencia | pera mantecosa | pera de manteca
+    it: pera | pere | pera butirra
     nl: peer | peren | stoofpeer | stoofperen
-    pt: pêra | peras | pêra rocha
+    pt: pêra | peras | pêra rocha | pêra manteiga
     pl: gruszka | gruszek | gruszkowy
     short: A soft, juicy relative of the apple.
     more: It ripens from the core outwards, so it is picked hard.
@@ -100,11 +100,11 @@ entries:
     name: Orange
     origin: plant
     all: Citrus sinensis
-    en: orange | navel orange | Valencia orange | orange rind
-    fr: orange
-    de: Orange | Apfelsine
+    en: orange | navel orange | Valencia orange | orange rind | orange cells
+    fr: orange | cellules d'orange | suprêmes d'orange
+    de: Orange | Apfelsine | Orangenfilets | Orangenzellen
     es: naranja
-    it: arancia | arance | arancio
+    it: arancia | arance | arancio | filetti di arancia
     nl: sinaasappel | sinaas | appelsien
     pt: laranja
     pl: pomarańcza | pomarańczy | pomarańczowy
@@ -142,9 +142,9 @@ entries:
     name: Mandarin
     origin: plant
     all: Citrus reticulata | satsuma
-    en: mandarin | tangerine | clementine | mandarin orange | mandarin rind
+    en: mandarin | tangerine | clementine | mandarin orange | mandarin rind | honey tangerine | honey mandarin | honey murcott
     fr: mandarine | clémentine | tangerine
-    de: Mandarine | Clementine | Klementine
+    de: Mandarine | Clementine | Klementine | Mandarinenfilets
     es: mandarina | clementina | tangerina
     it: mandarino | clementina
     nl: mandarijn | clementine
@@ -170,13 +170,13 @@ entries:
     name: Lime
     origin: plant
     all: Citrus aurantifolia
-    en: lime | key lime | finger lime | loomi | lime rind
-    fr: citron vert | lime | limette
-    de: Limette | Limone
-    es: lima | limas
-    it: lime | limetta
+    en: lime | key lime | finger lime | loomi | lime rind | blood lime
+    fr: citron vert | lime | limette | citron caviar
+    de: Limette | Limone | Kaviarlimette | Zitronenkaviar
+    es: lima | limas | caviar cítrico
+    it: lime | limetta | limone caviale
     nl: limoen
-    pt: lima | limas | limão taiti
+    pt: lima | limas | limão taiti | limão caviar
     pl: limonka | limonek | limonkowy | limetka
     short: A small, sharp green citrus fruit of the tropics.
     more: In the Gulf it is dried whole until black and used as a spice.
@@ -198,14 +198,14 @@ entries:
     name: Pomelo
     origin: plant
     all: Citrus maxima
-    en: pomelo | pummelo
-    fr: pomelo
-    de: Pomelo | Pampelmuse
+    en: pomelo | pummelo | honey pomelo
+    fr: pomelo | pomelo miel
+    de: Pomelo | Pampelmuse | Honigpomelo
     es: pampelmusa
     it: pomelo
-    nl: pomelo
+    nl: pomelo | honingpomelo
     pt: pomelo
-    pl: pomelo
+    pl: pomelo | pomelo miodowe
     short: The largest citrus fruit, with a very thick pith.
     more: Native to South East Asia, it is a parent of the grapefruit and less bitter.
   - id: bergamot
@@ -255,11 +255,11 @@ entries:
     name: Grape
     origin: plant
     all: Vitis vinifera
-    en: grape | grape must | Concord | muscat | verjuice | verjus
+    en: grape | grape must | Concord | muscat | verjuice | verjus | tempranillo grape | Thompson seedless
     fr: raisin | moût de raisin | moût | muscat | verjus
     de: Traube | Weintraube | Traubenmost | Most | Weinbeere
-    es: uva | uvas | mosto | mosto de uva | moscatel
-    it: uva | uve | mosto | mosto d'uva
+    es: uva | uvas | mosto | mosto de uva | moscatel | arrope
+    it: uva | uve | mosto | mosto d'uva | saba | vincotto
     nl: druif | druiven | druivenmost
     pt: uva | uvas | mosto | mosto de uva
     pl: winogrono | winogrona | winogron | winogronowy | moszcz | moszcz gronowy
@@ -311,7 +311,7 @@ entries:
     origin: plant
     all: Rubus idaeus
     en: raspberry | raspberries
-    fr: framboise
+    fr: framboise | framboisier
     de: Himbeere | Himbeer
     es: frambuesa
     it: lampone
@@ -351,7 +351,7 @@ entries:
     name: Blueberry
     origin: plant
     all: Vaccinium corymbosum
-    en: blueberry | blueberries | huckleberry
+    en: blueberry | blueberries | huckleberry | rabbit eye blueberry
     fr: bleuet | myrtille cultivée
     de: Blaubeere | Blaubeer | Kulturheidelbeere | Wildblaubeere
     es: arándano | arándano azul | mora azul
@@ -372,7 +372,7 @@ entries:
     it: mirtillo nero
     nl: bosbes | bosbessen
     pt: mirtilo silvestre
-    pl: jagoda | jagody | jagód | jagodowy | czarna jagoda | borówka czernica
+    pl: jagoda | jagody | jagód | jagodowy | czarna jagoda | borówka czernica | czernica
     short: The small wild blueberry of European heaths and woods.
     more: It is dark all the way through and stains whatever it touches.
   - id: cranberry
@@ -571,7 +571,7 @@ entries:
     all: goji | Lycium barbarum
     en: wolfberry | goji berry
     fr: baie de goji
-    de: Gojibeere | Bocksdorn
+    de: Gojibeere | Bocksdorn | Wolfsbeere
     es: baya de goji
     it: bacche di goji
     nl: gojibes | gojibessen
@@ -602,8 +602,8 @@ entries:
     origin: plant
     all: Prunus avium
     en: cherry | cherries
-    fr: cerise | bigarreau
-    de: Kirsche | Kirsch | Süßkirsche | Herzkirsche | Wildkirsche
+    fr: cerise | bigarreau | queues de cerise | merise
+    de: Kirsche | Kirsch | Süßkirsche | Herzkirsche | Wildkirsche | Vogelkirsche
     es: cereza | picota
     it: ciliegia | ciliegie | ciliege
     nl: kers | kersen
@@ -643,12 +643,12 @@ entries:
     name: Peach
     origin: plant
     all: Prunus persica
-    en: peach | peaches
-    fr: pêche | pêches
-    de: Pfirsich
+    en: peach | peaches | blood peach | donut peach | doughnut peach | saturn peach
+    fr: pêche | pêches | pêche sanguine | pêche de vigne
+    de: Pfirsich | Blutpfirsich | Weinbergpfirsich | Plattpfirsich
     es: melocotón | melocotones | durazno | paraguayo
-    it: pesca | pesche | percoca | percoche
-    nl: perzik
+    it: pesca | pesche | percoca | percoche | pesca tabacchiera | pasta di pesca
+    nl: perzik | platte perzik
     pt: pêssego
     pl: brzoskwinia | brzoskwiń | brzoskwiniowy
     short: A downy stone fruit first grown in China.
@@ -684,9 +684,9 @@ entries:
     name: Plum
     origin: plant
     all: Prunus domestica | mirabelle
-    en: plum | damson | greengage
-    fr: prune | quetsche | reine-claude
-    de: Pflaume | Zwetschge | Zwetsche | Zwetschke | Reneklode | Eierpflaume
+    en: plum | damson | greengage | blood plum
+    fr: prune | quetsche | reine-claude | prune d'Ente
+    de: Pflaume | Zwetschge | Zwetsche | Zwetschke | Reneklode | Eierpflaume | Powidl | Blutpflaume
     es: ciruela
     it: prugna | prugne | susina
     nl: pruim | pruimen | kwets | eierpruim | mirabel | reine claude
@@ -698,7 +698,7 @@ entries:
     name: Prune
     origin: plant
     en: prune
-    fr: pruneau | pruneaux
+    fr: pruneau | pruneaux | crème de pruneaux
     de: Backpflaume | Trockenpflaume | Dörrpflaume
     es: ciruela pasa | ciruelas pasas
     it: prugna secca | prugne secche
@@ -735,7 +735,7 @@ entries:
     fr: figue
     de: Feige
     es: higo | higos | breva
-    it: fico | fichi
+    it: fico | fichi | miele di fichi | cotto di fichi
     nl: vijg | vijgen
     pt: figo | figos
     pl: figa | figi | fig | figę | figowy
@@ -746,12 +746,12 @@ entries:
     origin: plant
     all: Phoenix dactylifera | Medjool | Medjoul | Deglet Nour | Deglet Noor
     en: date | dates | khajur
-    fr: datte
-    de: Dattel | Datteln
-    es: dátil
-    it: dattero | datteri
+    fr: datte | miel de datte
+    de: Dattel | Datteln | Dattelhonig
+    es: dátil | miel de dátil
+    it: dattero | datteri | miele di datteri
     nl: dadel | dadelpasta
-    pt: tâmara
+    pt: tâmara | mel de tâmara
     pl: daktyl | daktylowy | pasta daktylowa
     short: The sticky, sugary fruit of a desert palm.
     more: Its paste binds and sweetens many raw snack bars.
@@ -906,7 +906,7 @@ entries:
     name: Longan
     origin: plant
     all: longan
-    fr: longane
+    fr: longane | œil de dragon
     de: Drachenauge
     es: ojo de dragón
     pt: olho-de-dragão
@@ -956,7 +956,7 @@ entries:
     en: prickly pear | cactus pear | cactus fruit
     fr: figue de Barbarie
     de: Kaktusfeige
-    es: higo chumbo
+    es: higo chumbo | jugo de tuna | pulpa de tuna | tuna roja | tuna verde | mermelada de tuna
     it: fico d'India | fichi d'India
     nl: cactusvijg
     pt: figo-da-índia
@@ -996,7 +996,7 @@ entries:
     origin: plant
     all: jackfruit | Artocarpus heterophyllus
     en: kathal | jackfruit meat | jackfruit flesh
-    fr: jacquier | jaque
+    fr: jacquier | jaque | jaquier | fruit du jaquier
     de: Jackfrucht | Jackfruchtfleisch
     es: yaca | jaca
     it: giaca
@@ -1012,7 +1012,7 @@ entries:
     en: breadfruit
     fr: fruit à pain
     de: Brotfrucht
-    es: fruta de pan | panapén
+    es: fruta de pan | panapén | fruta del pan | fruto del pan
     it: frutto del pane
     nl: broodvrucht
     pt: fruta-pão
@@ -1060,7 +1060,7 @@ entries:
     de: Tamarinde
     es: tamarindo
     it: tamarindo
-    nl: tamarinde
+    nl: tamarinde | asem
     pt: tamarindo
     pl: tamaryndowiec | tamaryndowca | tamarynd
     short: The sticky, sour brown pulp of a tropical tree's pod.
@@ -1072,7 +1072,7 @@ entries:
     en: star fruit
     fr: carambole
     de: Sternfrucht | Karambole
-    nl: stervrucht
+    nl: stervrucht | sterfruit
     pl: karambola
     short: A waxy yellow fruit that slices into five-pointed stars.
     more: It is high in oxalic acid, and people with kidney disease are told to avoid it.
@@ -1110,7 +1110,7 @@ entries:
     all: baobab | Adansonia digitata
     en: monkey bread fruit
     fr: pain de singe
-    de: Affenbrotbaum
+    de: Affenbrotbaum | Affenbrot
     nl: apenbroodboom
     pt: baobá | embondeiro
     short: The fruit of a massive African tree.
@@ -1273,10 +1273,10 @@ entries:
     all: Rosa canina
     en: rosehip | dog rose
     fr: cynorrhodon | cynorhodon | églantier
-    de: Hagebutte
+    de: Hagebutte | Hetschepetsch | Hundsrose
     es: escaramujo | rosa mosqueta
     it: cinorrodo
-    nl: rozenbottel
+    nl: rozenbottel | rozebottel
     pt: roseira-brava | rosa mosqueta
     pl: dzika róża | dzikiej róży | owoc róży
     short: The red fruit of the wild rose.
@@ -1295,3 +1295,18 @@ entries:
     pl: głóg | głogu
     short: A hedgerow tree with small, mealy red fruit.
     more: In China a larger kind is pressed into sweet flakes and rolls.
+  - id: brazilian-fruit
+    name: Brazilian palm or savanna fruit
+    origin: plant
+    all: buriti | bacuri | mangaba | tucumã | pupunha | cagaita
+    es: nance | aguaje | chontaduro | pejibaye
+    pt: murici
+    short: One of the wild fruits of the Amazon and the dry savanna.
+    more: They are mostly sold as frozen pulp for juices and ices.
+  - id: bush-fruit
+    name: Australian bush fruit
+    origin: plant
+    all: quandong | Davidson plum | riberry | muntries | kutjera
+    en: bush tomato | lilly pilly
+    short: A tart native fruit of Australia, gathered wild or grown in small orchards.
+    more: It is usually dried and ground, or cooked into sauces and jams.

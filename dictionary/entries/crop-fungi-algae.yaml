@@ -5,13 +5,13 @@ entries:
     origin: plant
     all: Saccharomyces cerevisiae | Saccharomyces
     en: yeast | baker's yeast | brewer's yeast
-    fr: levure | levure boulangère | levure de boulanger | levure de boulangerie | levure de bière
+    fr: levure | levure boulangère | levure de boulanger | levure de boulangerie | levure de bière | levure de panification | crème de levure
     de: Hefe | Hefen | Backhefe | Bäckerhefe | Bierhefe | Trockenhefe | Germ
     es: levadura | levadura de cerveza | levadura de panadería
-    it: lievito | lievito di birra
+    it: lievito | lievito di birra | crema di lievito
     nl: gist | bakkersgist | biergist
     pt: levedura | fermento biológico | fermento de padeiro | levedura de cerveja | levedo
-    pl: drożdże | drożdży | drożdżowy | drożdże piekarskie
+    pl: drożdże | drożdży | drożdżowy | drożdże piekarskie | drożdże piwowarskie | drożdże winiarskie
     short: A single-celled fungus that raises bread and ferments beer and wine.
     more: It is grown on molasses and, though alive, is no more an animal than a mushroom is.
   - id: yeast-extract
@@ -99,14 +99,14 @@ entries:
   - id: mushroom
     name: Mushroom
     origin: plant
-    en: mushroom | fungus | fungi | wild mushroom
-    fr: champignon | champignons sauvages | champignons des bois
-    de: Pilz | Pilze | Speisepilz | Waldpilz | Wildpilze | Mischpilze
-    es: seta | setas | hongo | callampa
-    it: fungo | funghi
-    nl: paddenstoel | paddestoel | zwam | zwammen | bospaddenstoelen
-    pt: cogumelo
-    pl: grzyb | grzyby | grzybów | grzybowy
+    en: mushroom | fungus | fungi | wild mushroom | lobster mushroom | beefsteak mushroom | beefsteak fungus | cauliflower mushroom | blewit | parasol mushroom | matsutake | forest mushroom
+    fr: champignon | champignons sauvages | champignons des bois | pied bleu | pieds bleus | coulemelle | champignon forestier | champignon langue de bœuf
+    de: Pilz | Pilze | Speisepilz | Waldpilz | Wildpilze | Mischpilze | Krause Glucke | Fette Henne | Schafchampignon | Ziegenbart | Parasolpilz | Schüppling | Ochsenzungenpilz | Rotkappe | Birkenpilz
+    es: seta | setas | hongo | callampa | pie azul | huevo de rey | oronja
+    it: fungo | funghi | ovoli | pioppini | piopparelli | porcinelli | mazza di tamburo
+    nl: paddenstoel | paddestoel | zwam | zwammen | bospaddenstoelen | biefstukzwam | eierboleet | parasolzwam
+    pt: cogumelo | cogumelo-do-sol
+    pl: grzyb | grzyby | grzybów | grzybowy | gąska zielonka | gąski zielonki | kozaki | czubajka kania | kania
     short: The fleshy fruiting body of a fungus.
     more: Fungi are neither plants nor animals, and all edible kinds suit a vegan diet.
   - id: button-mushroom
@@ -115,10 +115,10 @@ entries:
     all: Agaricus bisporus | portobello
     en: button mushroom | chestnut mushroom | cremini | crimini | portabella | champignon | horse mushroom
     fr: champignon de Paris | champignons de Paris | champignon de couche
-    de: Champignon | Kulturchampignon | Egerling
+    de: Champignon | Kulturchampignon | Egerling | Zuchtchampignon
     es: champiñón | champiñones
     it: champignon | prataiolo | prataioli
-    nl: champignon | kastanjechampignon
+    nl: champignon | kastanjechampignon | Parijse champignons
     pt: champignon | cogumelo-de-paris
     pl: pieczarka | pieczarek | pieczarkowy
     short: The common cultivated mushroom, white or brown.
@@ -128,8 +128,8 @@ entries:
     origin: plant
     all: Pleurotus | Pleurotus ostreatus
     en: oyster mushroom | abalone mushroom
-    fr: pleurote | pleurote en huître
-    de: Austernpilz | Austernseitling | Seitling | Kalbfleischpilz
+    fr: pleurote | pleurote en huître | pleurote en forme d'huître
+    de: Austernpilz | Austernseitling | Seitling | Kalbfleischpilz | Austernsaitling
     es: seta de ostra | setas de ostra | seta ostra | setas ostra | hongo ostra | champiñón ostra | gírgola | orellana
     it: fungo ostrica | funghi ostrica | orecchione | geloni
     nl: oesterzwam | oesterzwammen
@@ -164,7 +164,7 @@ entries:
     origin: plant
     all: Boletus edulis | Boletus
     en: porcini | cep | ceps | penny bun | bolete
-    fr: cèpe | bolet
+    fr: cèpe | bolet | cèpe de Bordeaux
     de: Steinpilz | Herrenpilz
     es: boleto | hongo blanco | hongos porcini | setas porcini
     it: porcini | fungo porcino | funghi porcini
@@ -206,11 +206,11 @@ entries:
     origin: plant
     all: Cantharellus cibarius
     en: chanterelle | girolle
-    fr: chanterelle | girolle
+    fr: chanterelle | girolle | girole
     de: Pfifferling | Eierschwamm | Eierschwammerl
     es: rebozuelo | chantarela
     it: finferlo | finferli | gallinaccio | gallinacci
-    nl: cantharel | cantharellen | dooierzwam
+    nl: cantharel | cantharellen | dooierzwam | hanenkam | hanenkammen
     pt: cantarelo
     pl: kurki | kurek | pieprznik
     short: A golden, funnel-shaped wild mushroom.
@@ -222,7 +222,7 @@ entries:
     en: black trumpet | horn of plenty
     fr: trompette de la mort | trompettes de la mort | trompette des morts
     de: Totentrompete | Herbsttrompete
-    es: trompeta de los muertos | trompeta negra
+    es: trompeta de los muertos | trompeta negra | trompeta de la muerte
     it: trombetta dei morti
     nl: hoorn des overvloeds | doodstrompet
     pt: trombeta-dos-mortos
@@ -262,7 +262,7 @@ entries:
     origin: plant
     all: Lactarius deliciosus
     en: milk cap | saffron milk cap | bloody milk cap
-    fr: lactaire
+    fr: lactaire | lactaire délicieux | lactaire sanguin
     de: Reizker | Milchling
     es: níscalo | robellón
     it: lattario
@@ -275,7 +275,7 @@ entries:
     name: Honey fungus
     origin: plant
     all: Armillaria mellea
-    en: honey fungus
+    en: honey fungus | honey mushroom
     fr: armillaire
     de: Hallimasch | Honigpilz
     es: armilaria | hongo de miel
@@ -290,12 +290,12 @@ entries:
     origin: plant
     all: Hydnum repandum
     en: hedgehog mushroom
-    fr: champignon pied-de-mouton | hydne sinué
+    fr: champignon pied-de-mouton | hydne sinué | pied de mouton | pieds de mouton
     de: Semmelstoppelpilz
-    es: seta gamuza | seta lengua de vaca
+    es: seta gamuza | seta lengua de vaca | seta lengua de gato
     it: steccherino
-    nl: gele stekelzwam
-    pt: cogumelo pé-de-carneiro
+    nl: gele stekelzwam | schapenvoetje
+    pt: cogumelo pé-de-carneiro | pé-de-carneiro
     pl: kolczak
     short: A cream-coloured wild mushroom with soft spines under its cap.
     more: The French call it sheep's foot, and it stays firm in the pan.
@@ -477,7 +477,7 @@ entries:
     en: seaweed | sea vegetable | sea greens
     fr: algue marine | goémon | varech | légumes de mer
     de: Seetang | Meeresalge | Tang | Meeresgemüse | Braunalge | Rotalge
-    es: algas marinas
+    es: algas marinas | algas de mar
     it: alghe marine
     nl: zeewier | wier | wieren | zeegroente
     pt: algas marinhas
@@ -527,7 +527,7 @@ entries:
     origin: plant
     all: Ulva | Ulva lactuca | aonori
     en: sea lettuce
-    fr: laitue de mer
+    fr: laitue de mer | ulve
     de: Meersalat | Meerlattich
     es: lechuga de mar
     it: lattuga di mare

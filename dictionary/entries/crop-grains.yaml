@@ -6,7 +6,7 @@ entries:
     en: cereal | multigrain | ancient grains | breadstuff
     fr: céréale | céréalier | multicéréales
     de: Getreide | Cerealien | Zerealien | Mehrkorn | Urgetreide
-    es: cereal | multicereales
+    es: cereal | multicereales | gofio
     it: cereale | multicereali
     nl: graan | granen | meergranen
     pt: cereal | cereais | multicereais
@@ -17,14 +17,14 @@ entries:
     name: Wheat
     origin: plant
     all: Triticum aestivum | Triticum vulgare
-    en: wheat | wholewheat | wheatgerm | wheatflour | wheatmeal | wheat berries | maida | gehun | graham flour | red fife
+    en: wheat | wholewheat | wheatgerm | wheatflour | wheatmeal | wheat berries | maida | gehun | graham flour | red fife | wheaten | bread flour | cake flour | pastry flour | pasta flour | pizza flour
     fr: blé | blés | froment
-    de: Weizen | Weichweizen | Grahammehl | Ruchmehl
+    de: Weizen | Weichweizen | Grahammehl | Ruchmehl | Brotmehl | Weizenbrotmehl | Pizzamehl | Spätzlemehl
     es: trigo | trigo candeal
-    it: frumento | grano | grano tenero | manitoba | farina bigia
+    it: frumento | grano | grano tenero | manitoba | farina bigia | cruschello
     nl: tarwe | tarwebloem | patentbloem
     pt: trigo
-    pl: pszenica | pszenny | pszeniczny | graham | krupczatka
+    pl: pszenica | pszenny | pszeniczny | graham | krupczatka | mąka chlebowa | mąka tortowa | mąka makaronowa | mąka pszenna chlebowa | mąka pszenna tortowa | mąka pszenna makaronowa
     short: The grain behind most bread, biscuits and cakes.
     more: Its proteins form gluten when wetted, which lets a dough stretch and hold gas.
   - id: durum-wheat
@@ -33,11 +33,11 @@ entries:
     all: durum | Triticum durum
     en: durum wheat | hard wheat
     fr: blé dur
-    de: Hartweizen | Durumweizen
+    de: Hartweizen | Durumweizen | Hartweizengries
     es: trigo duro
     it: grano duro | frumento duro | Senatore Cappelli
     nl: harde tarwe | durumtarwe
-    pt: trigo duro | trigo grano duro
+    pt: trigo duro | trigo grano duro | trigo rijo
     pl: pszenica durum | pszenica twarda | pszenicy twardej
     short: A hard, amber wheat grown chiefly for pasta and couscous.
     more: Its firm protein lets dried pasta hold its shape with no egg in the dough.
@@ -162,28 +162,28 @@ entries:
     name: Oats
     origin: plant
     all: Avena sativa
-    en: oat | oats | oatmeal | oatbran | oatflakes | oat groats | jai
+    en: oat | oats | oatmeal | oatbran | oatflakes | oat groats | jai | oat milk | milky oats
     fr: avoine
     de: Hafer | Nackthafer
     es: avena
     it: avena
     nl: haver | havermout
     pt: aveia
-    pl: owies | owsa | owsem | owsiany
+    pl: owies | owsa | owsem | owsiany | płatki owsiane górskie
     short: A cool-climate cereal, usually rolled into flakes or cut into meal.
     more: Its soluble fibre, beta-glucan, is what makes porridge and oat drinks creamy.
   - id: rice
     name: Rice
     origin: plant
     all: Oryza sativa | basmati | arborio | carnaroli | vialone nano
-    en: rice | jasmine rice | glutinous rice | sticky rice | sushi rice | paddy | poha | chawal | murmura | sona masoori | calrose | risotto rice
-    fr: riz | riz gluant
-    de: Reis | Naturreis | Jasminreis | Klebreis | Langkornreis | Rundkornreis | Puffreis | Risottoreis
-    es: arroz | arroz bomba
-    it: riso | risi | riso venere
-    nl: rijst | zilvervliesrijst | pandanrijst | kleefrijst
-    pt: arroz | arroz agulha | arroz carolino
-    pl: ryż | ryżu | ryżem | ryżowy
+    en: rice | jasmine rice | glutinous rice | sticky rice | sushi rice | paddy | poha | chawal | murmura | sona masoori | calrose | risotto rice | cream of rice | pudding rice | hom mali | cargo rice | mochiko
+    fr: riz | riz gluant | riz pour risotto | riz à risotto | riz à sushi | riz pour sushi | riz cargo | riz à dessert | hom mali
+    de: Reis | Naturreis | Jasminreis | Klebreis | Langkornreis | Rundkornreis | Puffreis | Risottoreis | Milchreis-Rundkorn | Rundkorn-Milchreis | Sushireis
+    es: arroz | arroz bomba | crema de arroz | arroz para risotto | arroz para sushi | arroz para paella
+    it: riso | risi | riso venere | crema di riso | riso per risotto | riso per risotti | riso per sushi | riso a grana media | riso a grana lunga | riso a grana tonda
+    nl: rijst | zilvervliesrijst | pandanrijst | kleefrijst | ketanrijst | ketan | risottorijst | dessertrijst | paprijst | sushirijst
+    pt: arroz | arroz agulha | arroz carolino | creme de arroz | arroz arbóreo | arroz para risoto | arroz para sushi
+    pl: ryż | ryżu | ryżem | ryżowy | ryż do risotto | ryż do sushi
     short: The grain of a marsh grass, and the staple food of much of Asia.
     more: Brown rice keeps its bran, while white rice has had it polished away.
   - id: wild-rice
@@ -205,33 +205,33 @@ entries:
     origin: plant
     all: Hordeum vulgare
     en: barley | pearl barley | pot barley | jau
-    fr: orge | orges
-    de: Gerste | Graupen | Perlgraupen
+    fr: orge | orges | crème d'orge
+    de: Gerste | Graupen | Perlgraupen | Rollgerste | Biertreber
     es: cebada
     it: orzo
-    nl: gerst | gerste | gort | parelgort
+    nl: gerst | gerste | gort | parelgort | bierbostel
     pt: cevada | cevadinha
-    pl: jęczmień | jęczmienia | jęczmienny | pęczak
+    pl: jęczmień | jęczmienia | jęczmienny | pęczak | kasza perłowa | kasza mazurska | kasza wiejska
     short: A hardy cereal used for malt, soups and coffee substitutes.
     more: Pearl barley is the grain with its hull and bran rubbed off, and still contains gluten.
   - id: malt
     name: Malt
     origin: plant
-    en: malt | malted barley | barley malt | maltings
-    fr: malt
-    de: Malz | Gerstenmalz
-    es: malta
-    it: malto
-    nl: mout | gerstemout
-    pt: malte
-    pl: słód | słodu | słody | słodem | słodowy
+    en: malt | malted barley | barley malt | maltings | caramel malt | crystal malt | chocolate malt | munich malt | vienna malt | pilsner malt | pale ale malt | lager malt
+    fr: malt | malt caramel | malt munich | malt pilsen
+    de: Malz | Gerstenmalz | Karamellmalz | Caramalz | Pilsner Malz | Pilsener Malz | Münchner Malz | Wiener Malz
+    es: malta | malta caramelo | malta pilsen | malta caramelizada
+    it: malto | malto caramello | malto pilsner
+    nl: mout | gerstemout | karamelmout | pilsmout
+    pt: malte | malte caramelo | malte de caramelo | malte pilsen
+    pl: słód | słodu | słody | słodem | słodowy | słód karmelowy | słód pilzneński | słód monachijski
     short: Grain, usually barley, that has been sprouted and then dried in a kiln.
     more: Sprouting turns its starch to sugar, which flavours beer, bread and breakfast cereals.
   - id: rye
     name: Rye
     origin: plant
     all: Secale cereale
-    en: rye | ryemeal
+    en: rye | ryemeal | rye chops
     fr: seigle
     de: Roggen | Waldstaudenroggen
     es: centeno
@@ -245,13 +245,13 @@ entries:
     name: Maize
     origin: plant
     all: Zea mays
-    en: maize | corn | cornmeal | masa | masa harina | hominy | makki | makai | corn masa
-    fr: maïs
-    de: Mais
-    es: maíz | maíces | nixtamal | maíz nixtamalizado
+    en: maize | corn | cornmeal | masa | masa harina | hominy | makki | makai | corn masa | nixtamalized corn
+    fr: maïs | crème de maïs
+    de: Mais | Kukuruz
+    es: maíz | maíces | nixtamal | maíz nixtamalizado | masa de maíz | masa de maíz nixtamalizado
     it: mais | granoturco | granturco
-    nl: maïs
-    pt: milho | fubá | canjica
+    nl: maïs | maïsgrits | maïsgrutten
+    pt: milho | fubá | canjica | quirera | flocão
     pl: kukurydza | kukurydziany
     short: A tall American cereal, known as corn in the United States.
     more: It is milled for tortillas and snacks, and is the source of much starch, syrup and oil.
@@ -277,21 +277,21 @@ entries:
   - id: sweetcorn
     name: Sweetcorn
     origin: plant
-    en: sweetcorn | baby corn | corn on the cob | corn cob
-    fr: maïs doux
+    en: sweetcorn | baby corn | corn on the cob | corn cob | cream style corn
+    fr: maïs doux | épis de maïs
     de: Zuckermais | Gemüsemais | Maiskolben | Maiskölbchen
     es: maíz dulce | elote | choclo | mazorca
     it: mais dolce | pannocchia
     nl: suikermaïs | maïskolf | maïskolfjes
     pt: milho doce | milho verde
-    pl: kukurydza cukrowa | kukurydza słodka
+    pl: kukurydza cukrowa | kukurydza słodka | kolby kukurydzy | kolbki kukurydzy
     short: Maize picked young, while its kernels are tender and sugary.
     more: The sugar turns to starch soon after picking, so it is canned or frozen within hours.
   - id: popping-corn
     name: Popping corn
     origin: plant
     en: popping corn | popcorn kernels
-    fr: maïs à éclater
+    fr: maïs à éclater | maïs à pop-corn
     de: Popcornmais | Puffmais
     es: maíz palomero | maíz pisingallo
     it: mais da popcorn
@@ -304,7 +304,7 @@ entries:
     name: Millet
     origin: plant
     all: Panicum miliaceum
-    en: millet | bajra | ragi | pearl millet | finger millet | foxtail millet | barnyard millet | kodo | proso
+    en: millet | bajra | ragi | pearl millet | finger millet | foxtail millet | barnyard millet | kodo | proso | little millet | kodo millet
     fr: millet
     de: Hirse | Goldhirse | Braunhirse
     es: mijo | mijos
@@ -378,8 +378,8 @@ entries:
     en: buckwheat | kasha | kuttu
     fr: sarrasin | blé noir
     de: Buchweizen
-    es: trigo sarraceno | alforfón
-    it: grano saraceno
+    es: trigo sarraceno | alforfón | sarraceno
+    it: grano saraceno | saraceno
     nl: boekweit
     pt: trigo sarraceno | trigo mourisco
     pl: gryka | gryki | gryczany

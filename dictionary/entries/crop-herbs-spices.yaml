@@ -17,7 +17,7 @@ entries:
     name: Herbs
     origin: plant
     en: herb | mixed herbs | fines herbes | herbes de Provence | bouquet garni | potherb
-    fr: herbe | herbes aromatiques | plantes aromatiques | plante aromatique | fines herbes | herbes de Provence | bouquet garni
+    fr: herbe | herbes aromatiques | plantes aromatiques | plante aromatique | fines herbes | herbes de Provence | bouquet garni | tisane
     de: Kräuter | Gartenkräuter | Küchenkräuter | Wildkräuter | Kräuter der Provence
     es: hierba | hierbas aromáticas | plantas aromáticas | finas hierbas | hierbas provenzales
     it: erba | erbe | erbe aromatiche | piante aromatiche | erbe di Provenza
@@ -113,15 +113,15 @@ entries:
   - id: chilli
     name: Chilli
     origin: plant
-    all: chili | chilli | jalapeño | jalapeños | habanero | chipotle | cayenne | piri piri | peri peri | guajillo | poblano | gochugaru | bhut jolokia | Carolina Reaper
-    en: chillies | chilies | chile | chiles | chilli pepper | chili pepper | chile pepper | cayenne pepper | hot pepper | bird's eye chilli | bird's eye chillies | Scotch bonnet | ancho | serrano pepper | serrano chilli | ghost pepper | mirch | mirchi | lal mirch | pul biber | pepperoncini
-    fr: piment | piment d'Espelette | piment oiseau | piment de Cayenne | poivre de Cayenne
-    de: Chilis | Chilischote | Cayennepfeffer | Pfefferoni | Peperoncini
-    es: chile | chiles | guindilla | ají | ajíes | cayena | chile serrano | chile ancho | chile de árbol | pasilla | rocoto | merkén
-    it: peperoncino | peperoncini | pepe di Caienna
-    nl: chilipeper | cayennepeper | Spaanse peper | rode peper | rawit | lombok | chilipasta
-    pt: malagueta | pimenta malagueta | pimenta-caiena | caiena | pimenta calabresa | pimenta dedo-de-moça | pimenta vermelha | pimenta biquinho | pimenta-de-bode | jalapenho
-    pl: papryczka | papryczek | papryka ostra | ostra papryka | pieprz cayenne | pieprz kajeński | papryka pepperoni | papryki pepperoni | papryczka pepperoni | papryczki pepperoni
+    all: chili | chilli | jalapeño | jalapeños | habanero | chipotle | cayenne | piri piri | peri peri | guajillo | poblano | gochugaru | bhut jolokia | Carolina Reaper | Trinidad Scorpion
+    en: chillies | chilies | chile | chiles | chilli pepper | chili pepper | chile pepper | cayenne pepper | hot pepper | bird's eye chilli | bird's eye chillies | Scotch bonnet | ancho | serrano pepper | serrano chilli | ghost pepper | mirch | mirchi | lal mirch | pul biber | pepperoncini | scorpion chilli | scorpion chili | scorpion pepper | moruga scorpion | goat pepper | aleppo pepper | pili-pili | urfa biber
+    fr: piment | piment d'Espelette | piment oiseau | piment de Cayenne | poivre de Cayenne | piment scorpion | piment œil d'oiseau | piment langue d'oiseau | pili-pili
+    de: Chilis | Chilischote | Cayennepfeffer | Pfefferoni | Peperoncini | Skorpion-Chili | Vogelaugenchili
+    es: chile | chiles | guindilla | ají | ajíes | cayena | chile serrano | chile ancho | chile de árbol | pasilla | rocoto | merkén | chile escorpión | ají escorpión | chile ojo de pájaro | chile pico de pájaro | ají cacho de cabra | chile cuerno de cabra | ají panca | piparra | carne de pimiento choricero | carne de ñora
+    it: peperoncino | peperoncini | pepe di Caienna | peperoncino scorpione | peperoncino occhio di uccello
+    nl: chilipeper | cayennepeper | Spaanse peper | rode peper | rawit | lombok | chilipasta | schorpioenpeper | pili-pili | espelettepeper
+    pt: malagueta | pimenta malagueta | pimenta-caiena | caiena | pimenta calabresa | pimenta dedo-de-moça | pimenta vermelha | pimenta biquinho | pimenta-de-bode | jalapenho | pimenta escorpião
+    pl: papryczka | papryczek | papryka ostra | ostra papryka | pieprz cayenne | pieprz kajeński | papryka pepperoni | papryki pepperoni | papryczka pepperoni | papryczki pepperoni | ptasie oko
     short: The hot fruit of capsicum plants from the Americas.
     more: The burn is capsaicin, most of which sits in the pale ribs around the seeds.
   - id: paprika
@@ -187,7 +187,7 @@ entries:
     de: Kurkuma | Gelbwurz | Gelbwurzel
     nl: kurkuma | geelwortel | koenjit
     pt: açafrão-da-terra | açafrão-das-índias
-    pl: kurkuma
+    pl: kurkuma | ostryż | ostryż długi
     short: A bright yellow rootstock related to ginger.
     more: It colours curry powder and mustard, and lends an eggy look to vegan dishes.
   - id: ginger
@@ -199,7 +199,7 @@ entries:
     de: Ingwer
     es: jengibre | kion
     it: zenzero
-    nl: gember | gemberpasta
+    nl: gember | gemberpasta | djahé
     pt: gengibre
     pl: imbir | imbirowy
     short: The hot, lemony rootstock of a tropical Asian plant.
@@ -220,8 +220,8 @@ entries:
     origin: plant
     all: Cinnamomum
     en: cinnamon | cassia | cassia bark | dalchini
-    fr: cannelle
-    de: Zimt | Zimtrinde | Ceylonzimt | Cassiazimt
+    fr: cannelle | canelle
+    de: Zimt | Zimtrinde | Ceylonzimt | Cassiazimt | Zimtkassie
     es: canela
     it: cannella | cassia
     nl: kaneel
@@ -240,7 +240,7 @@ entries:
     it: chiodi di garofano | chiodo di garofano
     nl: kruidnagel
     pt: cravinho | cravo | cravo-da-índia
-    pl: goździk | goździki
+    pl: goździk | goździki | goździkowy
     short: The dried flower bud of an Indonesian tree.
     more: Its oil, eugenol, is strong enough to numb the gums.
   - id: nutmeg
@@ -275,11 +275,11 @@ entries:
     origin: plant
     all: Elettaria cardamomum
     en: cardamom | cardamon | elaichi
-    fr: cardamome
+    fr: cardamome | cardamone
     de: Kardamom
     es: cardamomo
     it: cardamomo
-    nl: kardemom
+    nl: kardemom | kardemon
     pt: cardamomo
     pl: kardamon
     short: A green pod holding sticky, eucalyptus-scented seeds.
@@ -305,11 +305,11 @@ entries:
     en: anise | aniseed
     fr: anis | anis vert
     de: Anis
-    es: anís | matalahúva
+    es: anís | matalahúva | matalahúga
     it: anice
     nl: anijs
     pt: anis | erva-doce
-    pl: anyż | anyżu | anyżowy
+    pl: anyż | anyżu | anyżowy | anyżek
     short: A small, sweet seed that tastes like liquorice.
     more: Its oil is what turns pastis and ouzo cloudy in water.
   - id: star-anise
@@ -323,7 +323,7 @@ entries:
     it: anice stellato
     nl: steranijs
     pt: anis-estrelado
-    pl: anyż gwiazdkowy | badian
+    pl: anyż gwiazdkowy | badian | anyż gwiaździsty | anyżu gwiaździstego
     short: The star-shaped fruit of a Chinese evergreen.
     more: It shares its flavour compound with aniseed, though the plants are unrelated.
   - id: vanilla
@@ -391,7 +391,7 @@ entries:
     es: fenogreco | alholva
     it: fieno greco
     nl: fenegriek
-    pt: feno-grego
+    pt: feno-grego | alforva
     pl: kozieradka | kozieradki
     short: A bitter, angular seed with a smell of maple syrup.
     more: Both seed and dried leaf are used in curries, and its scent turns up in imitation maple flavour.
@@ -465,7 +465,7 @@ entries:
     all: Juniperus communis
     en: juniper | juniper berry | juniper berries
     fr: genièvre | genévrier
-    de: Wacholder | Wacholderbeere
+    de: Wacholder | Wacholderbeere | Wachholder
     es: enebro
     it: ginepro
     nl: jeneverbes | jeneverbessen
@@ -495,7 +495,7 @@ entries:
     fr: raifort
     de: Meerrettich | Kren
     es: rábano picante | rábano rusticano
-    it: rafano | cren
+    it: rafano | cren | barbaforte
     nl: mierikswortel | mierik
     pt: raiz-forte | rábano-picante
     pl: chrzan | chrzanowy
@@ -552,9 +552,9 @@ entries:
     de: Petersilie
     es: perejil
     it: prezzemolo
-    nl: peterselie
+    nl: peterselie | peterselie gehakt | platte peterselie
     pt: salsa | salsinha
-    pl: pietruszka | pietruszki | natka | natki | nać
+    pl: pietruszka | pietruszki | natka | natki | nać | pietruszkowy
     short: A fresh-tasting green herb with flat or curly leaves.
     more: In central Europe one kind is grown for its white root, which goes into soup.
   - id: oregano
@@ -593,7 +593,7 @@ entries:
     it: timo
     nl: tijm
     pt: tomilho
-    pl: tymianek | tymianku | macierzanka
+    pl: tymianek | tymianku | macierzanka | tymiankowy
     short: A low, woody herb with tiny aromatic leaves.
     more: Its oil, thymol, stands up well to long cooking.
   - id: rosemary
@@ -633,7 +633,7 @@ entries:
     de: Lorbeer | Lorbeerblatt | Lorbeerblätter
     es: laurel
     it: alloro | lauro
-    nl: laurier | laurierblad
+    nl: laurier | laurierblad | daun salam | salamblad
     pt: louro | loureiro
     pl: liść laurowy | liście laurowe | liścia laurowego | laurowy | wawrzyn
     short: The leathery leaf of the Mediterranean laurel tree.
@@ -727,7 +727,7 @@ entries:
     origin: plant
     all: Satureja
     en: summer savory | winter savory
-    fr: sarriette
+    fr: sarriette | sariette
     de: Bohnenkraut
     es: ajedrea
     it: santoreggia
@@ -744,9 +744,9 @@ entries:
     fr: menthe
     de: Minze | Minz
     es: menta
-    it: menta | mentuccia
+    it: menta | mentuccia | nepitella
     nl: munt
-    pt: menta | hortelã
+    pt: menta | hortelã | poejo
     pl: mięta | mięty | miętowy
     short: A family of cool-tasting herbs that spread by runners.
     more: The leaves are used fresh in sauces and chutneys, and dried for tea.
@@ -783,7 +783,7 @@ entries:
     origin: plant
     all: Cymbopogon
     en: lemongrass
-    fr: citronnelle
+    fr: citronnelle | citronelle
     de: Zitronengras | Lemongras
     es: hierba limón | limoncillo | citronela | lemongrass
     it: citronella | lemongrass
@@ -798,7 +798,7 @@ entries:
     all: Citrus hystrix | makrut
     en: lime leaf | lime leaves | kaffir lime
     fr: combava
-    de: Kaffirlimette | Limettenblätter
+    de: Kaffirlimette | Limettenblätter | Kaffernlimettenblätter | Kaffernlimette
     es: lima kaffir | hojas de lima
     it: lime kaffir | foglie di lime
     nl: limoenblad | djeroek poeroet

@@ -3,12 +3,12 @@ entries:
   - id: nut
     name: Nuts
     origin: plant
-    en: nut | nuts | tree nut | tree nuts | nutmeat | nut meats
+    en: nut | nuts | tree nut | tree nuts | nutmeat | nut meats | charoli | chironji
     fr: fruits à coque | fruit à coque | fruits à coques | fruits à écale | oléagineux
     de: Nuss | Nüsse | Nüssen | Schalenfrüchte | Schalenfrucht | Schalenobst
     es: frutos secos | fruto seco | frutos de cáscara | frutos con cáscara
     it: frutta a guscio | frutta con guscio | frutta secca
-    nl: noot | noten | nootjes | schaalvruchten
+    nl: noot | noten | nootjes | schaalvruchten | boomnoten | notenpasta | noten gehakt
     pt: frutos de casca rija | frutos secos | oleaginosas
     pl: orzech | orzechy | orzechów | orzechowy | orzeszki | bakalie
     short: The oily, hard-shelled seeds of trees such as almond, hazel and walnut.
@@ -22,7 +22,7 @@ entries:
     de: Erdnuss | Erdnüsse
     es: cacahuete | cacahuate | maní | maníes
     it: arachide | noccioline | nocciolina americana
-    nl: pinda | pinda's | aardnoot | aardnoten | arachide | apennootjes
+    nl: pinda | pinda's | aardnoot | aardnoten | arachide | apennootjes | pinda's gehakt
     pt: amendoim | amendoins
     pl: orzeszki ziemne | orzeszków ziemnych | orzechy ziemne | orzechów ziemnych | orzechy arachidowe | orzeszki arachidowe | orzeszków arachidowych | arachidowy | arachidy | fistaszki
     short: A legume whose pods ripen under the ground.
@@ -33,8 +33,8 @@ entries:
     en: peanut butter | groundnut butter
     fr: beurre de cacahuète | beurre de cacahouète | beurre d'arachide | beurre de cacahuètes
     de: Erdnussbutter | Erdnussmus
-    es: mantequilla de cacahuete | mantequilla de maní | manteca de maní | manteca de cacahuete | crema de cacahuete | crema de cacahuate | mantequilla de cacahuate
-    it: burro di arachidi | burro d'arachidi | burro di noccioline
+    es: mantequilla de cacahuete | mantequilla de maní | manteca de maní | manteca de cacahuete | crema de cacahuete | crema de cacahuate | mantequilla de cacahuate | crema de maní
+    it: burro di arachidi | burro d'arachidi | burro di noccioline | crema di arachidi
     nl: pindakaas | pindaboter | pindapasta
     pt: manteiga de amendoim | pasta de amendoim
     pl: masło orzechowe | masła orzechowego | masło arachidowe | masło z orzeszków ziemnych | masło z orzechów ziemnych | pasta arachidowa
@@ -44,13 +44,13 @@ entries:
     name: Almond
     origin: plant
     all: Prunus dulcis | Prunus amygdalus | Marcona
-    en: almond | badam
+    en: almond | badam | nonpareil almond
     fr: amande
     de: Mandel | Mandeln
-    es: almendra
-    it: mandorla
-    nl: amandel | amandelpasta
-    pt: amêndoa
+    es: almendra | almendra fileteada | filetes de almendra
+    it: mandorla | mandorle a filetti | filetti di mandorle
+    nl: amandel | amandelpasta | amandelen gehakt | amandel gehakt | amandelen grof gehakt | amandelen fijn gehakt
+    pt: amêndoa | amêndoa em filetes
     pl: migdał | migdałowy | pasta migdałowa
     short: The kernel of a tree closely related to the peach.
     more: It is ground for marzipan and blended with water to make almond drink.
@@ -63,7 +63,7 @@ entries:
     de: Cashew | Cashewnuss | Cashewnüsse | Kaschunuss | Kaschunüsse | Kaschu
     es: anacardo | marañón | nuez de la India | castaña de cajú | cajú | merey
     it: anacardo | anacardi | noci di acagiù
-    nl: cashew | cashewnoot | cashewnoten
+    nl: cashew | cashewnoot | cashewnoten | cashewnoten gehakt
     pt: caju | cajus | castanha de caju | carne de caju
     pl: nerkowiec | nerkowce | nerkowca | nerkowców | orzechy nerkowca | orzechów nerkowca
     short: A curved nut that hangs below the fruit of a tropical tree.
@@ -77,7 +77,7 @@ entries:
     de: Haselnuss | Haselnüsse
     es: avellana
     it: nocciola | nocciole
-    nl: hazelnoot | hazelnoten
+    nl: hazelnoot | hazelnoten | hazelnoten gehakt | hazelnoot gehakt
     pt: avelã
     pl: orzech laskowy | orzechy laskowe | orzechów laskowych | orzecha laskowego | laskowy | leszczyna
     short: The round nut of the hazel bush.
@@ -86,12 +86,12 @@ entries:
     name: Walnut
     origin: plant
     all: Juglans regia
-    en: walnut | akhrot
-    fr: noix | cerneau | cerneaux | cerneaux de noix | noix de Grenoble
+    en: walnut | akhrot | walnut meat
+    fr: noix | cerneau | cerneaux | cerneaux de noix | noix de Grenoble | noix du Dauphiné | noix du Périgord
     de: Walnuss | Walnüsse | Baumnuss | Baumnüsse
     es: nuez | nueces | nogal | nuez de Castilla
     it: noce | noci | gheriglio | gherigli
-    nl: walnoot | walnoten | okkernoot | okkernoten
+    nl: walnoot | walnoten | okkernoot | okkernoten | walnoten gehakt
     pt: noz | nozes | nogueira
     pl: orzech włoski | orzechy włoskie | orzechów włoskich | orzecha włoskiego
     short: A wrinkled, two-lobed nut with a slightly bitter skin.
@@ -119,7 +119,7 @@ entries:
     de: Pistazie
     es: pistacho | pistache | alfóncigo
     it: pistacchio | pistacchi
-    nl: pistache | pistachenoot | pistachenoten
+    nl: pistache | pistachenoot | pistachenoten | pistachenoten gehakt | pistaches gehakt
     pt: pistácio | pistache | pistacho
     pl: pistacja | pistacji | pistacjowy | orzechy pistacjowe
     short: A green nut whose shell splits open as it ripens.
@@ -128,11 +128,12 @@ entries:
     name: Pecan
     origin: plant
     all: pecan | Carya illinoinensis
+    en: pecan meat
     fr: noix de pécan | pacane
     de: Pekannuss | Pekannüsse | Pecannuss | Pecannüsse | Pekan
     es: pacana | pecana | nuez pecana | nueces pecanas | nuez pecán
     it: noce pecan | noci pecan | noci di pecan
-    nl: pecannoot | pecannoten
+    nl: pecannoot | pecannoten | pecannoten gehakt
     pt: noz-pecã | nozes-pecã | pecã
     pl: pekan | orzechy pekan | orzechów pekan
     short: The nut of a North American hickory tree.
@@ -277,10 +278,11 @@ entries:
     en: sesame butter
     fr: tahiné | crème de sésame | beurre de sésame
     de: Sesammus
+    es: pasta de sésamo | pasta de semillas de sésamo | crema de sésamo
+    it: crema di sesamo
     nl: sesampasta
     pt: tahine
     pl: pasta sezamowa | pasty sezamowej
-    es: pasta de sésamo | pasta de semillas de sésamo
     short: Sesame seeds ground to a pourable paste.
     more: It gives hummus and halva their richness, with no dairy involved.
   - id: flax
@@ -335,7 +337,7 @@ entries:
   - id: pumpkin-seed
     name: Pumpkin seed
     origin: plant
-    en: pumpkin seed | pepita | pepitas
+    en: pumpkin seed | pepita | pepitas | pumpkin seed butter
     fr: graines de courge | pépins de courge | graines de citrouille
     de: Kürbiskern
     es: pipas de calabaza | semillas de calabaza

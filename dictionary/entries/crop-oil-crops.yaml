@@ -25,7 +25,7 @@ entries:
     it: colza | ravizzone
     nl: koolzaad | raapzaad | raapolie
     pt: colza
-    pl: rzepak | rzepakowy | rzepik
+    pl: rzepak | rzepakowy
     short: The small black seed of a yellow-flowered relative of the cabbage.
     more: Its oil, called canola in North America, is low in saturated fat.
   - id: palm
@@ -48,7 +48,7 @@ entries:
     en: palm kernel | palm kernel olein | palm kernel stearin
     fr: palmiste
     de: Palmkern
-    es: palmiste | almendra de palma
+    es: palmiste | almendra de palma | palmiche
     it: palmisto | palmisti
     nl: palmpit | palmpitten
     pt: palmiste
@@ -59,11 +59,11 @@ entries:
     name: Olive
     origin: plant
     all: Olea europaea | Kalamata | Kalamon | Manzanilla olive | Hojiblanca | Arbequina | Picual | Taggiasca | Leccino | Nocellara | Halkidiki | Castelvetrano
-    en: olive
+    en: olive | gordal
     fr: olive | picholine
     de: Olive
-    es: aceituna | oliva | aceituna manzanilla
-    it: oliva | taggiasche
+    es: aceituna | oliva | aceituna manzanilla | aceituna gordal
+    it: oliva | taggiasche | olive di Gaeta
     nl: olijf | olijven
     pt: azeitona | oliva
     pl: oliwka | oliwek | oliwkowy
@@ -79,20 +79,20 @@ entries:
     it: olio d'oliva | olio di oliva | olio evo | olio extravergine di oliva | olio extra vergine di oliva | olio extravergine d'oliva | olio extra vergine d'oliva | olio di sansa di oliva
     nl: olijfolie
     pt: azeite | azeite de oliva
-    pl: oliwa | oliwy | oliwą | oliwie | oliwa z oliwek
+    pl: oliwa | oliwy | oliwą | oliwie | oliwa z oliwek | oliwa z wytłoczyn z oliwek | oliwa z wytłoczyn oliwek
     short: Oil pressed from whole olives.
     more: The extra virgin grade is extracted by mechanical means alone and must pass a tasting panel.
   - id: coconut
     name: Coconut
     origin: plant
     all: Cocos nucifera
-    en: coconut | copra | coconut meat | coconut flesh | nariyal | khopra | nata de coco | creamed coconut | coconut water | cream of coconut
+    en: coconut | copra | coconut meat | coconut flesh | nariyal | khopra | nata de coco | creamed coconut | coconut water | cream of coconut | coconut jelly | coconut aminos
     fr: coco | cocos | noix de coco | coprah | chair de coco | chair de noix de coco | cocotier
-    de: Kokos | Kokosnuss | Kokosnüsse | Kokosfleisch | Kokosnussfleisch | Kokosblüte | Kokosraspel | Kopra
-    es: coco | cocos | copra | carne de coco | nuez de coco | cocotero
+    de: Kokos | Kokosnuss | Kokosnüsse | Kokosfleisch | Kokosnussfleisch | Kokosblüte | Kokosraspel | Kopra | Kokoscreme | Kokosnusscreme
+    es: coco | cocos | copra | carne de coco | nuez de coco | cocotero | crema de coco
     it: cocco | noce di cocco | copra
-    nl: kokos | kokosnoot | kokosnoten | kokosvlees | kokosbloesem | klapper | santen
-    pt: coco | cocos | coqueiro | copra | carne de coco
+    nl: kokos | kokosnoot | kokosnoten | kokosvlees | kokosbloesem | klapper | santen | kokoscrème
+    pt: coco | cocos | coqueiro | copra | carne de coco | creme de coco
     pl: kokos | kokosowy | orzech kokosowy | wiórki kokosowe | wiórków kokosowych | mleczko kokosowe
     short: The large seed of a tropical palm, lined with rich white flesh.
     more: Its milk and cream are that flesh pressed with water, and have nothing to do with dairy.

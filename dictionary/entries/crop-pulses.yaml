@@ -17,14 +17,14 @@ entries:
     name: Soya
     origin: plant
     all: Glycine max
-    en: soya | soy | soja | soybean | soyabean | soya bean | soy bean
+    en: soya | soy | soja | soybean | soyabean | soya bean | soy bean | kinako
     fr: soja | soya | fève de soja | steak de soja
     de: Soja | Sojabohne | Soya
     es: soja | soya | haba de soja | frijol de soya | poroto de soja
     it: soia | soja | fagioli di soia
     nl: soja | sojaboon | sojabonen
     pt: soja | feijão de soja
-    pl: soja | soi | soję | soją | sojowy
+    pl: soja | soi | soję | soją | sojowy | pasta sojowa
     short: An East Asian bean that is rich in both protein and oil.
     more: It is turned into tofu, drinks, sauce and lecithin, and is a declared allergen.
   - id: edamame
@@ -40,7 +40,7 @@ entries:
     all: tofu
     en: bean curd | beancurd | soya bean curd | soybean curd | soy curd | soya curd | silken tofu
     fr: tofou | caillé de soja
-    de: Seidentofu | Räuchertofu | Naturtofu | Sojaquark
+    de: Seidentofu | Räuchertofu | Naturtofu | Sojaquark | Bohnenquark | Bohnenkäse
     es: cuajada de soja
     nl: tahoe
     short: Curds of soya drink pressed into a block.
@@ -161,7 +161,7 @@ entries:
     origin: plant
     all: Lens culinaris
     en: lentil | masoor | masoor dal | Puy lentil | beluga lentil
-    fr: lentille | lentille corail | lentille beluga | lentillon
+    fr: lentille | lentille corail | lentille beluga | lentillon | lentilles vertes du Puy | lentilles du Puy
     de: Linse | Belugalinse | Tellerlinse | Berglinse
     es: lenteja | lenteja pardina | lenteja beluga | lenteja caviar | pardina
     it: lenticchia | lenticchie | lenticchie beluga
@@ -176,10 +176,10 @@ entries:
     all: Phaseolus vulgaris
     en: bean
     fr: haricot
-    de: Bohne
-    es: alubia | judía | frijol | fríjoles | frejol | poroto | habichuela | caraota
+    de: Bohne | Käferbohne | Feuerbohne
+    es: alubia | judía | frijol | fríjoles | frejol | poroto | habichuela | caraota | ayocote
     it: fagiolo | fagioli
-    nl: boon | bonen | boontjes | bruine bonen
+    nl: boon | bonen | boontjes | bruine bonen | pronkbonen | pronkboon
     pt: feijão | feijões
     pl: fasola | fasolka | fasolowy
     short: The seeds or pods of a large group of legumes, most of them from the Americas.
@@ -190,7 +190,7 @@ entries:
     en: kidney bean | red kidney bean | rajma | red kidney | dark red kidney
     fr: haricot rouge
     de: Kidneybohne | Nierenbohne | Kidney
-    es: alubia roja | judía roja | frijol rojo | alubia riñón | alubia de riñón | judía riñón
+    es: alubia roja | judía roja | frijol rojo | alubia riñón | alubia de riñón | judía riñón | judía de riñón | frijol riñón
     it: fagioli rossi | fagioli kidney
     nl: kidneyboon | kidneybonen | nierboon | nierbonen
     pt: feijão vermelho | feijão encarnado
@@ -202,13 +202,13 @@ entries:
     origin: plant
     all: cannellini
     en: white bean | haricot | haricot bean | navy bean | great northern bean | white kidney bean
-    fr: haricot blanc | lingot | mogette | haricot coco
+    fr: haricot blanc | lingot | mogette | haricot coco | coco de Paimpol
     de: weiße Bohnen
     es: alubia blanca | judía blanca | faba | fabes | pochas
     it: fagioli bianchi | cannellino
     nl: witte bonen
     pt: feijão branco
-    pl: fasola biała | biała fasola
+    pl: fasola biała | biała fasola | fasola masłowa
     short: A mild, pale bean with a thin skin.
     more: The small haricot kind is the one in tins of baked beans.
   - id: black-bean
@@ -245,8 +245,8 @@ entries:
     en: butter bean | lima bean | gigantes
     fr: haricot de Lima | pois du Cap | haricot de Soissons
     de: Limabohne | Butterbohne | Riesenbohne | Mondbohne
-    es: judión | garrofón | pallar | judía de Lima | alubia mantequilla | judía de manteca | frijol mantequilla | poroto manteca
-    it: fagioli di Lima | bianchi di Spagna
+    es: judión | garrofón | pallar | judía de Lima | alubia mantequilla | judía de manteca | frijol mantequilla | poroto manteca | judía manteca | judías de manteca
+    it: fagioli di Lima | bianchi di Spagna | fagioli burro
     nl: limabonen | boterboon | boterbonen | reuzenbonen
     pt: feijão-manteiga | feijão-de-lima | feijoca
     pl: fasola Jaś | Piękny Jaś | fasola limeńska | fasola maślana
@@ -256,11 +256,11 @@ entries:
     name: Green bean
     origin: plant
     en: green bean | French bean | string bean | runner bean | wax bean | fine beans | yardlong bean
-    fr: haricot vert | haricot beurre | haricots beurre | haricot plat
-    de: Brechbohne | Prinzessbohne | Wachsbohne | Stangenbohne | Buschbohne | Fisole | grüne Bohnen
+    fr: haricot vert | haricot beurre | haricots beurre | haricot plat | haricot princesse
+    de: Brechbohne | Prinzessbohne | Wachsbohne | Stangenbohne | Buschbohne | Fisole | grüne Bohnen | Schnittbohne
     es: judía verde | ejote | chaucha | vainita | poroto verde
     it: fagiolino | fagiolini | fagiolini burro
-    nl: sperzieboon | sperziebonen | snijboon | snijbonen | haricots verts | kousenband
+    nl: sperzieboon | sperziebonen | snijboon | snijbonen | haricots verts | kousenband | prinsessenbonen | prinsessenboon
     pt: feijão-verde | vagem | vagens
     pl: fasolka szparagowa | fasola szparagowa
     short: The unripe pod of a bean plant, eaten whole.
@@ -269,6 +269,7 @@ entries:
     name: Flageolet
     origin: plant
     all: flageolet
+    fr: haricot chevrier | haricots chevriers
     es: verdina
     short: A small French bean harvested while it is still pale green.
     more: It is shelled before it has fully ripened, which keeps it delicate.
@@ -277,9 +278,9 @@ entries:
     origin: plant
     all: Vicia faba
     en: broad bean | fava | faba | fava bean | faba bean | field bean | horse bean
-    fr: fève | féverole
+    fr: fève | féverole | gourgane
     de: Ackerbohne | Saubohne | Pferdebohne | Puffbohne | Favabohne | Fababohne | dicke Bohnen
-    es: haba | habas | habitas
+    es: haba | habas | habitas | habón | habones
     it: fava | fave | favino
     nl: tuinboon | tuinbonen | veldboon | veldbonen | paardenboon | paardenbonen | favabonen
     pt: fava | favas
@@ -317,7 +318,7 @@ entries:
     name: Urad
     origin: plant
     all: urad | Vigna mungo
-    en: urid | udad | urad dal | black gram | black lentil
+    en: urid | udad | urad dal | black gram | black lentil | urd | urd dal
     fr: haricot urd
     de: Urdbohne | Linsenbohne
     es: frijol urad
@@ -342,12 +343,12 @@ entries:
     name: Black-eyed bean
     origin: plant
     all: Vigna unguiculata
-    en: black-eyed bean | black-eyed pea | black-eyed peas | blackeye bean | cowpea | cow peas | lobia
+    en: black-eyed bean | black-eyed pea | black-eyed peas | blackeye bean | cowpea | cow peas | lobia | blackeye peas | black eye beans
     fr: niébé | cornille
     de: Augenbohne | Kuhbohne | Schwarzaugenbohne
-    es: caupí | carilla
-    it: fagioli dall'occhio | fagioli con l'occhio
-    nl: zwartoogbonen | ogenbonen
+    es: caupí | carilla | frijol de vaca
+    it: fagioli dall'occhio | fagioli con l'occhio | fagioli occhio nero | fagioli dall'occhio nero
+    nl: zwartoogbonen | ogenbonen | koeienboon
     pt: feijão-frade | feijão-fradinho | feijão-de-corda
     pl: fasola czarne oczko | wspięga
     short: A cream-coloured African pulse with a dark spot.
@@ -394,7 +395,7 @@ entries:
     en: lupin | lupine | lupini
     fr: lupin
     de: Lupine | Süßlupine
-    es: altramuz | altramuces | lupino
+    es: altramuz | altramuces | lupino | tarwi | chocho
     it: lupino | lupini
     nl: lupine
     pt: tremoço

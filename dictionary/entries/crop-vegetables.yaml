@@ -16,13 +16,13 @@ entries:
   - id: greens
     name: Leafy greens
     origin: plant
-    en: greens | leafy greens | salad leaves | mixed leaves | baby leaves | mesclun | microgreens | saag
-    fr: mesclun | jeunes pousses | légumes-feuilles
-    de: Blattgemüse | Blattsalat | Pflücksalat
-    es: hojas verdes | brotes tiernos | mézclum | quelites
-    it: misticanza | verdure a foglia | erbette | insalata a foglia
-    nl: bladgroente | slamix | gemengde sla
-    pt: folhas verdes | folhosas
+    en: greens | leafy greens | salad leaves | mixed leaves | baby leaves | mesclun | microgreens | saag | mixed salad | salad greens | komatsuna | sea kale | pigweed | duckweed
+    fr: mesclun | jeunes pousses | légumes-feuilles | mélange de salades
+    de: Blattgemüse | Blattsalat | Pflücksalat | Mischsalat | Blutampfer | Eiskraut | Hirschhornwegerich | Geißfuß | Giersch | Wasserlinsen
+    es: hojas verdes | brotes tiernos | mézclum | quelites | hoja santa
+    it: misticanza | verdure a foglia | erbette | insalata a foglia | barba di frate | agretti | insalata mista
+    nl: bladgroente | slamix | gemengde sla | zeekool | bloedzuring | hertshoornweegbree | eendenkroos
+    pt: folhas verdes | folhosas | taioba | jambu | ora-pro-nóbis
     pl: warzywa liściaste | mix sałat
     short: Leaves that are eaten raw in salads or cooked as a vegetable.
     more: Bagged mixes vary with the season, so the label may not name each leaf.
@@ -30,12 +30,12 @@ entries:
     name: Tomato
     origin: plant
     all: Solanum lycopersicum | San Marzano
-    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh | ox heart tomato
-    fr: tomate | tomate cerise | tomate cœur de bœuf | tomates cœur de bœuf | chair de tomate | tomate grappe
-    de: Tomate | Fleischtomate | Eiertomate | Kirschtomate | Cherrytomate | Ochsenherztomate | Strauchtomate | Tomatenfruchtfleisch | Tomatenfleisch | Paradeiser
-    es: tomate | jitomate | tomate cherry | tomate pera | tomate corazón de buey | carne de tomate
-    it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro | pomodorini
-    nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori
+    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh | ox heart tomato | buffalo tomato
+    fr: tomate | tomate cerise | tomate cœur de bœuf | tomates cœur de bœuf | chair de tomate | tomate grappe | caviar de tomates | tomate cornue | filets de tomate
+    de: Tomate | Fleischtomate | Eiertomate | Kirschtomate | Cherrytomate | Ochsenherztomate | Strauchtomate | Tomatenfruchtfleisch | Tomatenfleisch | Paradeiser | Cocktailtomate | Honigtomate | Tomatenfilets
+    es: tomate | jitomate | tomate cherry | tomate pera | tomate corazón de buey | carne de tomate | filetes de tomate
+    it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro | pomodorini | pomodori a filetti | pomodoro a filetti
+    nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori | ossenhart tomaat | ossenharttomaten | honingtomaat | honingtomaten | snoeptomaatjes | snoeptomaten | snacktomaten
     pt: tomate | tomate cereja | tomate coração de boi | tomate chucha
     pl: pomidor | pomidorowy | pomidorki | pomidor bawole serce | pomidory bawole serce | pomidory koktajlowe | pomidorki koktajlowe
     short: The juicy red fruit of a South American nightshade, used as a vegetable.
@@ -66,9 +66,9 @@ entries:
     origin: plant
     all: Solanum tuberosum
     en: potato | potatoes | aloo | Maris Piper | russet | Yukon Gold
-    fr: pomme de terre | pommes de terre | patate
+    fr: pomme de terre | pommes de terre | patate | ratte | pomme de terre de consommation | pommes de terre de consommation
     de: Kartoffel | Kartoffeln | Speisekartoffel | Erdapfel | Erdäpfel
-    es: patata | papa | papas
+    es: patata | papa | papas | chuño
     it: patata | patate
     nl: aardappel | aardappelen | krieltjes
     pt: batata
@@ -113,7 +113,7 @@ entries:
     es: yuca | mandioca
     it: manioca
     nl: cassave | maniok
-    pt: mandioca | aipim | macaxeira
+    pt: mandioca | aipim | macaxeira | massa de mandioca | tucupi
     pl: maniok | kassawa
     short: A starchy tropical root from South America.
     more: It is soaked, dried or cooked to make it safe, and is the source of tapioca.
@@ -131,14 +131,14 @@ entries:
     name: Onion
     origin: plant
     all: Allium cepa
-    en: onion | pyaz | Vidalia
-    fr: oignon | ognon
+    en: onion | pyaz | Vidalia | silverskin onion
+    fr: oignon | ognon | oignon grelot | oignon de Roscoff
     de: Zwiebel | Zwiebeln | Silberzwiebel | Speisezwiebel | Gemüsezwiebel
     es: cebolla | cebollita | cebolla dorada
-    it: cipolla | cipolline | borettane
+    it: cipolla | cipolline | borettane | lampascioni
     nl: ui | uien | uitjes | ajuin | zilveruitjes | zilverui
     pt: cebola | cebola dourada
-    pl: cebula | cebulka | cebulowy
+    pl: cebula | cebulka | cebulowy | cebulka perłowa | cebula perłowa
     short: A layered bulb that is the starting point of most savoury cooking.
     more: Its sharp sulphur compounds turn sweet when it is cooked slowly.
   - id: spring-onion
@@ -178,8 +178,8 @@ entries:
     es: ajo | ajos | diente de ajo | ajetes
     it: aglio | agli | spicchio d'aglio
     nl: knoflook | look | knoflookpasta
-    pt: alho | alhos | dente de alho
-    pl: czosnek | czosnku | czosnkiem | czosnkowy
+    pt: alho | alhos | dente de alho | massa de alho
+    pl: czosnek | czosnku | czosnkiem | czosnkowy | pasta czosnkowa
     short: A pungent bulb made up of cloves.
     more: Its smell forms only when a clove is cut, and black garlic is the same bulb aged in gentle heat.
   - id: leek
@@ -202,7 +202,7 @@ entries:
     all: Daucus carota
     en: carrot | gajar | Chantenay
     fr: carotte
-    de: Karotte | Möhre | Mohrrübe | Rüebli | Babykarotte
+    de: Karotte | Möhre | Mohrrübe | Rüebli | Babykarotte | Möhrchen
     es: zanahoria
     it: carota | carote
     nl: wortel | wortelen | worteltjes | peen | winterpeen
@@ -284,10 +284,10 @@ entries:
     origin: plant
     en: turnip | shalgam
     fr: navet
-    de: Rübe | Rüben | Speiserübe | Mairübe | Navette
+    de: Rübe | Rüben | Speiserübe | Mairübe | Navette | Mairübchen | Butterrübe
     es: nabo | nabos
     it: rapa | rape
-    nl: raap | rapen | meiraap | meiknol
+    nl: raap | rapen | meiraap | meiknol | boterraap
     pt: nabo | nabos
     pl: rzepa | rzepy
     short: A round white root with a mild mustard taste.
@@ -338,10 +338,10 @@ entries:
     all: Brassica oleracea
     en: cabbage | savoy | savoy cabbage | sweetheart cabbage | hispi
     fr: chou | choux | chou de Milan | chou cabus | chou cœur de bœuf
-    de: Kohl | Weißkohl | Weißkraut | Wirsing | Spitzkohl | Kraut | Kabis | Butterkohl
+    de: Kohl | Weißkohl | Weißkraut | Wirsing | Spitzkohl | Kraut | Kabis | Butterkohl | Wirz
     es: col | coles | repollo | berza | col corazón de buey
     it: cavolo | verza | cavolo cappuccio | cappuccio
-    nl: kool | wittekool | spitskool | savooiekool
+    nl: kool | wittekool | spitskool | savooiekool | savooikool
     pt: couve | repolho | couve-lombarda | couve-coração | couve coração de boi
     pl: kapusta | kapuściany | kapusta włoska
     short: A vegetable with a dense head of thick leaves.
@@ -363,7 +363,7 @@ entries:
     name: Sauerkraut
     origin: plant
     en: sauerkraut
-    fr: chou fermenté | chou à choucroute
+    fr: chou fermenté | chou à choucroute | choucroute crue | jus de choucroute
     de: Sauerkraut
     es: chucrut
     it: crauti
@@ -376,7 +376,7 @@ entries:
     name: Chinese leaves
     origin: plant
     all: pak choi | bok choy | choi sum | tatsoi | mizuna
-    en: Chinese cabbage | Chinese leaf | Chinese leaves | napa | napa cabbage | wombok | pak choy | gai lan
+    en: Chinese cabbage | Chinese leaf | Chinese leaves | napa | napa cabbage | wombok | pak choy | gai lan | pok choi | kai-lan
     fr: chou chinois | pe-tsaï
     de: Chinakohl | Senfkohl
     es: col china
@@ -433,7 +433,7 @@ entries:
     fr: chou de Bruxelles | choux de Bruxelles
     de: Rosenkohl | Kohlsprossen
     es: col de Bruselas | coles de Bruselas
-    it: cavolini di Bruxelles | cavoletti di Bruxelles
+    it: cavolini di Bruxelles | cavoletti di Bruxelles | cavolo di Bruxelles | cavoli di Bruxelles
     nl: spruitjes | spruiten | spruitkool
     pt: couve-de-bruxelas
     pl: brukselka | kapusta brukselska
@@ -448,7 +448,7 @@ entries:
     de: Spinat | Blattspinat
     es: espinaca
     it: spinacio | spinaci | spinacino
-    nl: spinazie | bladspinazie
+    nl: spinazie | bladspinazie | spinazie gehakt | spinazie fijn gehakt
     pt: espinafre
     pl: szpinak | szpinakowy
     short: A soft, dark green leaf that wilts in seconds.
@@ -471,7 +471,7 @@ entries:
     name: Chard
     origin: plant
     en: chard | Swiss chard | silverbeet
-    fr: blette | bette | poirée
+    fr: blette | bette | poirée | côtes de blettes | côtes de bettes
     de: Mangold | Krautstiel
     es: acelga
     it: bietola | bieta | biete
@@ -484,13 +484,13 @@ entries:
     name: Lettuce
     origin: plant
     all: Lactuca sativa | lollo rosso | lollo bionda | batavia | iceberg
-    en: lettuce | romaine | cos | little gem | butterhead | butter lettuce | butterhead lettuce | romaine hearts | lettuce hearts | oak leaf lettuce
-    fr: laitue | romaine | sucrine | cœur de laitue | laitue beurre | feuille de chêne
-    de: Kopfsalat | Eisbergsalat | Eissalat | Romanasalat | Römersalat | Salatherzen | Buttersalat | Eichblattsalat | Lattich
-    es: lechuga | cogollo | lechuga mantecosa | lechuga mantequilla | corazones de lechuga
-    it: lattuga | lattughino | cuori di lattuga
-    nl: sla | kropsla | ijsbergsla | botersla | eikenbladsla | bindsla
-    pt: alface | alface manteiga
+    en: lettuce | romaine | cos | little gem | butterhead | butter lettuce | butterhead lettuce | romaine hearts | lettuce hearts | oak leaf lettuce | deer tongue lettuce
+    fr: laitue | romaine | sucrine | cœur de laitue | laitue beurre | feuille de chêne | salade frisée | salade verte
+    de: Kopfsalat | Eisbergsalat | Eissalat | Romanasalat | Römersalat | Salatherzen | Buttersalat | Eichblattsalat | Lattich | Gartensalat | Bindesalat
+    es: lechuga | cogollo | lechuga mantecosa | lechuga mantequilla | corazones de lechuga | lechuga trocadero
+    it: lattuga | lattughino | cuori di lattuga | insalata iceberg
+    nl: sla | kropsla | ijsbergsla | botersla | eikenbladsla | bindsla | romeinse sla
+    pt: alface | alface manteiga | alface americana
     pl: sałata | sałata masłowa | sałaty masłowej | sałata lodowa | sałata rzymska
     short: The commonest salad leaf, a member of the daisy family.
     more: Its Latin name refers to the white sap that seeps from a cut stem.
@@ -515,7 +515,7 @@ entries:
     en: rocket | arugula
     fr: roquette
     de: Rauke
-    es: rúcula | arúgula | roqueta
+    es: rúcula | arúgula | roqueta | rúgula
     it: rughetta | ruchetta
     nl: raketsla
     pt: rúcula
@@ -620,7 +620,7 @@ entries:
     name: Samphire
     origin: plant
     all: Salicornia
-    en: samphire | glasswort | sea asparagus
+    en: samphire | glasswort | sea asparagus | marsh samphire
     fr: salicorne
     de: Queller | Meeresspargel
     es: espárrago de mar
@@ -647,12 +647,12 @@ entries:
     name: Cucumber
     origin: plant
     all: Cucumis sativus
-    en: cucumber | kheera
+    en: cucumber | kheera | kachri
     fr: concombre
-    de: Gurke | Salatgurke
+    de: Gurke | Salatgurke | Schlangengurke
     es: pepino
     it: cetriolo
-    nl: komkommer
+    nl: komkommer | snackkomkommer
     pt: pepino
     pl: ogórek | ogórka | ogórki | ogórków | ogórkowy
     short: A long green fruit of the gourd family, eaten raw.
@@ -662,7 +662,7 @@ entries:
     origin: plant
     all: cornichon
     en: gherkin
-    de: Gewürzgurke | Essiggurke
+    de: Gewürzgurke | Essiggurke | Cornichons
     es: pepinillo
     it: cetriolino | cetriolini
     nl: augurk | augurken
@@ -687,14 +687,14 @@ entries:
     name: Pumpkin
     origin: plant
     all: Cucurbita | hokkaido | kabocha
-    en: pumpkin | squash | winter squash | kaddu | pumpkin flesh
-    fr: potiron | citrouille | courge | potimarron | giraumon
-    de: Kürbis | Kürbisse | Kürbisfleisch | Butterkürbis | Moschuskürbis
+    en: pumpkin | squash | winter squash | kaddu | pumpkin flesh | pumpkin butter | red kuri | kuri squash | spaghetti squash | cheese pumpkin | honeynut squash
+    fr: potiron | citrouille | courge | potimarron | giraumon | courge musquée | courge spaghetti
+    de: Kürbis | Kürbisse | Kürbisfleisch | Butterkürbis | Moschuskürbis | Spaghettikürbis | Muskatkürbis
     es: calabaza | zapallo | auyama | ahuyama
-    it: zucca | zucche
-    nl: pompoen
+    it: zucca | zucche | zucca spaghetti
+    nl: pompoen | muskaatpompoen | spaghettipompoen
     pt: abóbora | jerimum | moranga
-    pl: dynia | dyni | dynię | dyniowy
+    pl: dynia | dyni | dynię | dyniowy | dynia makaronowa
     short: A hard-skinned gourd with sweet orange flesh.
     more: It keeps for months, and its concentrate gives foods a warm yellow.
   - id: butternut-squash
@@ -708,7 +708,7 @@ entries:
     it: zucca violina
     nl: flespompoen | butternutpompoen
     pt: abóbora-manteiga | abóbora-menina
-    pl: dynia piżmowa
+    pl: dynia piżmowa | dynia masłowa
     short: A pear-shaped winter squash with dense, smooth flesh.
     more: It is named after its taste and has neither butter nor nuts in it.
   - id: fig-leaf-gourd
@@ -767,7 +767,7 @@ entries:
     name: Aubergine
     origin: plant
     all: Solanum melongena
-    en: aubergine | eggplant | egg plant | brinjal | baingan | garden egg
+    en: aubergine | eggplant | egg plant | brinjal | baingan | garden egg | turkey berry
     fr: aubergine | caviar d'aubergine
     de: Aubergine | Eierfrucht | Melanzani
     es: berenjena
@@ -782,13 +782,13 @@ entries:
     origin: plant
     all: Capsicum annuum
     en: sweet pepper | bell pepper | red pepper | green pepper | yellow pepper | orange pepper | peppers | capsicum | pimiento | pimento | piquillo | shimla mirch
-    fr: poivron | piquillo
-    de: Gemüsepaprika | Paprikaschote | Spitzpaprika | Peperoni
-    es: pimiento | pimientos | morrón | pimiento morrón | piquillo | ñora | pimiento choricero
-    it: peperone | peperoni | friggitelli
+    fr: poivron | piquillo | poivron corne de bœuf | poivron corne de taureau | piment corne de bœuf
+    de: Gemüsepaprika | Paprikaschote | Spitzpaprika | Peperoni | Ochsenhornpaprika | Stierhornpaprika
+    es: pimiento | pimientos | morrón | pimiento morrón | piquillo | ñora | pimiento choricero | pimiento cuerno de toro
+    it: peperone | peperoni | friggitelli | peperone corno di bue | peperone corno di toro | peperoni corno
     nl: puntpaprika | rode paprika | groene paprika | gele paprika | paprikapasta
     pt: pimento | pimentos | pimentão | pimentões | massa de pimentão
-    pl: papryka czerwona | papryka zielona | papryka żółta
+    pl: papryka czerwona | papryka zielona | papryka żółta | pasta paprykowa
     short: A hollow, crunchy capsicum with no heat.
     more: Green ones are simply unripe, and sweeten as they turn yellow or red.
   - id: okra
@@ -798,8 +798,8 @@ entries:
     en: lady's fingers | ladies fingers | bhindi
     fr: gombo
     de: Okraschote
-    es: quimbombó
-    it: gombo
+    es: quimbombó | ocra | quingombó
+    it: gombo | ocra
     pt: quiabo
     pl: piżmian
     short: A ridged green pod from the mallow family.
@@ -842,7 +842,7 @@ entries:
     es: cardo
     it: cardo | cardi
     nl: kardoen
-    pt: cardo
+    pt: cardo | cardo-de-coalho
     pl: kard | karczoch hiszpański
     short: A thistle grown for its thick, celery-like stalks.
     more: Its flowers can curdle milk, and serve as a plant rennet in Iberia.
@@ -869,7 +869,7 @@ entries:
     es: palmitos | corazón de palma | corazones de palma | corazones de palmito
     it: cuore di palma | cuori di palma
     nl: palmhart | palmharten
-    pt: pupunha | coração de palmeira
+    pt: coração de palmeira | coração de palmito
     pl: serca palmy | serce palmy | serca palmowe
     short: The tender white core of a palm's growing stem.
     more: It flakes when pulled apart, so it is used to imitate crab and fish.
@@ -923,7 +923,7 @@ entries:
     fr: salsifis | scorsonère
     de: Schwarzwurzel | Haferwurzel
     es: salsifí | escorzonera
-    it: scorzobianca
+    it: scorzobianca | barba di becco
     nl: schorseneer | schorseneren
     pt: escorcioneira
     pl: skorzonera | salsefia
@@ -1012,6 +1012,7 @@ entries:
     origin: plant
     all: yacón
     fr: poire de terre
+    es: miel de yacón
     pl: jakon
     short: A sweet, watery Andean tuber of the daisy family.
     more: Its juice is boiled to a syrup whose sugars are largely indigestible.
@@ -1026,7 +1027,7 @@ entries:
     name: Konjac
     origin: plant
     all: Amorphophallus konjac | konjac
-    en: konjac root | konnyaku | shirataki | elephant foot yam | elephant yam
+    en: konjac root | konnyaku | shirataki | elephant foot yam | elephant yam | konjac jelly
     fr: racine de konjac | shirataki
     de: Konjakwurzel | Teufelszunge | Shirataki | Konjak
     es: raíz de konjac | shirataki
@@ -1102,3 +1103,11 @@ entries:
     pl: burak cukrowy | buraków cukrowych
     short: A large white beet grown for sugar in cool climates.
     more: Its sugar is refined without bone char, and the spent pulp gives a food fibre.
+  - id: andean-tuber
+    name: Andean tuber
+    origin: plant
+    all: olluco | ulluco | mashua | Oxalis tuberosa
+    fr: oca du Pérou
+    es: oca andina | papalisa
+    short: A small, brightly coloured root crop of the high Andes.
+    more: It is cooked like a potato. The Spanish name of one kind, oca, is also the word for a goose.

@@ -30,12 +30,12 @@ entries:
     name: Oil
     origin: either
     sources: any
-    en: oil
+    en: oil | frying oil
     fr: huile
     de: Öl | Öle | Ölen
     es: aceite
     it: olio | oli | olii
-    nl: olie | oliën
+    nl: olie | oliën | spijsolie
     pt: óleo | óleos
     pl: olej | olejek | olejki
     short: A fat that is liquid at room temperature, pressed from seeds and fruit or rendered from fish.
@@ -74,7 +74,7 @@ entries:
     fr: extrait | oléorésine | infusion | distillat | huile essentielle
     de: Extrakt | Auszug | Auszüge | Aufguss | Destillat | ätherisches Öl
     es: extracto | oleorresina | infusión | destilado | aceite esencial
-    it: estratto | oleoresina | infuso | infusione | distillato | olio essenziale
+    it: estratto | oleoresina | infuso | infusione | distillato | olio essenziale | oli essenziali
     nl: extract | oleohars | infusie | aftreksel | distillaat | etherische olie
     pt: extrato | extracto | oleorresina | infusão | destilado | óleo essencial
     pl: ekstrakt | wyciąg | napar | destylat | olejek eteryczny
@@ -96,13 +96,13 @@ entries:
   - id: seed
     name: Seeds
     origin: plant
-    en: seed | kernel | grain | wholegrain | germ | bran | sprout
+    en: seed | kernel | grain | wholegrain | germ | bran | sprout | seed butter | oilseed
     fr: graine | grain | pépin | germe | son | pousse
-    de: Samen | Saat | Kern | Korn | Körner | Vollkorn | Keim | Keimling | Kleie | Sprossen
+    de: Samen | Saat | Kern | Korn | Körner | Vollkorn | Keim | Keimling | Kleie | Sprossen | Ölsaaten | Ölsamen
     es: semilla | grano | pepita | pipa | germen | salvado | brote
-    it: seme | semi | chicco | chicchi | germe | crusca | germoglio
+    it: seme | semi | chicco | chicchi | germe | crusca | germoglio | semi oleosi
     nl: zaad | zaden | pit | pitten | korrel | kiem | zemelen | scheuten
-    pt: semente | grão | grãos | gérmen | germe | farelo | rebento | broto
+    pt: semente | grão | grãos | gérmen | germe | farelo | rebento | broto | sêmea
     pl: nasiona | ziarno | ziaren | pestka | pestek | zarodki | otręby | kiełki
     short: The seeds or grains of a plant, whole, sprouted or parted into bran and germ.
     more: Sunflower, pumpkin, flax and sesame are the usual ones in a mix. They are harvested and cleaned with nothing animal added.
@@ -119,3 +119,46 @@ entries:
     pl: produkty uboczne | produktów ubocznych
     short: What is left over when a crop or a carcass is processed for something else.
     more: The word is common on pet food, where it can mean bran and beet pulp or offal and bone. Only a stated source tells which.
+  - id: flesh
+    name: Flesh or skin
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: flesh | skin | shell
+    fr: chair | peau | croûte | coque
+    de: Haut | Häute | Kruste
+    es: piel | corteza | hueso
+    it: pelle | crosta | guscio
+    nl: vel | korst
+    pt: pele | crosta
+    pl: skóra | skórki
+    short: The soft or outer part of a food, which may be a fruit, a nut or an animal.
+    more: Beside the name of a plant it is that plant. Alone it may be poultry skin, cheese rind or the flesh of a fish.
+  - id: describing-word
+    name: Word that needs a food beside it
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: romano | marrow | whites | marron
+    fr: julienne | vive | romano | sabre | jaunes | tartare
+    de: Wild | Gehacktes | Romano | Herz | Granat
+    es: magro | rosada | dorado | lisa | oreja | rabo
+    it: affettati | affettato | spianata | cuore | coda
+    nl: préparé | wild | hart
+    pt: tender | calabresa | dourado | coração | orelha | rabo
+    pl: dzik | serca | jałowcowa
+    short: This word describes the food beside it, but alone it names a meat, a fish or a cheese.
+    more: Spanish magro means lean, and also lean pork. Italian affettati means sliced, and also cold cuts. With no food beside it, the animal sense is the likelier.
+  - id: with-skin
+    name: Skin, shell or stone left on
+    origin: plant
+    en: with skin | skin on | in shell | with shell | with pits | with stone
+    fr: avec peau | avec la peau | en coque | avec coque | avec noyau
+    de: mit Haut | mit Stein
+    es: con piel | con hueso | con cáscara
+    it: con pelle | con guscio | in guscio | con nocciolo
+    nl: met vel | met vlies | met pit
+    pt: com pele | com caroço | com casca
+    pl: ze skórą | ze skórką | w łupinie | z pestką
+    short: The food beside this phrase has not been peeled, shelled or stoned.
+    more: It adds nothing of its own, so the food that it describes decides the colour.

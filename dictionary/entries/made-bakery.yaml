@@ -3,13 +3,13 @@ entries:
   - id: bread
     name: Bread
     origin: either
-    en: bread | loaf | bun | buns | bread roll | roll | toast
+    en: bread | loaf | bun | buns | bread roll | roll | toast | hot dog bun | hot dog roll | hamburger bun | burger bun
     fr: pain | pain de mie | petit pain | toast
     de: Brot | Brötchen | Toast | Toastbrot | Semmel
-    es: pan | panes | pan de molde | panecillo | bollo
+    es: pan | panes | pan de molde | panecillo | bollo | pan de hamburguesa
     it: pane | pan | panino | pancarré
     nl: brood | broodje | broden | toast
-    pt: pão | pães | pão de forma
+    pt: pão | pães | pão de forma | pão de hambúrguer
     pl: chleb | pieczywo | bułka | bułki | bułeczka
     short: A baked dough of flour, water, salt and yeast.
     more: Plain loaves are vegan, but soft and sliced ones may have milk, egg, honey, lard or emulsifiers. Look for its own list of ingredients.
@@ -20,6 +20,7 @@ entries:
     en: French stick
     es: barra de pan | chapata
     nl: stokbrood
+    pt: baguete
     pl: bagietka
     short: A crusty white loaf made from a lean dough.
     more: The standard recipe is flour, water, yeast and salt, with olive oil in some ciabatta.
@@ -41,7 +42,7 @@ entries:
     origin: either
     en: crouton
     fr: croûton
-    de: Croutons
+    de: Croutons | Backerbsen
     es: picatoste | crutones
     it: crostini
     nl: croutons
@@ -80,7 +81,7 @@ entries:
     origin: either
     en: flatbread | wrap | tortilla | tortilla wrap | chapati | roti | lavash
     fr: tortilla | wrap | galette de blé
-    de: Fladenbrot | Tortilla | Wrap
+    de: Fladenbrot | Tortilla | Wrap | Weizenfladen
     es: tortilla | tortilla de trigo | wrap
     it: piadina | tortilla | focaccia
     nl: tortilla | wrap | platbrood
@@ -174,9 +175,9 @@ entries:
     origin: animal
     kind: egg
     en: brioche | challah
-    fr: brioche | brioché | pain au lait
+    fr: brioche | brioché | pain au lait | kouign-amann
     de: Brioche | Hefezopf
-    es: brioche
+    es: brioche | ensaimada
     it: brioche | pan brioche
     nl: brioche
     pt: brioche
@@ -206,6 +207,7 @@ entries:
   - id: pastry
     name: Pastry
     origin: either
+    all: baklava | kunafa
     en: pastry | shortcrust | shortcrust pastry | pie crust | pastry case
     fr: pâte brisée | pâte sablée | pâte sucrée | pâtisserie
     de: Mürbeteig | Mürbteig | Gebäck
@@ -260,12 +262,12 @@ entries:
   - id: biscuit
     name: Biscuit
     origin: either
-    en: biscuit | cookie | digestive | graham cracker
+    en: biscuit | cookie | digestive | graham cracker | oreo
     fr: biscuit | cookie | sablé | galette
-    de: Keks | Plätzchen | Cookie
-    es: galleta | galletita | cookie
-    it: biscotto | frollino | cookie
-    nl: koek | koekje | biscuit | cookie
+    de: Keks | Plätzchen | Cookie | Printen
+    es: galleta | galletita | cookie | alfajor | polvorón
+    it: biscotto | frollino | cookie | cantucci | cantuccini
+    nl: koek | koekje | biscuit | cookie | pepernoten | kruidnoten | taaitaai
     pt: bolacha | biscoito | cookie
     pl: herbatnik | ciastko | ciastek | ciasteczka | ciasteczek
     short: A small, crisp baked sweet of flour, sugar and fat.
@@ -277,7 +279,7 @@ entries:
     en: shortbread | butter biscuit | butter cookie
     fr: petit-beurre | biscuit au beurre | palet breton
     de: Butterkeks | Buttergebäck
-    es: galleta de mantequilla
+    es: galleta de mantequilla | mantecado
     it: biscotto al burro
     nl: boterkoek | roomboterkoekje
     pt: bolacha de manteiga | biscoito amanteigado
@@ -341,7 +343,7 @@ entries:
     name: Wafer paper
     origin: plant
     en: wafer paper | rice paper
-    fr: pain azyme | papier azyme | feuille de riz | galette de riz
+    fr: pain azyme | papier azyme | feuille de riz
     de: Oblate | Backoblate | Esspapier | Reispapier
     es: papel de arroz
     it: ostia | ostie | carta di riso
@@ -371,7 +373,7 @@ entries:
     de: Pfannkuchen | Crêpe | Palatschinken
     es: crepe | panqueque | tortita
     it: crespella | crêpe | pancake
-    nl: pannenkoek | flensje | poffertjes
+    nl: pannenkoek | flensje | poffertjes | pannekoeken
     pt: panqueca | crepe
     pl: naleśnik | placki
     short: A thin cake of batter fried in a pan.
@@ -379,11 +381,11 @@ entries:
   - id: cake
     name: Cake
     origin: either
-    en: cake | muffin | cupcake | pie | pies
+    en: cake | muffin | cupcake | pie | pies | scone | crumpet
     fr: gâteau | cake | muffin | tarte | tartelette
-    de: Kuchen | Torte | Muffin | Rührteig
-    es: pastel | tarta | torta | queque | muffin
-    it: torta | tortina | crostata | muffin | merendina
+    de: Kuchen | Torte | Muffin | Rührteig | Stollen
+    es: pastel | tarta | torta | queque | muffin | churros
+    it: torta | tortina | crostata | muffin | merendina | cannoli
     nl: cake | taart | muffin | vlaai
     pt: bolo | bolos | queque | tarte | torta | muffin
     pl: tort | babka piaskowa | babeczka | muffin | tarta owocowa
@@ -393,10 +395,10 @@ entries:
     name: Sponge cake
     origin: animal
     kind: egg
-    en: sponge cake | sponge | sponge fingers | ladyfingers | madeleine
-    fr: génoise | biscuit cuillère | biscuits à la cuillère | boudoir | madeleine | quatre-quarts
-    de: Biskuit | Löffelbiskuit | Biskuitboden
-    es: bizcocho | magdalena | soletilla
+    en: sponge cake | sponge | sponge fingers | ladyfingers | madeleine | yorkshire pudding
+    fr: génoise | biscuit cuillère | biscuits à la cuillère | boudoir | madeleine | quatre-quarts | financier
+    de: Biskuit | Löffelbiskuit | Biskuitboden | Kaiserschmarrn
+    es: bizcocho | magdalena | soletilla | sobao
     it: pan di Spagna | savoiardi
     nl: lange vingers | biscuitdeeg | eierkoek
     pt: pão de ló | palitos de champanhe
@@ -500,14 +502,14 @@ entries:
   - id: pasta
     name: Pasta
     origin: either
-    en: pasta | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne | lasagna | linguine | fettuccine | farfalle | rigatoni | orzo pasta
-    fr: pâtes | pâtes alimentaires | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne | coquillettes | torsades
-    de: Teigwaren | Pasta | Spaghetti | Makkaroni | Penne | Fusilli | Tagliatelle | Lasagne
-    es: pasta | pasta alimenticia | pastas alimenticias | espagueti | macarrones | tallarines | lasaña
-    it: pasta | pasta alimentare | spaghetti | maccheroni | penne | fusilli | tagliatelle | lasagne
-    nl: pasta | deegwaren | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne
-    pt: massa alimentícia | massas alimentícias | macarrão | esparguete | espaguete | lasanha
-    pl: makaron | spaghetti | lazania | lasagne | pasta
+    en: pasta | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne | lasagna | linguine | fettuccine | farfalle | rigatoni | orzo pasta | pasta shells | risoni | conchiglie
+    fr: pâtes | pâtes alimentaires | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne | coquillettes | torsades | langues d'oiseau
+    de: Teigwaren | Pasta | Spaghetti | Makkaroni | Penne | Fusilli | Tagliatelle | Lasagne | Muschelnudeln | Muschelpasta | Hörnchennudeln | Schmetterlingsnudeln | Knöpfle
+    es: pasta | pasta alimenticia | pastas alimenticias | espagueti | macarrones | tallarines | lasaña | caracolillos | conchitas de pasta
+    it: pasta | pasta alimentare | spaghetti | maccheroni | penne | fusilli | tagliatelle | lasagne | conchiglie | conchiglioni | lumaconi | orecchiette | risoni | lumachine
+    nl: pasta | deegwaren | spaghetti | macaroni | penne | fusilli | tagliatelle | lasagne | schelpjespasta
+    pt: massa alimentícia | massas alimentícias | macarrão | esparguete | espaguete | lasanha | talharim
+    pl: makaron | spaghetti | lazania | lasagne | pasta | makaron muszelki
     short: Wheat dough shaped and then dried or sold fresh.
     more: Dried pasta is normally durum wheat and water, while fresh pasta and ribbons often have egg. Look for egg among its parts.
   - id: durum-pasta
@@ -515,7 +517,7 @@ entries:
     origin: plant
     en: durum wheat pasta | semolina pasta
     fr: pâtes de blé dur
-    de: Hartweizennudeln | Hartweizenteigwaren
+    de: Hartweizennudeln | Hartweizenteigwaren | Muscheln aus Hartweizengrieß
     es: pasta de trigo duro | pasta de sémola de trigo duro
     it: pasta di semola | pasta di semola di grano duro | pasta di grano duro
     nl: pasta van harde tarwe
@@ -589,13 +591,13 @@ entries:
     name: Dumplings
     origin: either
     all: gyoza
-    en: dumpling | wonton | spring roll | samosa
-    fr: nem | nems | samoussa | quenelle
-    de: Knödel | Kloß | Klöße | Teigtasche | Frühlingsrolle
-    es: empanadilla | empanada | rollito de primavera
+    en: dumpling | wonton | spring roll | samosa | tamale | pakora
+    fr: nem | nems | samoussa
+    de: Knödel | Kloß | Klöße | Teigtasche | Frühlingsrolle | Nockerl | Nocken
+    es: empanadilla | empanada | rollito de primavera | tamal
     it: canederli | involtini primavera
     nl: loempia | knoedel
-    pt: rissol | rissóis | chamuça
+    pt: rissóis | chamuça | empada
     pl: pierogi | pyzy | knedle
     short: Pieces of dough, plain or wrapped around a filling.
     more: Suet, egg, pork and prawn are all common in them, and so are all-vegetable fillings. The listed parts decide.

@@ -56,7 +56,7 @@ entries:
     name: Glaze
     origin: either
     en: glaze | glazing | wash
-    fr: glaçage | dorure
+    fr: glaçage
     de: Glasur | Guss | Fettglasur | Tortenguss
     es: glaseado
     it: glassa | glassatura
@@ -123,7 +123,7 @@ entries:
     en: sauce
     fr: sauce
     de: Soße | Sauce | Sosse | Tunke
-    es: salsa
+    es: salsa | mole | romesco
     it: salsa | sugo | sughi
     nl: saus | sauzen | sausje
     pt: molho
@@ -192,7 +192,7 @@ entries:
     it: zuppa | minestra | vellutata | minestrone
     nl: soep
     pt: sopa
-    pl: zupa | zupy
+    pl: zupa | zupy | barszcz | żurek
     short: A liquid dish of simmered vegetables, pulses, meat or fish.
     more: Even vegetable soups may be made on chicken stock or finished with cream. Read its own ingredients.
   - id: drink
@@ -211,10 +211,11 @@ entries:
   - id: plant-drink
     name: Plant drink or base
     origin: plant
-    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink
+    all: tonyu
+    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink | potato milk
     fr: boisson au soja | boisson de soja | boisson à l'avoine | boisson d'avoine | boisson de riz | boisson à l'amande | base d'avoine | base de soja | boisson végétale
     de: Haferdrink | Haferbasis | Sojadrink | Sojabasis | Sojagetränk | Mandeldrink | Reisdrink | Kokosdrink | Dinkeldrink | Pflanzendrink
-    es: bebida de soja | bebida de soya | bebida de avena | bebida de arroz | bebida de almendras | bebida de coco | base de avena | base de soja | bebida vegetal
+    es: bebida de soja | bebida de soya | bebida de avena | bebida de arroz | bebida de almendras | bebida de coco | base de avena | base de soja | bebida vegetal | horchata de chufa | licuado de soja | leche de alpiste
     it: bevanda di soia | bevanda alla soia | bevanda di avena | bevanda di riso | bevanda di mandorla | base di avena | base di soia | bevanda vegetale
     nl: sojadrink | sojadrank | sojabasis | haverdrink | haverdrank | haverbasis | amandeldrink | rijstdrink | rijstdrank | kokosdrink
     pt: bebida de soja | bebida de aveia | bebida de arroz | bebida de amêndoa | base de aveia | base de soja | bebida vegetal
@@ -278,12 +279,12 @@ entries:
     origin: either
     en: dessert | pudding
     fr: dessert | entremets | pudding
-    de: Dessert | Pudding | Nachspeise
+    de: Dessert | Pudding | Nachspeise | Grießbrei
     es: postre | pudin | budín
     it: dessert | budino
     nl: dessert | toetje | pudding
     pt: sobremesa | pudim
-    pl: deser | pudding | budyń | budyniu
+    pl: deser | pudding | budyń | budyniu | kisiel
     short: A general name for a sweet dish eaten with a spoon.
     more: Most are based on milk, egg or gelatine, but soya, coconut and fruit versions go by the same name. Read what it is made from.
   - id: decoration
@@ -291,7 +292,7 @@ entries:
     origin: either
     en: decoration | sprinkles | sugar strands | hundreds and thousands | nonpareils | sugar pearls
     fr: décor | décoration | vermicelles en sucre | perles de sucre
-    de: Dekor | Dekoration | Zuckerstreusel | Zuckerperlen | Verzierung
+    de: Dekor | Dekoration | Zuckerstreusel | Zuckerperlen | Verzierung | Liebesperlen | Nonpareille
     es: decoración | grageas | fideos de azúcar
     it: decorazione | codette | zuccherini | confettini
     nl: decoratie | versiering | spikkels | musket | hagelslag
@@ -393,7 +394,7 @@ entries:
   - id: vegetable-shortening
     name: Vegetable shortening
     origin: plant
-    en: vegetable shortening | vegetable oil shortening | palm oil shortening | vanaspati | vegetable suet | vegetable ghee
+    en: vegetable shortening | vegetable oil shortening | palm oil shortening | vanaspati | vegetable suet | vegetable ghee | copha
     fr: shortening végétal | suif végétal | ghee végétal
     de: pflanzliches Backfett | pflanzliches Ghee | Pflanzenghee
     es: manteca vegetal | sebo vegetal | ghee vegetal
@@ -455,3 +456,21 @@ entries:
     pl: wsad owocowy
     short: Fruit cooked with sugar and thickener, for stirring into yogurt or filling cakes.
     more: The fruit is not in doubt, but flavourings are usual and red kinds are sometimes coloured with carmine. Look for its parts in brackets.
+  - id: meat-substitute
+    name: Meat substitute
+    origin: either
+    vegetarian: yes
+    all: Quorn
+    en: veggie mince
+    fr: simili-carné
+    de: Veggie-Hack
+    it: muscolo di grano
+    nl: vleesvervanger | Valess
+    short: A mince or piece made to stand in for meat.
+    more: Many are bound with egg white or milk protein, and one brand may sell both kinds. Look for its parts or a vegan mark.
+  - id: plant-meat
+    name: Plant-based brand
+    origin: plant
+    all: Beyond Meat | Beyond Burger | Beyond Sausage | Impossible Burger | Heura | Tofurky | Soyrizo | Vegenaise | Violife
+    short: A branded imitation whose maker uses no animal ingredients.
+    more: These are built from pea, soya or wheat protein, starch and vegetable oil. What is served with them still needs checking.

@@ -4,7 +4,7 @@ entries:
     name: Wine
     origin: either
     vegetarian: unsure
-    all: Chardonnay | Sauvignon | Riesling | Merlot | Chianti
+    all: Chardonnay | Sauvignon | Riesling | Merlot | Chianti | Sauternes | Muscadet | Pinot noir | Cabernet | Gewürztraminer | Syrah | Malbec
     en: wine | red wine | white wine | rosé wine | cooking wine
     fr: vin | vins | vin blanc | vin rouge | vin rosé
     de: Wein | Weißwein | Rotwein | Roséwein
@@ -35,13 +35,13 @@ entries:
     origin: either
     vegetarian: unsure
     all: Marsala
-    en: fortified wine | sherry | port | port wine | Madeira wine | vermouth
-    fr: porto | madère | xérès | vermouth | banyuls
+    en: fortified wine | sherry | port | port wine | Madeira wine | vermouth | cream sherry
+    fr: porto | madère | xérès | vermouth | banyuls | pineau | pineau des Charentes | pommeau
     de: Sherry | Portwein | Wermutwein | Likörwein | Madeirawein
     es: jerez | vino de Jerez | oporto | vermut | Pedro Ximénez
     it: vino liquoroso | vermut | vermouth | vin santo
     nl: sherry | port | vermout
-    pt: vinho do Porto | vinho da Madeira | vermute
+    pt: vinho do Porto | vinho da Madeira | vermute | xerez
     pl: sherry | porto | wermut
     short: Wine strengthened with grape spirit, such as sherry, port or Marsala.
     more: Gelatine and egg white are traditional for clearing it. The label need not say, so look for a vegan mark.
@@ -92,7 +92,7 @@ entries:
     origin: plant
     all: cachaça
     en: rum
-    fr: rhum
+    fr: rhum | rhum agricole
     de: Rum
     es: ron
     it: rum | rhum
@@ -115,14 +115,14 @@ entries:
   - id: brandy
     name: Brandy
     origin: plant
-    all: brandy | cognac | armagnac | calvados | grappa
+    all: brandy | cognac | armagnac | calvados | grappa | maraschino liqueur | rakia | slivovitz
     en: fruit brandy | kirsch
-    fr: eau-de-vie | kirsch | marc de champagne
-    de: Weinbrand | Branntwein | Kirschwasser | Obstbrand | Obstler
+    fr: eau-de-vie | kirsch | marc de champagne | marc de Bourgogne
+    de: Weinbrand | Branntwein | Kirschwasser | Obstbrand | Obstler | Tresterbrand | Kognak
     es: coñac | aguardiente | orujo de uva | pisco
     it: acquavite
     nl: brandewijn
-    pt: aguardente | conhaque
+    pt: aguardente | conhaque | bagaceira
     pl: koniak | winiak | śliwowica
     short: A spirit distilled from wine or other fermented fruit.
     more: Cognac starts as grapes, calvados as apples and kirsch as cherries.
@@ -156,14 +156,14 @@ entries:
     name: Aniseed spirit
     origin: plant
     all: pastis | ouzo
-    en: anisette
-    fr: anisette
-    de: Anisschnaps
-    es: anisete
+    en: anisette | absinthe
+    fr: anisette | absinthe verte
+    de: Anisschnaps | Absinth
+    es: anisete | absenta
     it: anisetta | sambuca
-    nl: anisette
-    pt: anisete
-    pl: anyżówka
+    nl: anisette | Absinth
+    pt: anisete | absinto
+    pl: anyżówka | absynt
     short: A spirit flavoured with aniseed or star anise.
     more: It turns milky with water because the anise oil comes out of solution, and not because of any dairy.
   - id: liqueur
@@ -252,7 +252,7 @@ entries:
   - id: milky-coffee
     name: Milky coffee
     origin: either
-    en: cappuccino | caffè latte | latte macchiato
+    en: cappuccino | caffè latte | latte macchiato | mocha
     fr: cappuccino
     de: Cappuccino | Latte macchiato
     es: capuchino
@@ -296,3 +296,36 @@ entries:
     pl: czekolada do picia | czekolada w proszku
     short: Cocoa powder mixed with sugar.
     more: The kind that you stir into milk is often vegan, while the just-add-water kind contains milk powder. Its parts will show which this is.
+  - id: water-kefir
+    name: Water kefir
+    origin: plant
+    all: tibicos
+    en: water kefir | water kefir grains | water kefir cultures | coconut water kefir
+    fr: kéfir d'eau | kéfir de fruits | grains de kéfir de fruits
+    de: Wasserkefir | Wasserkefirkristalle | Wasserkefirkulturen | Japankristalle
+    es: kéfir de agua
+    it: kefir d'acqua | kefir di acqua
+    nl: waterkefir | waterkefirkorrels
+    pt: kefir de água
+    pl: kefir wodny
+    short: Sugar water fermented with grains of yeast and bacteria.
+    more: It shares only its name with milk kefir. Its grains are grown on sugar and dried fruit.
+  - id: fruit-creme
+    name: Crème liqueur
+    origin: plant
+    all: crème de cassis | crème de menthe | crème de mûre | crème de violette
+    en: crème de cacao | crème de framboise
+    fr: crème de pêche | crème de framboise | crème de griotte | liqueur de cassis
+    es: crema de cassis | licor de cassis
+    it: crema di cassis
+    short: A very sweet liqueur of fruit, mint or flowers steeped in spirit.
+    more: The word crème refers to its syrupy body. Unlike a cream liqueur, it holds no milk.
+  - id: bitter-aperitif
+    name: Bitter aperitif
+    origin: either
+    vegetarian: unsure
+    all: Campari | Aperol
+    en: aromatic bitters
+    it: bitter rosso | alchermes
+    short: A bittersweet drink of herbs and roots steeped in alcohol.
+    more: The red kinds were long coloured with cochineal, and in some countries they still are.

@@ -81,7 +81,7 @@ entries:
   - id: worcestershire-sauce
     name: Worcestershire sauce
     origin: either
-    en: Worcestershire sauce | Worcester sauce
+    en: Worcestershire sauce | Worcester sauce | tonkatsu sauce | okonomiyaki sauce | yakisoba sauce
     fr: sauce Worcestershire | sauce Worcester
     de: Worcestersauce | Worcestershiresauce | Worcestersoße
     es: salsa Worcestershire | salsa inglesa | salsa Worcester
@@ -100,7 +100,7 @@ entries:
     es: kétchup | cátsup
     nl: tomatenketchup
     pt: catchup
-    pl: keczup
+    pl: keczup | keczap
     short: A table sauce of tomatoes, vinegar, sugar and spice.
     more: It is thick because of the pectin in the tomatoes, and the standard recipe has nothing animal.
   - id: tomato-sauce
@@ -244,7 +244,7 @@ entries:
     name: Garam masala
     origin: plant
     all: garam masala
-    en: masala | chaat masala | tandoori masala
+    en: masala | tandoori masala
     short: A North Indian blend of warm spices such as cardamom, cinnamon, cloves and pepper.
     more: The spices are toasted dry before grinding, so no ghee is involved.
   - id: five-spice
@@ -313,10 +313,10 @@ entries:
     origin: animal
     kind: egg
     en: tartare sauce | tartar sauce | salad cream | remoulade | thousand island dressing | Marie Rose sauce
-    fr: sauce tartare | rémoulade | sauce cocktail | sauce gribiche
+    fr: sauce tartare | rémoulade | sauce cocktail | sauce gribiche | rouille
     de: Remoulade | Cocktailsauce
-    es: salsa tártara | salsa rosa
-    it: salsa tartara | salsa rosa
+    es: salsa rosa | salsa tártara
+    it: salsa rosa | salsa tartara
     nl: tartaarsaus | remouladesaus | cocktailsaus
     pt: molho tártaro | molho cocktail
     pl: sos tatarski | remulada
@@ -371,10 +371,10 @@ entries:
     kind: dairy
     vegetarian: unsure
     en: cheese sauce | Alfredo sauce
-    fr: sauce au fromage | sauce fromagère
+    fr: sauce au fromage | sauce fromagère | aligot | fondue savoyarde
     de: Käsesauce | Käsesoße
     es: salsa de queso
-    it: salsa al formaggio
+    it: salsa al formaggio | fonduta
     nl: kaassaus
     pt: molho de queijo
     pl: sos serowy
@@ -408,9 +408,9 @@ entries:
   - id: gravy
     name: Gravy
     origin: either
-    en: gravy | gravy granules | demi-glace
-    fr: sauce brune | demi-glace
-    de: Bratensoße | Bratensauce
+    en: gravy | gravy granules | demi-glace | jus
+    fr: sauce brune | demi-glace | jus de rôti | jus cuisiné
+    de: Bratensoße | Bratensauce | Bratensaft | Bratenjus
     es: gravy
     it: fondo bruno
     nl: jus
@@ -485,6 +485,10 @@ entries:
     name: Tapenade
     origin: either
     all: tapenade
+    en: olive pate
+    es: paté de aceitunas
+    it: paté di olive
+    pt: patê de azeitona
     pl: tapenada
     short: A Provençal paste of olives and capers.
     more: The traditional recipe includes anchovies, and many jars leave them out. Look for fish among the allergens.
@@ -519,7 +523,7 @@ entries:
     name: Chutney
     origin: plant
     all: chutney
-    en: relish | piccalilli
+    en: relish | piccalilli | duck sauce
     de: Relish
     nl: piccalilly
     pl: czatnej
@@ -586,13 +590,13 @@ entries:
   - id: fries
     name: Chips and potato bites
     origin: either
-    en: French fries | hash browns | croquette
-    fr: pommes frites | pommes noisettes | croquette | rösti
+    en: French fries | hash browns
+    fr: pommes frites | pommes noisettes | rösti
     de: Pommes frites | Krokette | Rösti
-    es: patatas fritas | papas fritas | croqueta
-    it: patatine fritte | crocchette
-    nl: friet | frites | patat | kroket | kroketten | rösti
-    pt: batatas fritas | batata frita | croquete
+    es: patatas fritas | papas fritas
+    it: patatine fritte
+    nl: friet | frites | patat | kroketten | rösti
+    pt: batatas fritas | batata frita
     pl: frytki | frytek | krokiet
     short: Potato cut or shaped and then fried.
     more: Most are cooked in vegetable oil, but beef fat is used too, and croquettes often hold milk, egg or meat. Look at their parts.
@@ -620,11 +624,11 @@ entries:
     origin: either
     en: burger | patty
     fr: burger | palet
-    de: Burger | Bratling | Patty
-    es: burger
-    it: burger
+    de: Burger | Patty
+    es: burger | hamburguesa
+    it: burger | hamburger
     nl: burger
-    pt: burger
+    pt: burger | hambúrguer
     pl: burger | kotlet
     short: A flat, round cake of minced meat, pulses or vegetable protein.
     more: With no other word it is usually beef, and vegetable ones may be bound with egg or cheese. Its parts decide.
@@ -632,11 +636,11 @@ entries:
     name: Nuggets
     origin: either
     en: nugget | bites
-    fr: nugget | bouchée | boulette
+    fr: nugget | bouchée
     de: Nugget | Bällchen
     es: nugget | bocaditos
     it: nugget | bocconcini vegetali
-    nl: nugget | balletjes
+    nl: nugget
     pt: nugget
     pl: nuggetsy | kulki
     short: Bite-sized shaped pieces, often in a crumb or batter.
@@ -657,14 +661,14 @@ entries:
   - id: ready-dish
     name: Rice dishes and stews
     origin: either
-    en: risotto | paella | pilaf | stew | casserole
-    fr: risotto | paëlla | ragoût | gratin
-    de: Risotto | Paella | Ragout | Auflauf | Gratin
-    es: risotto | paella | guiso | potaje
-    it: risotto | paella
-    nl: risotto | paella | stoofpot | ragout | nasi | bami
-    pt: risoto | paelha | guisado
-    pl: risotto | paella | potrawka | zapiekanka
+    en: risotto | paella | pilaf | stew | casserole | salad | biryani | pilau | goulash | tagine | chowder
+    fr: risotto | paëlla | ragoût | gratin | salade | salade composée | tajine | blanquette | goulash
+    de: Risotto | Paella | Ragout | Auflauf | Gratin | Gulasch
+    es: risotto | paella | guiso | potaje | ensalada | ensaladilla | gazpacho | salmorejo
+    it: risotto | paella | insalata | parmigiana
+    nl: risotto | paella | stoofpot | ragout | nasi | bami | salade | goulash | stamppot
+    pt: risoto | paelha | guisado | salada | farofa
+    pl: risotto | paella | potrawka | zapiekanka | gulasz | sałatka | gołąbki | leczo
     short: A cooked dish that is named without its recipe.
     more: Stock, butter or cheese goes into most of these, whatever the main ingredient. Look for its parts in brackets.
   - id: quiche
@@ -754,3 +758,65 @@ entries:
     it: soffritto
     short: Finely chopped carrot and celery with onion or leek.
     more: The mix is softened at the start of cooking to give soups and sauces their savoury base.
+  - id: pate
+    name: Pâté or terrine
+    origin: either
+    vegetarian: unsure
+    en: terrine
+    fr: terrine
+    de: Pastete | Terrine
+    es: paté | terrina
+    it: paté | terrina
+    nl: paté | pastei
+    pt: patê
+    pl: paszteciki | teryna
+    short: A spread or loaf that is usually made of liver, meat or fish.
+    more: Versions of olives, mushrooms or pulses go by the same name. Without a list of parts, expect meat.
+  - id: unnamed-meatball
+    name: Patty or ball
+    origin: either
+    vegetarian: unsure
+    en: rissole | quenelle | croquette
+    fr: quenelle | boulette | croquette
+    de: Frikadelle | Bulette | Bratling | Klopse | Kroketten
+    es: albóndiga | croqueta
+    it: polpetta | polpettine | crocchette | arancini
+    nl: balletjes | kroket
+    pt: almôndega | croquete | rissol
+    pl: klopsiki | pulpety | klopsy
+    short: A shaped mixture that is most often minced meat or fish.
+    more: Vegetable and pulse versions are common too, but many of those are bound with egg or milk.
+  - id: spice-blend
+    name: Spice blend
+    origin: plant
+    all: shichimi togarashi | togarashi | dukkah | berbere | yuzu kosho | panch phoron | chaat masala | sambar masala | khmeli suneli | hawaij
+    en: gingerbread spice | pumpkin pie spice | pumpkin spice | apple pie spice | pickling spice | mulled wine spice
+    fr: quatre-épices | épices à pain d'épices | épices à spéculoos | épices à colombo
+    de: Brotgewürz | Lebkuchengewürz | Spekulatiusgewürz | Glühweingewürz | Gyrosgewürz | Stollengewürz
+    es: especias para pinchos | especias morunas
+    it: spezie per panpepato
+    nl: speculaaskruiden | koekkruiden | spekkoekkruiden | shoarmakruiden | gyroskruiden
+    pt: tempero baiano | pimenta síria
+    pl: przyprawa do piernika | przyprawa piernikowa | przyprawa korzenna | mieszanka przyprawowa
+    short: A traditional mix of ground spices, seeds and herbs.
+    more: Some are named after the dish that they season, but they hold none of it.
+  - id: furikake
+    name: Furikake
+    origin: either
+    vegetarian: unsure
+    all: furikake | tenkasu
+    short: A Japanese topping of seaweed, sesame or crisp batter that is sprinkled on rice and noodles.
+    more: Most kinds also hold dried bonito, prawn or egg.
+  - id: rice-cake
+    name: Rice cake
+    origin: plant
+    en: puffed rice cake
+    fr: galette de riz
+    de: Reiswaffel | Maiswaffel
+    es: tortita de arroz
+    it: gallette di riso | galletta di riso | gallette di mais
+    nl: rijstwafel | maïswafel
+    pt: bolacha de arroz tufado
+    pl: wafle ryżowe | wafel ryżowy
+    short: Whole grains puffed with heat and pressed into a disc.
+    more: Plain ones are only grain and salt. A coating or flavouring is listed separately.

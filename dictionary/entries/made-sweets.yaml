@@ -30,12 +30,12 @@ entries:
     name: Milk chocolate
     origin: animal
     kind: dairy
-    en: milk chocolate
+    en: milk chocolate | chocolate crumb
     fr: chocolat au lait | chocolat de couverture au lait | chocolat supérieur au lait
     de: Milchschokolade | Vollmilchschokolade | Vollmilchkuvertüre | Alpenmilchschokolade | Sahneschokolade
     es: chocolate con leche | chocolate de leche
     it: cioccolato al latte | cioccolato finissimo al latte
-    nl: melkchocolade
+    nl: melkchocolade | melkchocola
     pt: chocolate de leite | chocolate ao leite
     pl: czekolada mleczna | mleczna czekolada
     short: Chocolate made with dried or condensed milk.
@@ -203,7 +203,7 @@ entries:
     de: Marzipan | Marzipanrohmasse | Persipan
     es: mazapán
     it: marzapane
-    nl: marsepein
+    nl: marsepein | amandelspijs
     pt: maçapão | marzipã
     pl: marcepan | marcepanowy
     short: A paste of ground almonds and sugar.
@@ -225,7 +225,7 @@ entries:
     name: Marshmallow
     origin: either
     en: marshmallow | mallow pieces
-    fr: marshmallow | chamallow
+    fr: marshmallow | chamallow | guimauve
     de: Marshmallow | Schaumzucker | Mäusespeck
     es: malvavisco | nubes
     it: marshmallow
@@ -263,14 +263,14 @@ entries:
   - id: candy
     name: Sweets
     origin: either
-    en: candy | candies | confectionery | confection | dragee
-    fr: bonbon | confiserie | dragée
+    en: candy | candies | confectionery | confection | dragee | ladoo | laddu | soan papdi
+    fr: bonbon | confiserie | dragée | calisson
     de: Bonbon | Süßware | Dragee | Zuckerware | Konfekt
     es: golosina | confite | dulces confitados | bombón
-    it: caramella | confetto | confetti
+    it: caramella | confetto | confetti | mandorlato
     nl: snoep | snoepjes | suikerwerk | bonbon | dragee
-    pt: rebuçado | bala | balas | bombom | drageia
-    pl: cukierek | cukierki | draże | drażetki
+    pt: rebuçado | bala | balas | bombom | drageia | paçoca | cocada
+    pl: cukierek | cukierki | draże | drażetki | sezamki
     short: Sugar confectionery of an unnamed kind.
     more: Boiled sweets are often vegan, but gelatine, milk, carmine and shellac are all common in others. The parts decide.
   - id: liquorice
@@ -332,11 +332,11 @@ entries:
     origin: animal
     kind: egg
     en: meringue | pavlova
-    fr: meringue | meringué
+    fr: meringue | meringué | île flottante
     de: Baiser | Meringue
     es: merengue
     it: meringa | meringhe
-    nl: meringue | merengue
+    nl: meringue | merengue | schuimpjes
     pt: merengue | suspiro
     pl: beza | bezy | bezowy
     short: Egg whites whipped with sugar and baked or torched.
@@ -345,13 +345,14 @@ entries:
     name: Custard
     origin: animal
     kind: dairy
+    all: crème brûlée | crème anglaise | crème pâtissière
     en: custard | pastry cream | confectioners custard
-    fr: crème anglaise | crème pâtissière | crème brûlée | flan pâtissier
+    fr: flan pâtissier | clafoutis | far breton | canelé | frangipane
     de: Konditorcreme | Vanillesoße | Vanillepudding
     es: natillas | crema pastelera | crema catalana | flan
     it: crema pasticcera | crema inglese | crema pasticciera
     nl: banketbakkersroom | vla | custard
-    pt: creme de pasteleiro | creme de confeiteiro | leite-creme
+    pt: creme de pasteleiro | creme de confeiteiro | leite-creme | quindim
     pl: krem budyniowy | krem angielski
     short: Sweetened milk thickened with egg yolk or starch.
     more: It is a dairy food whichever thickener is used. Soya and oat versions are named as such.
@@ -427,6 +428,7 @@ entries:
     origin: either
     all: mousse
     pt: musse
+    pl: ptasie mleczko
     short: A dish whipped full of air and chilled.
     more: Egg white, cream or gelatine normally holds the bubbles, though plant foams exist. Treat it as doubtful until you have read its parts.
   - id: cheesecake
@@ -476,10 +478,10 @@ entries:
     name: Jam
     origin: plant
     en: jam | jams | fruit spread | conserve | preserves | marmalade
-    fr: confiture | marmelade
+    fr: confiture | marmelade | sirop de Liège
     de: Konfitüre | Marmelade | Fruchtaufstrich
     es: mermelada | confitura
-    it: confettura | marmellata
+    it: confettura | marmellata | cotognata
     nl: jam | confituur | marmelade | fruitspread
     pt: doce de fruta | marmelada | goiabada
     pl: dżem | dżemu | konfitura | marmolada | powidła
@@ -583,3 +585,10 @@ entries:
     pl: krem z kasztanów | krem kasztanowy
     short: Sieved chestnuts cooked with sugar and vanilla.
     more: It is called a cream for its texture and has no dairy in it.
+  - id: milk-nut-spread
+    name: Nut spread with milk
+    origin: animal
+    kind: dairy
+    all: Nutella | Nocilla
+    short: A branded cocoa and hazelnut spread whose standard recipe holds skimmed milk.
+    more: Some of these brands also sell a plant-based kind, which says so in its name.

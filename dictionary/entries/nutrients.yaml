@@ -35,12 +35,12 @@ entries:
     all: B3
     en: vitamin B3 | vitamin PP | niacin | niacinamide | nicotinamide | nicotinic acid
     fr: vitamine B3 | vitamine PP | niacine | niacinamide | nicotinamide | acide nicotinique
-    de: Vitamin B3 | Niacin | Niacinamid | Nicotinamid | Nikotinamid | Nicotinsäure | Nicotinsäureamid
+    de: Vitamin B3 | Niacin | Niacinamid | Nicotinamid | Nikotinamid | Nicotinsäure | Nicotinsäureamid | Nikotinsäure
     es: vitamina B3 | vitamina PP | niacina | niacinamida | nicotinamida | ácido nicotínico
     it: vitamina B3 | vitamina PP | niacina | niacinamide | nicotinammide | nicotinamide | acido nicotinico
     nl: vitamine B3 | niacine | niacinamide | nicotinamide | nicotinezuur
     pt: vitamina B3 | vitamina PP | niacina | niacinamida | nicotinamida | ácido nicotínico
-    pl: witamina B3 | witamina PP | niacyna | nikotynamid | amid kwasu nikotynowego | kwas nikotynowy
+    pl: witamina B3 | witamina PP | niacyna | nikotynamid | amid kwasu nikotynowego | kwas nikotynowy | nikotynoamid
     short: A B vitamin added to flour, cereals and energy drinks.
     more: Meat is rich in it, but the added form is synthesised from pyridine chemicals, so there is no source to ask about.
   - id: vitamin-b5
@@ -52,7 +52,7 @@ entries:
     de: Vitamin B5 | Pantothensäure | Calciumpantothenat | Calcium-D-Pantothenat
     es: vitamina B5 | ácido pantoténico | pantotenato de calcio | D-pantotenato cálcico | D-pantotenato de calcio
     it: vitamina B5 | acido pantotenico | pantotenato di calcio | calcio D-pantotenato | D-pantotenato di calcio
-    nl: vitamine B5 | pantotheenzuur | calciumpantothenaat | calcium-D-pantothenaat
+    nl: vitamine B5 | pantotheenzuur | calciumpantothenaat | calcium-D-pantothenaat | pantoteenzuur
     pt: vitamina B5 | ácido pantoténico | pantotenato de cálcio | D-pantotenato de cálcio
     pl: witamina B5 | kwas pantotenowy | pantotenian wapnia | D-pantotenian wapnia
     short: A B vitamin found in nearly every food, and added in synthetic form.
@@ -75,14 +75,14 @@ entries:
     name: Vitamin B7 (biotin)
     origin: plant
     all: B7
-    en: vitamin B7 | vitamin H | biotin | D-biotin
+    en: vitamin B7 | vitamin H | biotin | D-biotin | vitamin B8
     fr: vitamine B7 | vitamine B8 | vitamine H | biotine | D-biotine | B8
-    de: Vitamin B7 | Vitamin H | Biotin | D-Biotin
+    de: Vitamin B7 | Vitamin H | Biotin | D-Biotin | Vitamin B8
     es: vitamina B7 | vitamina B8 | vitamina H | biotina | D-biotina
     it: vitamina B7 | vitamina B8 | vitamina H | biotina | D-biotina
     nl: vitamine B7 | vitamine B8 | vitamine H | biotine | D-biotine | B8
-    pt: vitamina B7 | vitamina H | biotina | D-biotina
-    pl: witamina B7 | witamina H | biotyna | D-biotyna
+    pt: vitamina B7 | vitamina H | biotina | D-biotina | vitamina B8
+    pl: witamina B7 | witamina H | biotyna | D-biotyna | witamina B8
     short: A B vitamin needed in tiny amounts, made by chemical synthesis.
     more: It was first isolated from egg yolk, which has no part in making it today.
   - id: vitamin-b9
@@ -448,7 +448,7 @@ entries:
     origin: plant
     en: potassium iodide | sodium iodide
     fr: iodure de potassium | iodure de sodium
-    de: Kaliumjodid | Kaliumiodid | Natriumjodid
+    de: Kaliumjodid | Kaliumiodid | Natriumjodid | Natriumiodid
     es: yoduro de potasio | yoduro potásico | ioduro de potasio | yoduro de sodio
     it: ioduro di potassio | ioduro di sodio
     nl: kaliumjodide | natriumjodide
@@ -635,13 +635,13 @@ entries:
     name: Lysine
     origin: plant
     en: lysine | L-lysine | lysine hydrochloride | L-lysine hydrochloride | L-lysine HCl
-    fr: lysine | L-lysine
-    de: Lysin | L-Lysin
+    fr: lysine | L-lysine | hydrochlorure de lysine
+    de: Lysin | L-Lysin | Lysinhydrochlorid
     es: lisina | L-lisina
-    it: lisina | L-lisina
-    nl: lysine | L-lysine
-    pt: lisina | L-lisina
-    pl: lizyna | L-lizyna
+    it: lisina | L-lisina | lisina cloridrato
+    nl: lysine | L-lysine | lysinehydrochloride
+    pt: lisina | L-lisina | cloridrato de lisina
+    pl: lizyna | L-lizyna | chlorowodorek lizyny
     short: An essential amino acid made by fermenting sugar.
     more: Cereals are short of it, so it is added to round out grain proteins.
   - id: methionine
@@ -993,9 +993,9 @@ entries:
   - id: plant-sterols
     name: Plant sterols
     origin: plant
-    en: plant sterols | plant sterol esters | phytosterols | plant stanols | plant stanol esters
-    fr: stérols végétaux | esters de stérols végétaux | phytostérols | esters de stanols végétaux
-    de: Pflanzensterine | Pflanzensterinester | Phytosterine | Phytosterole | Pflanzenstanolester
+    en: plant sterol esters | phytosterols | plant stanols | plant stanol esters | plant sterols
+    fr: stérols végétaux | esters de stérols végétaux | phytostérols | esters de stanols végétaux | stanols végétaux
+    de: Pflanzensterine | Pflanzensterinester | Phytosterine | Phytosterole | Pflanzenstanolester | Pflanzenstanole
     es: esteroles vegetales | ésteres de esteroles vegetales | fitoesteroles | fitosteroles
     it: steroli vegetali | esteri di steroli vegetali | fitosteroli
     nl: plantensterolen | plantensterolesters | fytosterolen | plantenstanolesters
@@ -1216,3 +1216,86 @@ entries:
     pl: kannabidiol
     short: A compound from hemp flowers that does not intoxicate.
     more: It is usually dissolved in hemp seed or coconut oil before it goes into drinks and sweets.
+  - id: cordyceps
+    name: Cordyceps
+    origin: either
+    vegetarian: unsure
+    sources: any
+    all: Cordyceps | Cordyceps sinensis | Cordyceps militaris
+    de: Raupenpilz
+    pl: kordyceps | maczużnik
+    short: A fungus that grows on caterpillars in the wild and on grain when farmed.
+    more: The wild kind is sold with the insect still attached. Most supplements use the farmed kind, and say so.
+  - id: squalene
+    name: Squalene
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: squalene | squalane
+    fr: squalène
+    de: Squalen
+    es: escualeno
+    it: squalene
+    nl: squaleen
+    pt: esqualeno
+    pl: skwalen
+    short: An oil taken from shark livers, or from olives and sugar cane.
+    more: The two are chemically the same, so only a stated source tells them apart.
+  - id: ceramides
+    name: Ceramides
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: ceramide
+    fr: céramide
+    de: Ceramid
+    es: ceramida
+    it: ceramide
+    nl: ceramide
+    pt: ceramida
+    pl: ceramidy
+    short: Waxy fats sold in supplements for the skin.
+    more: Most now come from wheat or rice, but they can also be taken from milk or animal tissue.
+  - id: plant-compound
+    name: Isolated plant compound
+    origin: plant
+    en: berberine | hesperidin | diosmin | fucoidan | silymarin | hydroxytryptophan | para-aminobenzoic acid | paba | sulforaphane | apigenin | luteolin | naringin
+    fr: berbérine | hespéridine | diosmine | silymarine | naringine
+    de: Berberin | Hesperidin | Diosmin | Silymarin | Naringin
+    es: berberina | hesperidina | diosmina | silimarina
+    it: berberina | esperidina | diosmina | silimarina
+    nl: berberine | hesperidine | silymarine
+    pt: berberina | hesperidina | diosmina | silimarina
+    pl: berberyna | hesperydyna | diosmina | sylimaryna
+    short: A single substance purified from a plant or seaweed, or copied synthetically.
+    more: It is the active part of a supplement. The capsule around it may be gelatine, and is listed separately.
+  - id: glucosamine
+    name: Glucosamine
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: glucosamine | glucosamine sulphate | glucosamine sulfate | glucosamine hydrochloride
+    fr: glucosamine | sulfate de glucosamine
+    de: Glucosamin | Glukosamin | Glucosaminsulfat
+    es: glucosamina | sulfato de glucosamina
+    it: glucosamina | glucosammina | glucosamina solfato
+    nl: glucosamine | glucosaminesulfaat
+    pt: glucosamina | glicosamina | sulfato de glucosamina
+    pl: glukozamina | siarczan glukozaminy
+    short: An amino sugar for joint supplements, made from shellfish shells or by fermenting maize.
+    more: Shells are the older and commoner source, and must then be named as an allergen. The fermented kind is usually marked as vegan.
+  - id: chitosan
+    name: Chitosan
+    origin: either
+    vegetarian: unsure
+    sources: any
+    en: chitosan
+    fr: chitosane | chitosan
+    de: Chitosan
+    es: quitosano | quitosán
+    it: chitosano
+    nl: chitosan
+    pt: quitosana | quitosano
+    pl: chitozan
+    short: A fibre made from the shells of prawns and crabs, or from fungi.
+    more: Slimming pills mostly use the shellfish kind, and European wines the fungal kind. Only a stated source tells them apart.

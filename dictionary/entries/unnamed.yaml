@@ -137,7 +137,7 @@ entries:
     name: Raising agent, not named
     origin: plant
     en: raising agent | leavening | leavening agent
-    fr: poudre à lever | agent levant
+    fr: poudre à lever | agent levant | poudre lever | poudres lever
     de: Backtriebmittel
     es: gasificante | leudante
     it: agente lievitante | agenti lievitanti
