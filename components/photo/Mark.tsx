@@ -10,8 +10,13 @@ const STROKES: Record<Status, { width: number; dashes?: number[]; fill: number }
   unknown: { width: 1.7, dashes: [1.7, 1.9], fill: 0.16 },
 };
 
+/** A recogniser's box often ends inside the first or last letter. */
+const SIDE_ROOM = 0.8;
+
 interface Props {
   box: Box;
+  /** Clockwise about the box's centre, in radians. */
+  tilt?: number;
   status: Status;
   /** Scales the stroke to the size of the print. */
   weight: number;
@@ -20,13 +25,21 @@ interface Props {
   testID?: string;
 }
 
-export function Mark({ box: { x, y, w, h }, status, weight, edged = true, testID }: Props) {
+export function Mark({ box: { x, y, w, h }, tilt = 0, status, weight, edged = true, testID }: Props) {
   const { colors } = useTheme();
   const { width, dashes, fill } = STROKES[status];
   const color = colors[STATUS_LOOK[status].tint];
   // The stroke lies outside the word, so that it hides no letter.
   const out = (width * weight) / 2;
-  const shape = { x: x - out, y: y - out, width: w + 2 * out, height: h + 2 * out, rx: 2.5 * weight };
+  const beside = out + SIDE_ROOM * weight;
+  const shape = {
+    x: x - beside,
+    y: y - out,
+    width: w + 2 * beside,
+    height: h + 2 * out,
+    rx: 2.5 * weight,
+    transform: tilt ? `rotate(${(tilt * 180) / Math.PI} ${x + w / 2} ${y + h / 2})` : undefined,
+  };
   return (
     <>
       {edged && (
@@ -43,7 +56,7 @@ export function Mark({ box: { x, y, w, h }, status, weight, edged = true, testID
         testID={testID}
         fill={color}
         fillOpacity={fill}
-        stroke={status === 'unknown' ? colors['grey-on-photo'] : color}
+        stroke={status === 'unknown' && edged ? colors['grey-on-photo'] : color}
         strokeWidth={width * weight}
         strokeDasharray={dashes?.map((length) => length * weight)}
       />

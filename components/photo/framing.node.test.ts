@@ -16,7 +16,11 @@ test('every rectangle is in view when the photo is framed on the list', () => {
     size(64, 1600),
     size(150, 700),
     (boxes, photo, view) => {
-      const placement = placePhoto(photo, frameAround([{ boxes }], { ...photo, words: [] }), view);
+      const placement = placePhoto(
+        photo,
+        frameAround([{ boxes, outlines: boxes }], { ...photo, words: [] }),
+        view,
+      );
       return boxes
         .map((each) => placeBox(each, placement))
         .every(
@@ -30,7 +34,7 @@ test('every rectangle is in view when the photo is framed on the list', () => {
 
 test('a tap goes to the rectangle under it, else to the nearest within reach', () => {
   const photo = { x: 0, y: 0, w: 1000, h: 1000 };
-  const items = [0.1, 0.12].map((y) => ({ boxes: [{ x: 0.1, y, w: 0.05, h: 0.008 }] }));
+  const items = [0.1, 0.12].map((y) => ({ outlines: [{ x: 0.1, y, w: 0.05, h: 0.008, tilt: 0 }] }));
   const tapAt = (y) => itemNear(items, photo, { x: 120, y }, 22);
   expect([77, 80, 104, 113, 116, 149, 151].map(tapAt)).toEqual([null, 0, 0, 0, 1, 1, null]);
 });

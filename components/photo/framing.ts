@@ -1,7 +1,8 @@
 import { boxAround } from '@/label/layout/boxes';
-import { centreOf, clamp, median, type Point } from '@/label/layout/maths';
-import type { Box, LabelItem, PhotoGeometry } from '@/label/types';
+import { centreOf, clamp, median, rotate, type Point } from '@/label/layout/maths';
+import type { Box, PhotoGeometry } from '@/label/types';
 import type { Size } from '@/services/photos/types';
+import type { OutlinedItem } from './tilt';
 
 /** A few short words are not blown up to fill the screen. In lines of print. */
 const MIN_FRAME_WIDTH = 14;
@@ -25,10 +26,12 @@ export function printHeight(boxes: Box[]): number {
 }
 
 /** The part of the photo, in its pixels, that holds the items with some room around them. */
-export function frameAround(items: LabelItem[], photo: PhotoGeometry): Box {
+export function frameAround(items: OutlinedItem[], photo: PhotoGeometry): Box {
   const boxes = items.flatMap((item) => item.boxes).map((box) => placeBox(box, wholeOf(photo)));
   if (boxes.length === 0) return wholeOf(photo);
-  const line = printHeight(boxes);
+  const line = printHeight(
+    items.flatMap((item) => item.outlines).map((box) => placeBox(box, wholeOf(photo))),
+  );
   // The word just before the first item is usually the heading, which looks wrong cut in half.
   const heading = photo.words
     .filter(({ end }) => end <= items[0].start)
@@ -58,13 +61,14 @@ export function placePhoto(photo: Size, frame: Box, view: Size): Box {
 }
 
 /** The index of the item nearest to a point of the view and within `reach` of it, or null. */
-export function itemNear(items: LabelItem[], photo: Box, point: Point, reach: number) {
-  const hits = items.flatMap(({ boxes }, index) =>
-    boxes.map((box) => {
-      const placed = placeBox(box, photo);
+export function itemNear(items: OutlinedItem[], photo: Box, point: Point, reach: number) {
+  const hits = items.flatMap(({ outlines }, index) =>
+    outlines.map((outline) => {
+      const placed = placeBox(outline, photo);
       const { x, y } = centreOf(placed);
-      const offCentre = Math.hypot((point.x - x) / placed.w, (point.y - y) / placed.h);
-      return { index, gap: gapBetween(placed, { x: point.x, y: point.y, w: 0, h: 0 }), offCentre };
+      const off = rotate({ x: point.x - x, y: point.y - y }, -outline.tilt);
+      const gap = gapBetween(placed, { x: x + off.x, y: y + off.y, w: 0, h: 0 });
+      return { index, gap, offCentre: Math.hypot(off.x / placed.w, off.y / placed.h) };
     }),
   );
   const [nearest] = hits

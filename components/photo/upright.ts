@@ -1,5 +1,6 @@
 import { centreOf, sum } from '@/label/layout/maths';
 import type { Box, LabelItem, LabelText, PhotoGeometry } from '@/label/types';
+import { withOutlines, type OutlinedItem } from './tilt';
 
 /** Clockwise quarter turns. */
 export type Turns = 0 | 1 | 2 | 3;
@@ -7,7 +8,7 @@ export type Turns = 0 | 1 | 2 | 3;
 export interface UprightView {
   turns: Turns;
   photo: PhotoGeometry;
-  items: LabelItem[];
+  items: OutlinedItem[];
 }
 
 const TURN_BOX: Record<Turns, (box: Box) => Box> = {
@@ -36,12 +37,10 @@ export function uprightView(label: Required<LabelText>, items: LabelItem[]): Upr
   const turns = turnsToRead(label, items);
   const turn = TURN_BOX[turns];
   const { width, height, words } = label.photo;
-  return {
-    turns,
-    photo: {
-      ...(turns % 2 === 0 ? { width, height } : { width: height, height: width }),
-      words: words.map((word) => ({ ...word, box: turn(word.box) })),
-    },
-    items: items.map((item) => ({ ...item, boxes: item.boxes.map(turn) })),
+  const photo = {
+    ...(turns % 2 === 0 ? { width, height } : { width: height, height: width }),
+    words: words.map((word) => ({ ...word, box: turn(word.box) })),
   };
+  const turned = items.map((item) => ({ ...item, boxes: item.boxes.map(turn) }));
+  return { turns, photo, items: withOutlines(label.text, photo, turned) };
 }
