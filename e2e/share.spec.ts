@@ -40,6 +40,7 @@ test('acceptance 10: Share offers the marked image with a summary of the red ite
 
   expect(offers).toMatchObject([{ text: SUMMARY, type: 'image/jpeg' }]);
   const image = Buffer.from(offers[0].bytes);
+  expect((await sharp(image).metadata()).width).toBeGreaterThanOrEqual(1079);
   expect(await redPixels(image, frame, whey)).toBeGreaterThan(50 + (await redPixels(image, frame, rice)));
 });
 

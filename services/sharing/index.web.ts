@@ -1,6 +1,17 @@
-import { captureRef } from 'react-native-view-shot';
+import html2canvas from 'html2canvas';
+import type { View } from 'react-native';
 import { readBlob } from '../photos/blobs';
 import { IMAGE_NAME, IMAGE_OPTIONS, IMAGE_TYPE, type Sharing } from './types';
+
+const IMAGE_WIDTH = 1080;
+
+/** view-shot's browser build draws at the screen's density, which is too coarse for print on most monitors. */
+async function draw(view: View): Promise<string> {
+  // In a browser, a view's ref is its element.
+  const element = view as unknown as HTMLElement;
+  const canvas = await html2canvas(element, { scale: IMAGE_WIDTH / element.offsetWidth, logging: false });
+  return canvas.toDataURL(IMAGE_TYPE, IMAGE_OPTIONS.quality);
+}
 
 /** False when the browser has no share sheet for files, or refuses to open it. */
 async function offer(data: ShareData): Promise<boolean> {
@@ -16,7 +27,7 @@ async function offer(data: ShareData): Promise<boolean> {
 export function createSharing(): Sharing {
   return {
     async share(view, text) {
-      const image = await captureRef(view, { ...IMAGE_OPTIONS, result: 'data-uri' });
+      const image = await draw(view);
       const files = [new File([await readBlob(image)], IMAGE_NAME, { type: IMAGE_TYPE })];
       if (await offer(text === null ? { files } : { files, text })) return 'offered';
 
