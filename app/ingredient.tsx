@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { EntryFacts } from '@/components/ingredient/EntryFacts';
 import { ItemVerdict } from '@/components/ingredient/ItemVerdict';
@@ -15,6 +16,7 @@ const paramsSchema = z
   .catch({ scan: '', item: 0 });
 
 export default function IngredientRoute() {
+  const { t } = useTranslation();
   const params = paramsSchema.parse(useLocalSearchParams());
   const shown = useShownScan(params.scan);
   if (shown.status !== 'ready') return <ScanUnavailable state={shown} />;
@@ -24,7 +26,7 @@ export default function IngredientRoute() {
 
   const ingredient = item.ingredientId ? findIngredient(item.ingredientId) : undefined;
   return (
-    <Screen leave="back">
+    <Screen leave="back" title={t('ingredient.title')}>
       <ItemVerdict item={item} printed={printedName(shown.scan, item)} ingredient={ingredient} />
       {ingredient && <EntryFacts ingredient={ingredient} language={item.language} />}
       <OnTheLabel {...shown} item={item} />

@@ -1,6 +1,5 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Benefits } from '@/components/paywall/Benefits';
 import { Checkout } from '@/components/paywall/Checkout';
 import { Pitch } from '@/components/paywall/Pitch';
@@ -12,6 +11,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { paywallReasonSchema } from '@/hooks/useOpenPaywall';
 import { usePaywall } from '@/hooks/usePaywall';
+import { useRoom } from '@/hooks/useRoom';
 import { useRestore } from '@/hooks/useStoreActions';
 
 /** Screen heights below which the picture, and then the benefits, would push the prices out of view. */
@@ -23,8 +23,7 @@ export default function PaywallRoute() {
   const reason = paywallReasonSchema.parse(useLocalSearchParams().reason);
   const paywall = usePaywall();
   const { restore, isRestoring } = useRestore();
-  const { height, fontScale } = useWindowDimensions();
-  const room = height / fontScale;
+  const room = useRoom().height;
 
   if (paywall.isShared) {
     return (

@@ -17,7 +17,7 @@ export default function ProcessingRoute() {
   const { progress, photoUri } = useProcessing();
 
   return (
-    <View className="flex-1 items-center bg-backdrop px-6" style={{ paddingBottom: bottom + 32 }}>
+    <View className="flex-1 items-center justify-end bg-backdrop px-6" style={{ paddingBottom: bottom + 32 }}>
       <StatusBar style="light" />
       {photoUri && (
         <Image
@@ -31,8 +31,8 @@ export default function ProcessingRoute() {
       {progress.status === 'failed' && <FailureSheet failure={progress.failure} onClose={goBack} />}
       {(progress.status === 'working' || progress.status === 'slow') && (
         <>
-          <View className="absolute inset-0 bg-scrim" />
-          <View className="flex-1 justify-center">
+          <View className="absolute inset-0 bg-scrim opacity-50" />
+          <View className="absolute inset-0 items-center justify-center">
             <View className="h-20 w-20 rounded-full bg-glass">
               <Spinner />
             </View>

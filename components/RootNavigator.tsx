@@ -2,9 +2,11 @@ import { Stack } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { useRoleKeys } from '@/hooks/useRoleKeys';
 import { useSettings } from '@/hooks/useSettings';
 import { useStrayClickGuard } from '@/hooks/useStrayClickGuard';
 import { useTheme } from '@/hooks/useTheme';
+import { FocusScope } from './ui/FocusScope';
 import { ThemeScope } from './ui/ThemeScope';
 import { ToastHost } from './ui/ToastHost';
 
@@ -13,6 +15,7 @@ export function RootNavigator() {
   const { loaded } = useSettings();
   const { scheme, colors } = useTheme();
   useStrayClickGuard();
+  useRoleKeys();
 
   useEffect(() => {
     if (loaded) void hideAsync();
@@ -22,7 +25,10 @@ export function RootNavigator() {
   return (
     <ThemeScope>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+      <Stack
+        screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+      />
       <ToastHost />
     </ThemeScope>
   );

@@ -2,7 +2,7 @@
 const OVER_PHOTO = {
   backdrop: '#0B0D12',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  glass: 'rgba(17, 24, 39, 0.8)',
+  glass: 'rgba(45, 54, 69, 0.85)',
   'on-photo': '#FFFFFF',
   'grey-on-photo': '#6B7280',
 };

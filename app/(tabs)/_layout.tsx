@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { BottomBar } from '@/components/tabs/BottomBar';
+import { FocusScope } from '@/components/ui/FocusScope';
 import { useTheme } from '@/hooks/useTheme';
 
 export default function TabsLayout() {
@@ -7,6 +8,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       backBehavior="none"
+      screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       tabBar={({ state, navigation }) => (
         <BottomBar current={state.routes[state.index]?.name} onSelect={(tab) => navigation.navigate(tab)} />

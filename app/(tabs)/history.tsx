@@ -20,6 +20,7 @@ export default function HistoryRoute() {
         <View className="px-4 pb-3">
           <TextField
             label={t('history.search')}
+            placeholder={t('history.searchExample')}
             value={typed ?? ''}
             onChangeText={setTyped}
             autoCorrect={false}

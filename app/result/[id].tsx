@@ -11,15 +11,18 @@ import { RenameAction } from '@/components/result/RenameAction';
 import { RerunCard } from '@/components/result/RerunCard';
 import { ScanUnavailable } from '@/components/result/ScanUnavailable';
 import { VegetarianCard } from '@/components/result/VegetarianCard';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { ShareAction } from '@/components/share/ShareAction';
 import { Entrance } from '@/components/ui/Entrance';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
+import { useScanDate } from '@/hooks/useScanDate';
 import { useForgetOnClose, useShownScan } from '@/hooks/useShownScan';
 
 export default function ResultRoute() {
   const { t } = useTranslation();
   const router = useRouter();
+  const dateOf = useScanDate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const shown = useShownScan(id);
   useForgetOnClose(id);
@@ -34,7 +37,8 @@ export default function ResultRoute() {
     <Screen
       leave="back"
       title={scan.name ?? t('result.title')}
-      subtitle={t('result.date', { date: new Date(scan.createdAt) })}
+      subtitle={dateOf(scan.createdAt)}
+      floating={<ScanButton label={t('result.scanAnother')} />}
       actions={
         <>
           <ShareAction scan={scan} photoUri={photoUri} />
@@ -46,7 +50,6 @@ export default function ResultRoute() {
       <Entrance>
         <RatingBanner reading={reading} />
       </Entrance>
-      <RerunCard scan={scan} />
       {!saved && (
         <NoticeCard
           icon="hard-drive"
@@ -62,6 +65,7 @@ export default function ResultRoute() {
           <PhotoCard scan={scan} uri={photoUri} onOpenItem={openItem} />
         </Entrance>
       )}
+      <RerunCard scan={scan} />
       <VegetarianCard reading={reading} />
       <NoteCards notes={reading.notes} />
       <IngredientGroups scan={scan} onOpenItem={openItem} />

@@ -3,6 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/context/ToastProvider';
 import { useDeleteScan } from '@/hooks/useDeleteScan';
+import { useRoom } from '@/hooks/useRoom';
+import { useScanDate } from '@/hooks/useScanDate';
 import type { useVisibleScans } from '@/hooks/useVisibleScans';
 import type { ScanSummary } from '@/services/storage/types';
 import { HiddenScansRow } from '../premium/HiddenScansRow';
@@ -22,11 +24,15 @@ export function HistoryList({ scans, searching }: Props) {
   const showToast = useShowToast();
   // The callbacks of `mutate` would tell only of the last of several quick deletions.
   const { mutateAsync: deleteScan } = useDeleteScan();
+  const dateOf = useScanDate();
+  const { isCramped } = useRoom();
   // While this stays the same, typing in the search field redraws no row.
   const renderRow = useCallback(
     ({ item }: { item: ScanSummary }) => (
       <HistoryRow
         scan={item}
+        date={dateOf(item.createdAt)}
+        withThumbnail={!isCramped}
         onDelete={() =>
           deleteScan(item).then(
             () => showToast({ kind: 'success', message: t('history.deleted') }),
@@ -35,7 +41,7 @@ export function HistoryList({ scans, searching }: Props) {
         }
       />
     ),
-    [deleteScan, showToast, t],
+    [dateOf, isCramped, deleteScan, showToast, t],
   );
 
   return (

@@ -13,16 +13,21 @@ import { Text } from '../ui/Text';
 import { SwipeAction } from './SwipeAction';
 import { Thumbnail } from './Thumbnail';
 
+interface Props {
+  scan: ScanSummary;
+  date: string;
+  withThumbnail: boolean;
+  onDelete: () => void;
+}
+
 /** A swipe uncovers Delete. The bin does the same for those who cannot swipe, and asks first. */
-export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => void }) {
+export function HistoryRow({ scan, date, withThumbnail, onDelete }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const [askedId, setAskedId] = useState<string | null>(null);
   const [swipeKey, setSwipeKey] = useState(0);
   // A browser ends a drag with a click, which must not open the scan.
   const swiped = useRef(false);
-  // Without `formatParams`, i18next builds and keeps a formatter for each date.
-  const date = t('result.date', { date: new Date(scan.createdAt), formatParams: { date: {} } });
   const name = scan.name ?? date;
 
   // The list hands this row to other scans as it scrolls, and none may arrive with Delete uncovered.
@@ -48,9 +53,9 @@ export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: ()
           <Pressable
             role="button"
             onPress={open}
-            className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+            className="flex-1 flex-row items-center gap-3 rounded-2xl py-3 pl-3 active:opacity-60"
           >
-            <Thumbnail photo={scan.photoUri} />
+            {withThumbnail && <Thumbnail photo={scan.photoUri} />}
             <View className="flex-1 gap-1">
               <Text variant="strong" numberOfLines={2}>
                 {name}
@@ -64,6 +69,7 @@ export function HistoryRow({ scan, onDelete }: { scan: ScanSummary; onDelete: ()
             </View>
           </Pressable>
           <IconButton
+            variant="quiet"
             icon="trash-2"
             label={t('history.deleteNamed', { name })}
             onPress={() => setAskedId(scan.id)}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Ingredient } from '@/dictionary/types';
+import { useTheme } from '@/hooks/useTheme';
 import type { LabelItem } from '@/label/types';
-import { capitalised, reasonText } from '../result/wording';
-import { StatusChip } from '../ui/StatusChip';
+import { capitalised, isGuess, reasonText } from '../result/wording';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { STATUS_LOOK } from '../ui/statusLook';
 import { Text } from '../ui/Text';
 
@@ -16,19 +18,26 @@ interface Props {
 /** The colour that the item has on this label, which its wording can make differ from its entry's. */
 export function ItemVerdict({ item, printed, ingredient }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { status, reasons } = item;
+  const { icon, tint } = STATUS_LOOK[status];
   return (
-    <View className="gap-2">
-      <Text role="heading" variant="title">
-        {ingredient && status !== 'unknown' ? capitalised(ingredient.name) : printed}
+    <Card className="gap-1.5 p-4" style={{ backgroundColor: colors[`${tint}-soft`] }}>
+      <Text role="heading" aria-level={2} variant="title">
+        {ingredient && status !== 'unknown' && !isGuess(item) ? capitalised(ingredient.name) : printed}
       </Text>
-      <StatusChip {...STATUS_LOOK[status]} label={t(`common.status.${status}`)} />
-      <Text color="muted">
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} color={`${tint}-ink`} />
+        <Text variant="heading" color={`${tint}-ink`} className="shrink">
+          {t(`common.status.${status}`)}
+        </Text>
+      </View>
+      <Text>
         {[
           ...reasons.map((reason) => `${reasonText(t, reason, item)}.`),
-          t(`ingredient.meaning.${status}`),
+          t(`ingredient.meaning.${status === 'orange' && isGuess(item) ? 'guess' : status}`),
         ].join(' ')}
       </Text>
-    </View>
+    </Card>
   );
 }

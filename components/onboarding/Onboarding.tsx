@@ -5,12 +5,14 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
-import { STATUS_LOOK } from '../ui/statusLook';
+import { RATING_LOOK, STATUS_LOOK } from '../ui/statusLook';
 import { Text } from '../ui/Text';
 import { Pager } from './Pager';
 import { Panel } from './Panel';
+import { SampleLabel } from './SampleLabel';
 
 const STATUSES = ['green', 'orange', 'red', 'unknown'] as const;
+const RATINGS = ['not_vegan', 'possibly', 'vegan', 'unknown'] as const;
 
 export function Onboarding({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
@@ -20,16 +22,26 @@ export function Onboarding({ onDone }: { onDone: () => void }) {
     message: t(`onboarding.${panel}.message`),
   });
   const panels = [
-    <Panel key="photo" icon="camera" {...wording('photo')} />,
-    <Panel key="colours" icon="maximize" {...wording('colours')}>
+    <Panel key="photo" picture={<SampleLabel />} {...wording('photo')} />,
+    <Panel key="colours" picture={<SampleLabel marked />} {...wording('colours')}>
       <RowGroup>
         {STATUSES.map((status) => (
           <ListRow key={status} {...STATUS_LOOK[status]} label={t(`onboarding.colours.${status}`)} />
         ))}
       </RowGroup>
     </Panel>,
-    <Panel key="rating" icon="award" {...wording('rating')}>
-      <Text variant="noteStrong" className="text-center">
+    <Panel key="rating" {...wording('rating')}>
+      <RowGroup>
+        {RATINGS.map((rating) => (
+          <ListRow
+            key={rating}
+            {...RATING_LOOK[rating]}
+            label={t(`common.rating.${rating}`)}
+            note={t(`onboarding.rating.${rating}`)}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="note" color="muted" className="text-center">
         {t('onboarding.rating.camera')}
       </Text>
     </Panel>,
@@ -53,7 +65,7 @@ export function Onboarding({ onDone }: { onDone: () => void }) {
         accessible
         role="img"
         aria-label={t('onboarding.step', { step: page + 1, steps: panels.length })}
-        className="flex-row justify-center gap-2 py-5"
+        className="flex-row justify-center gap-2 py-3"
       >
         {panels.map(({ key }, index) => (
           <View

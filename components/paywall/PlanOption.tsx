@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/hooks/useRoom';
 import { pricePerMonth } from '@/services/subscription/pricing';
 import type { Plan } from '@/services/subscription/types';
 
@@ -16,6 +17,7 @@ interface Props {
 /** The amount billed is the largest figure, as both stores require. */
 export function PlanOption({ plan, tag, selected, disabled, onPress }: Props) {
   const { t } = useTranslation();
+  const { isCramped } = useRoom();
   const { id, price, freeTrial } = plan;
   const name = t(`premium.plan.${id}`);
   const per = t(`paywall.per.${id}`);
@@ -31,33 +33,33 @@ export function PlanOption({ plan, tag, selected, disabled, onPress }: Props) {
       onPress={onPress}
       className={`min-h-[72px] flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2.5 active:opacity-70 ${selected ? 'border-action' : 'border-line'}`}
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-action bg-action' : disabled ? 'border-line' : 'border-muted'}`}
-      >
-        {selected && <Icon name="check" size={14} color="on-action" />}
+      <View className={disabled && !selected ? 'opacity-30' : ''}>
+        <CheckMark round checked={selected} />
       </View>
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong">{name}</Text>
-          {tag ? (
-            <View className="rounded-full bg-accent-soft px-2 py-0.5">
-              <Text variant="noteStrong" color="accent-ink">
-                {tag}
-              </Text>
-            </View>
-          ) : null}
+      <View className={`flex-1 ${isCramped ? '' : 'flex-row items-center gap-3'}`}>
+        <View className="shrink grow">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong">{name}</Text>
+            {tag ? (
+              <View className="rounded-full bg-accent-soft px-2 py-0.5">
+                <Text variant="noteStrong" color="accent-ink">
+                  {tag}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          <Text variant="note" color="muted">
+            {note}
+          </Text>
         </View>
-        <Text variant="note" color="muted">
-          {note}
-        </Text>
-      </View>
-      <View className="max-w-[50%] items-end">
-        <Text variant="heading" className="text-right">
-          {price}
-        </Text>
-        <Text variant="note" color="muted">
-          {per}
-        </Text>
+        <View className={isCramped ? 'flex-row flex-wrap items-baseline gap-x-2' : 'max-w-[50%] items-end'}>
+          <Text variant="heading" className="text-right">
+            {price}
+          </Text>
+          <Text variant="note" color="muted">
+            {per}
+          </Text>
+        </View>
       </View>
     </Pressable>
   );

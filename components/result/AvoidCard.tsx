@@ -15,10 +15,11 @@ export function AvoidCard({ scan }: { scan: Scan }) {
   if (lines.length === 0) return null;
   return (
     <NoticeCard
-      icon="alert-triangle"
+      icon="slash"
       tint="red"
       title={t('diet.warning.title')}
-      message={[...lines, t('diet.warning.caution')].join('\n')}
+      warning={lines.join('\n')}
+      message={t('diet.warning.caution')}
     />
   );
 }

@@ -12,8 +12,8 @@ export function IngredientRow({ scan, item, onPress }: { scan: Scan; item: Label
   const { icon, tint } = STATUS_LOOK[item.status];
   const name = printedName(scan, item);
   const notes = [
-    englishName(name, item) ?? [],
     item.reasons.map((reason) => reasonText(t, reason, item)),
+    englishName(name, item) ?? [],
   ].flat();
   return (
     <Pressable

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { judgeVegetarian } from '@/label/diet';
-import { STATUSES, type Reading } from '@/label/types';
+import type { Reading } from '@/label/types';
 import { NoticeCard } from '../ui/NoticeCard';
-import { namesWithStatus } from './wording';
+import { isGuess, namesWithStatus, shortList } from './wording';
 
 const LOOKS = {
   yes: { icon: 'check', tint: 'green' },
@@ -15,12 +15,11 @@ export function VegetarianCard({ reading }: { reading: Reading }) {
   const verdict = judgeVegetarian(reading);
   if (!verdict) return null;
   const { answer, causes } = verdict;
-  const names = STATUSES.flatMap((status) => namesWithStatus({ ...reading, items: causes }, status)).join(
-    ', ',
-  );
+  const items = causes.filter((item) => item.status === 'red' || !isGuess(item));
+  const names = shortList(t, [...namesWithStatus({ items }, 'red'), ...namesWithStatus({ items }, 'orange')]);
   const message =
     answer === 'unsure' && !names
-      ? t('diet.vegetarian.incomplete')
+      ? t(causes.length > 0 ? 'diet.vegetarian.unread' : 'diet.vegetarian.incomplete')
       : t(`diet.vegetarian.${answer}.message`, { names });
   return <NoticeCard {...LOOKS[answer]} title={t(`diet.vegetarian.${answer}.title`)} message={message} />;
 }

@@ -6,10 +6,20 @@ import { correctedText } from '@/services/scanning/corrections';
 import type { Scan } from '@/services/storage/types';
 
 const MOST_CAUSES_NAMED = 4;
+const LONGEST_QUOTE = 30;
 
 export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 export const quote = ({ text }: LabelNote) => text.replace(/[\s.,;:]+$/, '');
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const isGuess = ({ reasons }: LabelItem) => reasons.some(({ kind }) => kind === 'might_be');
+
+function quoted(t: TFunction, { rawText }: LabelItem): string {
+  const text = oneLine(rawText).toLowerCase();
+  return t('result.quoted', {
+    text: text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text,
+  });
+}
 
 /** `Whey` becomes `whey` in a list of names, while `E120` stays. A remark after a comma would read as another name. */
 const inSentence = (name: string) =>
@@ -21,17 +31,19 @@ export function namesOf(ids: string[]): string[] {
 }
 
 /** What the items of one colour are called, each once. */
-export function namesWithStatus({ items }: Reading, status: Status): string[] {
+export function namesWithStatus({ items }: Pick<Reading, 'items'>, status: Status): string[] {
   const names = items
     .filter((item) => item.status === status)
     .map(({ ingredientId, rawText }) => namesOf(ingredientId ? [ingredientId] : [])[0] ?? oneLine(rawText));
   return [...new Set(names)];
 }
 
-/** The item as printed, or as the user corrected it. Print in capitals is calmed, E-numbers aside. */
+/** The item as printed, or as the user corrected it. Print in capitals is calmed, additive numbers aside. */
 export function printedName(scan: Scan, item: LabelItem): string {
   const text = correctedText(scan, item);
-  const calm = /\p{Ll}/u.test(text) ? text : text.replace(/\p{Lu}{2,}/gu, (word) => word.toLowerCase());
+  const calm = /\p{Ll}/u.test(text)
+    ? text
+    : text.replace(/\p{Lu}{2,}/gu, (word) => (word === 'INS' ? word : word.toLowerCase()));
   return capitalised(calm);
 }
 
@@ -54,15 +66,31 @@ export function reasonText(t: TFunction, reason: Reason, item: LabelItem): strin
   return t(`result.reason.${reason.kind}`, { word, source, printed: oneLine(item.rawText) });
 }
 
+/** "And 1 more" would take as much room as the name. */
+export function shortList(t: TFunction, names: string[]): string {
+  const more = names.length - MOST_CAUSES_NAMED;
+  if (more <= 1) return names.join(', ');
+  return t('result.cause.andMore', { names: names.slice(0, MOST_CAUSES_NAMED).join(', '), more });
+}
+
+/** Under Vegan the words are quoted, since they are all that is left to check on the pack. */
+export function unrecognisedText(t: TFunction, { rating, counts, items }: Reading): string {
+  const total = t('result.unrecognised', { count: counts.unknown });
+  if (rating !== 'vegan') return total;
+  const words = items.filter(({ status }) => status === 'unknown').map((item) => quoted(t, item));
+  return t('result.unrecognisedWords', { total, words: shortList(t, words) });
+}
+
 /** Why the product has its rating, in one line. */
 export function causeText(t: TFunction, reading: Reading): string {
   const { rating, counts, incomplete } = reading;
   if (rating === 'vegan') return t(counts.unknown > 0 ? 'result.cause.mostlyPlant' : 'result.cause.allPlant');
   if (rating === 'unknown') return t(incomplete ? 'result.cause.incomplete' : 'result.cause.unread');
+  if (rating === 'not_vegan')
+    return t('result.cause.not_vegan', { names: shortList(t, namesWithStatus(reading, 'red')) });
 
-  const names = namesWithStatus(reading, rating === 'not_vegan' ? 'red' : 'orange');
-  // "And 1 more" would take as much room as the name.
-  const more = names.length - MOST_CAUSES_NAMED;
-  const shortened = t('result.cause.andMore', { names: names.slice(0, MOST_CAUSES_NAMED).join(', '), more });
-  return t(`result.cause.${rating}`, { names: more > 1 ? shortened : names.join(', ') });
+  // A word that only resembles an animal's name is not something that is made both ways.
+  const read = namesWithStatus({ items: reading.items.filter((item) => !isGuess(item)) }, 'orange');
+  if (read.length > 0) return t('result.cause.possibly', { names: shortList(t, read) });
+  return t('result.cause.guessed', { names: shortList(t, namesWithStatus(reading, 'orange')) });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScansLeft } from '@/hooks/useScansLeft';
 import type { PhotoSource } from '@/services/photos/types';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -29,6 +30,7 @@ export function Viewfinder({ live, onShoot, onPick, onError }: Props) {
   const [opened, setOpened] = useState<{ hasTorch: boolean } | null>(null);
   const [torch, setTorch] = useState(false);
   const { zoom, pinch } = usePinchZoom();
+  const scansLeft = useScansLeft();
   const guide = guideIn(screen, insets);
 
   if (!live && opened) setOpened(null);
@@ -49,10 +51,10 @@ export function Viewfinder({ live, onShoot, onPick, onError }: Props) {
         </View>
       </GestureDetector>
 
-      <View className="absolute inset-x-0 items-center gap-6 px-6" style={{ bottom: insets.bottom + 32 }}>
-        <View className="rounded-3xl bg-glass px-5 py-2.5">
-          <Text variant="noteStrong" color="on-photo" className="text-center" maxFontSizeMultiplier={1.5}>
-            {t('scan.hint')}
+      <View className="absolute inset-x-0 items-center gap-6 px-4" style={{ bottom: insets.bottom + 32 }}>
+        <View className="rounded-3xl bg-glass px-4 py-2.5">
+          <Text variant="noteStrong" color="on-photo" className="text-center" maxFontSizeMultiplier={1.15}>
+            {t(scansLeft === 0 ? 'scan.limitReached' : 'scan.hint')}
           </Text>
         </View>
         <View className="w-full max-w-xs flex-row items-center justify-between">

@@ -1,31 +1,26 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { useTheme } from '@/hooks/useTheme';
+import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function ScanningSection() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { colors } = useTheme();
   const { keepPhotos, avoidedIds, avoidedKinds } = useSettings().settings;
   const update = useUpdateSettings();
   const avoided = avoidedIds.length + avoidedKinds.length;
-  const label = t('settings.keepPhotos.label');
-  const toggle = () => update.mutate({ keepPhotos: !keepPhotos });
-  const control = (
-    <Switch
-      aria-label={label}
-      value={keepPhotos}
-      onValueChange={toggle}
-      trackColor={{ true: colors.accent, false: colors.grey }}
-    />
-  );
   return (
     <Section title={t('settings.scanning')}>
-      <ListRow icon="image" label={label} note={t('settings.keepPhotos.note')} trailing={control} />
+      <ChoiceRow
+        role="switch"
+        icon="image"
+        label={t('settings.keepPhotos.label')}
+        note={t('settings.keepPhotos.note')}
+        checked={keepPhotos}
+        onPress={() => update.mutate({ keepPhotos: !keepPhotos })}
+      />
       <ListRow
         icon="slash"
         tint="orange"

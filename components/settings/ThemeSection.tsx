@@ -9,7 +9,7 @@ export function ThemeSection() {
   const { settings } = useSettings();
   const update = useUpdateSettings();
   return (
-    <Section title={t('settings.theme.title')}>
+    <Section role="radiogroup" title={t('settings.theme.title')}>
       {THEME_CHOICES.map((theme) => (
         <ChoiceRow
           key={theme}

@@ -9,6 +9,7 @@ import { RatingBanner } from '../result/RatingBanner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { TextGrowth } from '../ui/TextGrowth';
 import { SharePhoto } from './SharePhoto';
 import { summaryText } from './summary';
 
@@ -38,17 +39,8 @@ export function ShareSheet({ scan, photoUri, onClose }: Props) {
     if (image.current && !isPending) mutate({ view: image.current, text });
   }
 
-  return (
-    <BottomSheet title={t('actions.share.title')} onClose={onClose}>
-      <View className="mb-2 overflow-hidden rounded-2xl">
-        <View ref={image} collapsable={false} testID="share-image" className="gap-3 bg-page p-3">
-          <RatingBanner reading={scan.reading} />
-          {photoUri && <SharePhoto scan={scan} uri={photoUri} />}
-          <Text variant="note" className="px-1">
-            {summary}
-          </Text>
-        </View>
-      </View>
+  const buttons = (
+    <>
       {isError && (
         <Text role="alert" variant="note" color="red-ink">
           {t('actions.share.failed')}
@@ -62,6 +54,24 @@ export function ShareSheet({ scan, photoUri, onClose }: Props) {
         onPress={() => share(null)}
       />
       <Button variant="quiet" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <BottomSheet title={t('actions.share.title')} onClose={onClose} footer={buttons}>
+      <View className="-mx-4 -mt-3 overflow-hidden rounded-3xl">
+        <View ref={image} collapsable={false} testID="share-image" className="gap-3 bg-page p-3">
+          <TextGrowth value={1}>
+            <RatingBanner reading={scan.reading} />
+            {photoUri && <SharePhoto scan={scan} uri={photoUri} />}
+            <View className="gap-1 px-1">
+              <Text variant="note">{summary}</Text>
+              <Text variant="label" color="accent-ink">
+                {t('actions.share.credit')}
+              </Text>
+            </View>
+          </TextGrowth>
+        </View>
+      </View>
     </BottomSheet>
   );
 }

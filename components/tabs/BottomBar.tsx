@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../ui/IconButton';
+import { ScanButton } from '../scan/ScanButton';
+import { BAR_GROWTH, TextGrowth } from '../ui/TextGrowth';
 import { TabButton } from './TabButton';
 
 interface Props {
@@ -12,34 +12,29 @@ interface Props {
 
 export function BottomBar({ current, onSelect }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { bottom } = useSafeAreaInsets();
   return (
     // The strip above the bar holds the raised button, so that it never covers a screen's content.
     <View role="navigation" className="bg-page pt-4">
       <View className="rounded-t-3xl border border-b-0 border-line bg-card" style={{ paddingBottom: bottom }}>
         <View className="min-h-[70px] w-full max-w-2xl flex-row self-center px-4">
-          <TabButton
-            icon="clock"
-            label={t('scan.history')}
-            selected={current === 'history'}
-            onPress={() => onSelect('history')}
-          />
-          <View className="-mt-4 self-start rounded-full bg-card p-1">
-            <IconButton
-              large
-              variant="primary"
-              icon="camera"
-              label={t('common.scan')}
-              onPress={() => router.dismissTo('/')}
+          <TextGrowth value={BAR_GROWTH}>
+            <TabButton
+              icon="clock"
+              label={t('scan.history')}
+              selected={current === 'history'}
+              onPress={() => onSelect('history')}
             />
-          </View>
-          <TabButton
-            icon="settings"
-            label={t('scan.settings')}
-            selected={current === 'settings'}
-            onPress={() => onSelect('settings')}
-          />
+            <View className="-mt-4 self-start rounded-full bg-card p-1">
+              <ScanButton label={t('common.scan')} />
+            </View>
+            <TabButton
+              icon="settings"
+              label={t('scan.settings')}
+              selected={current === 'settings'}
+              onPress={() => onSelect('settings')}
+            />
+          </TextGrowth>
         </View>
       </View>
     </View>

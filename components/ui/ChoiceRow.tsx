@@ -1,32 +1,35 @@
-import { Pressable, View } from 'react-native';
-import { Icon } from './Icon';
+import { Pressable } from 'react-native';
+import { CheckMark } from './CheckMark';
+import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { SwitchMark } from './SwitchMark';
 
 interface Props {
-  role: 'radio' | 'checkbox';
+  role: 'radio' | 'checkbox' | 'switch';
   label: string;
   note?: string;
+  icon?: IconName;
   checked: boolean;
   onPress: () => void;
 }
 
-export function ChoiceRow({ role, label, note, checked, onPress }: Props) {
-  const shape = role === 'radio' ? 'rounded-full' : 'rounded-md';
-  const fill = checked ? 'border-action bg-action' : 'border-muted';
-  const mark = (
-    <View className={`h-6 w-6 items-center justify-center border-2 ${shape} ${fill}`}>
-      {checked && <Icon name="check" size={14} color="on-action" />}
-    </View>
-  );
+export function ChoiceRow({ role, checked, onPress, ...row }: Props) {
+  const mark =
+    role === 'switch' ? (
+      <SwitchMark checked={checked} />
+    ) : (
+      <CheckMark checked={checked} round={role === 'radio'} />
+    );
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={row.label}
+      accessibilityHint={row.note}
       aria-checked={checked}
       onPress={onPress}
       className="active:bg-sunken"
     >
-      <ListRow label={label} note={note} trailing={mark} />
+      <ListRow {...row} trailing={mark} />
     </Pressable>
   );
 }

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
   plain: { ground: 'bg-transparent', color: 'ink' },
+  quiet: { ground: 'bg-transparent', color: 'muted' },
   primary: { ground: 'bg-action', color: 'on-action' },
   overPhoto: { ground: 'bg-glass', color: 'on-photo' },
 } satisfies Record<string, { ground: string; color: ColorToken }>;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Tint } from '@/config/theme';
+import { useRoom } from '@/hooks/useRoom';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -12,6 +13,7 @@ interface Props {
 
 export function IconTile({ icon, tint = 'accent', large = false }: Props) {
   const { colors } = useTheme();
+  if (useRoom().isCramped && !large) return null;
   return (
     <View
       className={`items-center justify-center ${large ? 'h-16 w-16 rounded-full' : 'h-10 w-10 rounded-xl'}`}

@@ -14,7 +14,8 @@ export interface MessageProps {
 /** A round icon, a title and a line of explanation, centred. */
 export function Message({ title, message, icon, tint }: MessageProps) {
   return (
-    <View className="items-center gap-2 pb-3">
+    // A dialog opens with the focus here, rather than on a button that may delete something.
+    <View tabIndex={-1} className="items-center gap-2 pb-3">
       {icon && <IconTile icon={icon} tint={tint} large />}
       <Text role="heading" aria-level={2} variant="heading" className={`text-center ${icon ? 'pt-2' : ''}`}>
         {title}

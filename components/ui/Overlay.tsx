@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { Entrance } from './Entrance';
+import { Scrim } from './Scrim';
 import { TapShield } from './TapShield';
 import { ThemeScope } from './ThemeScope';
 
@@ -14,6 +16,7 @@ interface Props extends PropsWithChildren {
 /** Dims the screen behind a sheet or a dialog. Escape, Android's Back and a tap outside close it. */
 export function Overlay({ label, position, onClose, children }: Props) {
   const { top } = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -28,13 +31,7 @@ export function Overlay({ label, position, onClose, children }: Props) {
             className={`flex-1 ${position === 'center' ? 'justify-center' : 'justify-end'}`}
             style={{ paddingTop: top + 16 }}
           >
-            <Pressable
-              testID="scrim"
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="absolute inset-0 bg-scrim"
-            />
+            <Scrim onPress={onClose} />
             <View className="w-full max-w-lg shrink self-center">
               <Entrance>{children}</Entrance>
             </View>

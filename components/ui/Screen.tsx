@@ -2,29 +2,36 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { BAR_GROWTH, TextGrowth } from './TextGrowth';
 
 const COLUMN = 'w-full max-w-2xl self-center';
 const GUTTER = 16;
+const FLOATING_BUTTON = 56;
 
 interface Props extends PropsWithChildren<ScreenHeaderProps> {
   /** False when the content scrolls by itself, as a long list does. It then gets no gutters. */
   scroll?: boolean;
   /** Stays at the bottom, clear of the home bar. */
   footer?: ReactNode;
+  /** A round button over the content's bottom corner. The content scrolls clear of it. */
+  floating?: ReactNode;
 }
 
-export function Screen({ scroll = true, footer, children, ...header }: Props) {
+export function Screen({ scroll = true, footer, floating, children, ...header }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = bottom + 2 * GUTTER + (floating ? FLOATING_BUTTON : 0);
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
       <View className={COLUMN}>
-        <ScreenHeader {...header} />
+        <TextGrowth value={BAR_GROWTH}>
+          <ScreenHeader {...header} />
+        </TextGrowth>
       </View>
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow" tabIndex={0}>
           <View
             className={`${COLUMN} grow gap-4 px-4 pt-1`}
-            style={{ paddingBottom: footer ? GUTTER : bottom + 2 * GUTTER }}
+            style={{ paddingBottom: footer ? GUTTER : clearance }}
           >
             {children}
           </View>
@@ -32,9 +39,19 @@ export function Screen({ scroll = true, footer, children, ...header }: Props) {
       ) : (
         <View className={`${COLUMN} flex-1`}>{children}</View>
       )}
+      {floating ? (
+        <View
+          className="absolute rounded-full bg-page p-1"
+          style={{ right: right + 12, bottom: bottom + 12 }}
+        >
+          {floating}
+        </View>
+      ) : null}
       {footer ? (
         <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-          <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
+          <View className={`${COLUMN} gap-2 px-4 py-3`}>
+            <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
+          </View>
         </View>
       ) : null}
     </View>

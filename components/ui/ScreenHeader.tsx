@@ -20,16 +20,16 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <View className={`flex-row items-center gap-1 ${leave ? 'min-h-[60px] px-2 py-2' : 'px-4 pb-4 pt-6'}`}>
+    <View className={`flex-row items-center ${leave ? 'min-h-[60px] px-2 py-2' : 'px-4 pb-4 pt-6'}`}>
       {leave && <IconButton icon={LEAVE_ICONS[leave]} label={t(`common.${leave}`)} onPress={goBack} />}
-      <View className="flex-1">
+      <View className={`flex-1 ${leave ? 'px-1' : ''}`}>
         {title ? (
-          <Text role="heading" variant={leave ? 'strong' : 'title'} numberOfLines={leave ? 1 : undefined}>
+          <Text role="heading" variant={leave ? 'strong' : 'title'} numberOfLines={2}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant={leave ? 'note' : 'body'} color="muted">
+          <Text variant={leave ? 'note' : 'body'} color="muted" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

@@ -4,9 +4,13 @@ import { RowGroup } from './RowGroup';
 import { SectionLabel } from './SectionLabel';
 
 /** A labelled card of rows. */
-export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
+export function Section({
+  title,
+  role,
+  children,
+}: PropsWithChildren<{ title: string; role?: 'radiogroup' }>) {
   return (
-    <View>
+    <View role={role} aria-label={role && title}>
       <SectionLabel>{title}</SectionLabel>
       <RowGroup>{children}</RowGroup>
     </View>

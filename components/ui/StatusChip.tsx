@@ -8,7 +8,7 @@ export function StatusChip({ tint, icon, label }: Look & { label: string }) {
   const { colors } = useTheme();
   return (
     <View
-      className="flex-row items-center gap-1.5 self-start rounded-full px-2.5 py-1"
+      className="flex-row items-center gap-1.5 self-start max-w-full rounded-2xl px-2.5 py-1"
       style={{ backgroundColor: colors[`${tint}-soft`] }}
     >
       <Icon name={icon} size={14} color={`${tint}-ink`} />

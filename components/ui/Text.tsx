@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { ColorToken } from '@/config/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { TextGrowth } from './TextGrowth';
 
 const VARIANTS = {
   title: 'text-3xl font-bold tracking-tight',
@@ -12,6 +14,9 @@ const VARIANTS = {
   label: 'text-xs font-bold uppercase tracking-wider',
 };
 
+/** Large type grows less, as the system's own does, so that its words still fit on a line. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { title: 1.35, heading: 1.7 };
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorToken;
@@ -19,10 +24,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'ink', className = '', style, ...props }: Props) {
   const { colors } = useTheme();
+  const growth = Math.min(use(TextGrowth), MOST_GROWTH[variant] ?? Infinity);
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
+      maxFontSizeMultiplier={Number.isFinite(growth) ? growth : undefined}
       {...props}
     />
   );

@@ -22,7 +22,7 @@ export function TextField({ label, error, ...input }: Props) {
         placeholderTextColor={colors.muted}
         maxLength={MOST_CHARACTERS}
         keyboardAppearance={scheme}
-        className={`min-h-[52px] rounded-2xl border bg-page px-4 text-[16px] text-ink ${error ? 'border-red-ink' : 'border-grey'}`}
+        className={`min-h-[52px] rounded-2xl border bg-card px-4 text-[16px] text-ink ${error ? 'border-red-ink' : 'border-grey'}`}
         {...input}
       />
       {error ? (

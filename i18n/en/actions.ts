@@ -27,6 +27,7 @@ export const actions = {
     rating: 'Rating: {{rating}}.',
     red: 'Red: {{names}}.',
     orange: 'Orange: {{names}}.',
+    credit: 'Checked with Vegan Scanner',
     downloaded: 'Image downloaded',
     copied: 'Image downloaded and summary copied',
     failed: "Couldn't share this scan. Try again.",

@@ -25,7 +25,11 @@ export const diet = {
       message: 'None of the ingredients read is meat, fish or a product of slaughter.',
     },
     no: { title: 'Not vegetarian', message: 'Contains {{names}}.' },
-    unsure: { title: 'Not sure if vegetarian', message: "The label doesn't settle it for {{names}}." },
+    unsure: {
+      title: 'Not sure if vegetarian',
+      message: "The label doesn't say how these were made: {{names}}.",
+    },
+    unread: 'Some words on the label could not be read.',
     incomplete: 'Part of the list may be missing from the photo.',
   },
 } as const;

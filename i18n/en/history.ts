@@ -1,5 +1,6 @@
 export const history = {
   search: 'Search by name',
+  searchExample: 'Oat biscuits',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}',
   deleted: 'Scan deleted',

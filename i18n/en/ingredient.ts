@@ -1,10 +1,11 @@
 export const ingredient = {
+  title: 'Ingredient',
   meaning: {
-    red: 'Marked red: it comes from an animal.',
-    orange: "Marked orange: it can come from plants or animals, and the label doesn't settle which.",
-    green: 'Marked green: nothing in it points to an animal.',
-    unknown:
-      "Marked grey: this was not recognised, so it doesn't count as vegan. If it was misread, correct it below.",
+    red: 'It comes from an animal.',
+    orange: "It can come from plants or animals, and the label doesn't settle which.",
+    guess: 'The print was unclear. Check the pack, and correct the word below.',
+    green: 'Nothing in it points to an animal.',
+    unknown: "This was not recognised, so it doesn't count as vegan. If it was misread, correct it below.",
   },
   about: 'About {{name}}',
   origin: { label: 'Origin', plant: 'Plant or mineral', animal: 'Animal', either: 'Plant or animal' },

@@ -2,6 +2,15 @@ export const onboarding = {
   next: 'Next',
   finish: 'Continue',
   step: 'Step {{step}} of {{steps}}',
+  sample: {
+    heading: 'Ingredients',
+    oats: 'oats,',
+    sugar: 'sugar,',
+    whey: 'whey,',
+    cocoa: 'cocoa,',
+    lecithin: 'lecithin,',
+    salt: 'salt',
+  },
   photo: {
     title: 'Photograph the ingredients',
     message:
@@ -17,8 +26,11 @@ export const onboarding = {
   },
   rating: {
     title: 'Get one rating',
-    message:
-      'One red ingredient means Not vegan. Otherwise, an orange one means Possibly vegan. If too little is recognised, the rating is Unknown.',
+    message: 'The colours decide it for the whole product.',
+    not_vegan: 'At least one red ingredient',
+    possibly: 'No red, but an orange one',
+    vegan: 'Green, with few or no grey words',
+    unknown: 'Too little could be read',
     camera: 'Next, the app asks to use your camera.',
   },
 } as const;

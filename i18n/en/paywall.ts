@@ -15,7 +15,7 @@ export const paywall = {
     },
     general: {
       title: 'Check every label',
-      message: 'Scan as much as you like on every shop, and keep all of your results.',
+      message: 'Scan a whole basket in one go, and look back at every result.',
     },
     change: {
       title: 'Change your plan',
@@ -27,9 +27,9 @@ export const paywall = {
     message: 'Your family shares it with you, so there is nothing to buy.',
   },
   benefit: {
-    scans: { title: 'Unlimited scans', note: 'Free: {{scans}} a day' },
-    history: { title: 'Your whole history', note: 'Free: the {{history}} newest scans' },
-    description: { title: 'Full ingredient descriptions', note: 'Free: the first sentence' },
+    scans: { title: 'Unlimited scans', note: 'Instead of {{scans}} a day' },
+    history: { title: 'Your whole history', note: 'Instead of the {{history}} newest scans' },
+    description: { title: 'Full ingredient descriptions', note: 'Instead of the first sentence' },
     family: { title: 'Covers your family', note: 'With Family Sharing, at no extra cost' },
   },
   plans: 'Plans',

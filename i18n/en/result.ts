@@ -1,9 +1,14 @@
 export const result = {
   title: 'Scan result',
-  date: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
+  date: {
+    today: 'Today, {{date, datetime(timeStyle: short)}}',
+    thisYear: '{{date, datetime(month: short; day: numeric; hour: numeric; minute: numeric)}}',
+    earlier: '{{date, datetime(dateStyle: medium)}}',
+  },
   cause: {
     not_vegan: 'Contains {{names}}',
     possibly: 'Can be plant or animal: {{names}}',
+    guessed: 'An unclear word might be {{names}}',
     andMore: '{{names}} and {{more}} more',
     allPlant: 'Every ingredient is plant or mineral',
     mostlyPlant: 'No animal ingredient found',
@@ -12,11 +17,13 @@ export const result = {
   },
   unrecognised_one: '{{count}} word not recognised',
   unrecognised_other: '{{count}} words not recognised',
+  unrecognisedWords: '{{total}}: {{words}}',
+  quoted: '“{{text}}”',
   spokenCounts: '{{red}} animal, {{orange}} either, {{green}} plant',
   legend: { red: 'Animal', orange: 'Either', green: 'Plant', unknown: 'Unrecognised' },
   photo: {
     label: 'Your photo, with a rectangle around each ingredient listed below',
-    hint: 'Tap a box, or pinch to zoom',
+    hint: 'Tap a box. Pinch or double-tap to zoom.',
     showWhole: 'Show the whole photo',
     showList: 'Frame the list',
   },
@@ -55,6 +62,7 @@ export const result = {
     line_break: 'Read across a line break: “{{word}}” alone is not vegan',
     corrected: 'You corrected “{{printed}}”',
   },
+  scanAnother: 'Scan another label',
   correctHint: 'Check these on the pack. Tap one to correct it.',
   missing: { title: 'Scan not found', message: 'It may have been deleted.' },
   failed: { title: "Couldn't open this scan", message: 'Storage is unavailable. Nothing has been deleted.' },

@@ -1,5 +1,6 @@
 export const scan = {
   hint: 'Frame the whole ingredient list',
+  limitReached: 'Free scans return at midnight',
   shutter: 'Take photo',
   gallery: 'Choose from gallery',
   torchOn: 'Turn torch on',

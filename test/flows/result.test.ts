@@ -38,7 +38,7 @@ test('a Vegan result still says what was not recognised, and shows traces and th
     'May contain milk. Suitable for vegans.',
   ]);
   expect(banner.getByText('Vegan')).toBeOnTheScreen();
-  expect(banner.getByText('1 word not recognised')).toBeOnTheScreen();
+  expect(banner.getByText('1 word not recognised: “zorbulax”')).toBeOnTheScreen();
   expect(screen.getByText('May contain milk')).toBeOnTheScreen();
   expect(screen.getByText('The pack calls itself vegan')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ test('the theme and keep photos are stored, and the next scan keeps no photo', a
   await launchApp({ url: '/settings' });
   expect(screen.getByText(dictionaryVersion())).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
-  fireEvent(screen.getByLabelText('Keep photos'), 'valueChange', false);
+  fireEvent.press(screen.getByRole('switch', { name: 'Keep photos', checked: true }));
   await wait();
   expect(await storedSettings()).toMatchObject({ theme: 'dark', keepPhotos: false });
 
