@@ -177,3 +177,43 @@ test("cuts a line that the recogniser ran on over a narrow gutter into the list'
   );
   expect(read(joined)).toContain(textOf(list));
 });
+
+test('follows a list back to the margin below a table on its left', () => {
+  const beside = paragraph(
+    'Ingredients: wheat flour, sugar, palm oil, cocoa mass, glucose syrup, maize starch, barley malt extract, sea salt, sunflower oil, dried apple, oats, rice flour, raisins, dates,',
+    { x: 360, width: 340 },
+  );
+  const lines = [
+    ...nutritionTable(100, 100).slice(0, 2 * beside.length),
+    ...beside,
+    line('honey.', 100, 100 + beside.length * SPACING),
+  ];
+  expect(flowing(lines)).toContain('raisins, dates, honey.');
+});
+
+test.each([0, 0.5, 1])('lifts a heading that hangs in the margin, %d rows below the second', (rows) => {
+  const lines = [...paragraph(LIST_ALONE, { x: 220 }), line('Ingredients', 100, 126 + rows * SPACING)];
+  expect(flowing(readAcross(lines))).toBe(`Ingredients ${LIST_ALONE}`);
+});
+
+test('parts justified columns that stand no further apart than their words', () => {
+  const columns = [BISCUIT, STORAGE].map((text, at) =>
+    paragraph(text, { x: 100 + at * 336, width: 320, align: 'justify' }),
+  );
+  expect(flowing(readAcross(columns.flat()))).toBe(`${BISCUIT} ${STORAGE}`);
+});
+
+test('joins the halves of a line whose middle was read twice', () => {
+  const lines = [
+    line('Ingredients: oats, sugar, palm oil, salt,', 100, 100),
+    line('barley malt, coco', 100, 127),
+    line('cocoa mass, whey.', 214, 125),
+  ];
+  expect(read(lines)).toContain('barley malt, coco cocoa mass, whey.');
+});
+
+test('keeps the last word of a narrow justified line, however far off it stands', () => {
+  const text =
+    'Zutaten: Weizenmehl, Rohrzucker, Salz, Sonnenblumenöl, Honig, Haferflocken, Ei, Kakaobutter, Glukosesirup, Magermilchpulver, Backtriebmittel Natriumcarbonate.';
+  expect(flowing(paragraph(text, { width: 300, align: 'justify' }))).toBe(text);
+});

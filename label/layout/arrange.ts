@@ -2,6 +2,7 @@ import type { Box, LabelText, PlacedWord, RecognisedPage } from '@/label/types';
 import { findColumns } from './columns';
 import { findDirections, type BoxedText } from './directions';
 import { attachSideHeadings } from './headings';
+import { resumeBelowInsets } from './insets';
 import { findLines } from './rows';
 import { clamp } from './maths';
 import { orderBlocks } from './order';
@@ -11,7 +12,7 @@ import { uprightWords } from './upright';
 import { isRuling } from './wording';
 import { rejoinWrappedText } from './wrapping';
 
-const REPAIRS = [rejoinWrappedText, adoptStrays, attachSideHeadings, rejoinTableRows];
+const REPAIRS = [rejoinWrappedText, adoptStrays, resumeBelowInsets, attachSideHeadings, rejoinTableRows];
 
 /** Words without a box cannot be placed, so they travel with the nearest word that has one. */
 interface Carrier extends BoxedText {

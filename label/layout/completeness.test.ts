@@ -122,6 +122,20 @@ describe('a list has missing lines', () => {
     ],
     ['whose full lines end on a comma', list.slice(0, 3)],
     ['without its last line, above other text', [...without(5), ...storage(6)]],
+    [
+      'with a streak of glare down its middle',
+      [...wipe(list.slice(0, 3), { x: 290, y: 0, w: 120, h: 900 }), ...storage(4)],
+    ],
+    [
+      'whose other half was placed elsewhere',
+      [
+        ...['Ingredients: oats, sugar,', 'palm oil, cocoa mass,', 'salt.'].map((text, row) =>
+          line(text, 100, 100 + row * SPACING),
+        ),
+        line('fresh cream, the very best', 480, 100),
+        line('that we could find', 480, 126),
+      ],
+    ],
     ['with glare in its middle', wipe(list, { x: 250, y: 150, w: 90, h: 50 })],
     ['with glare on the start of its last line', wipe(list, { x: 100, y: 229, w: 105, h: 25 })],
     ['with glare on the end of its first line', wipe(list, { x: 375, y: 100, w: 200, h: 22 })],
@@ -134,6 +148,17 @@ describe('a list is cut off', () => {
   test('where it runs out of sight round a can', () => {
     const hidden = [100, 445].map((x) => ({ x, y: 0, w: 75, h: 900 }));
     expect(check(pageOf(hidden.reduce(wipe, list)))).toBe('cut_off');
+  });
+
+  test('above a part that starts with a capital', () => {
+    const lines = [
+      ...paragraph(
+        'Flour, Milk, Sugar, Palm Oil, Cocoa Mass, Glucose Syrup, Maize Starch, Salt, Sunflower Oil, Water.',
+        { width: 300 },
+      ),
+      ...storage(5),
+    ];
+    expect(check(crop(lines, { top: 112, left: 60 }))).toBe('cut_off');
   });
 
   test('between two words', () => {

@@ -3,6 +3,7 @@ import { isCutOff } from './edges';
 import { hasHoles } from './holes';
 import { shapeOf, type FoundList } from './list-shape';
 import { last } from './maths';
+import { hasOrphans } from './orphans';
 
 /** A list with no heading of its own goes on from the one before it. */
 function joinPieces(lists: FoundList[]): FoundList[][] {
@@ -18,5 +19,5 @@ function joinPieces(lists: FoundList[]): FoundList[][] {
 export function findIncompleteness(label: LabelText, lists: FoundList[]): Incompleteness | null {
   const shapes = joinPieces(lists).flatMap((pieces) => shapeOf(pieces, label) ?? []);
   if (shapes.some(isCutOff)) return 'cut_off';
-  return shapes.some(hasHoles) ? 'missing_lines' : null;
+  return shapes.some((shape) => hasHoles(shape) || hasOrphans(shape)) ? 'missing_lines' : null;
 }

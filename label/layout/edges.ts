@@ -1,4 +1,5 @@
 import { isBroken, type Side, type Wholeness } from './fragments';
+import { overlapOf } from './line';
 import { isParagraph, type LineEnd, type ListShape } from './list-shape';
 import { marginAcross, marginBeside, marginOverEnd } from './margins';
 import { last } from './maths';
@@ -73,11 +74,12 @@ function cutsWords({ ends, photo }: ListShape, side: Side): boolean {
 /** A slanted line may leave by the top or the bottom, and so stop short of the others. */
 function slantsOut({ lines, ends, photo }: ListShape, side: Side): boolean {
   const reach = ({ left, right }: PrintedLine) => (side === 'left' ? -left : right);
-  const furthest = Math.max(...lines.map(reach));
   return ends[side].some(({ line, word, isInList }) => {
     if (!isInList || marginOverEnd(line, side, photo) > line.size * 0.6) return false;
-    const isEnd = side === 'right' && line === last(lines);
-    return word === 'torn' || (!isEnd && furthest - reach(line) > LONGEST_WORD * line.letter);
+    const column = lines.filter((other) => overlapOf(other, line) > 0);
+    const shortfall = (Math.max(...column.map(reach)) - reach(line)) / line.letter;
+    if (word === 'torn' || (word === 'clipped' && shortfall > SHORT_WORD)) return true;
+    return side === 'left' ? shortfall > SHORT_WORD : shortfall > LONGEST_WORD && line !== last(lines);
   });
 }
 
@@ -158,9 +160,10 @@ function runsOffTop(list: ListShape): boolean {
   if (headed || hasRoomForLine(first, 'above', list)) return false;
   if (opening === 'torn' || above || isSliced(first, 'above', list)) return true;
   const margin = marginAcross(first, 'above', photo) - first.size / 2;
-  if (below && (opening === 'lowercase' || margin < first.size / 2)) return true;
+  const isEven = margin > nearestTo('left', lines, list) * first.letter * 0.6;
+  if (below) return !isEven || margin < first.size * (opening === 'lowercase' ? 0.6 : 0.3);
   if (!isCroppedToList(list) && !startsInCorner(list)) return hasRoomForLine(last(lines), 'below', list);
-  return opening === 'lowercase' && margin < (nearestTo('left', lines, list) * first.letter) / 2;
+  return opening === 'lowercase' && !isEven;
 }
 
 /** Round a can or under a fold, many lines stop in the middle of a word, however far off the photo's edge is. */

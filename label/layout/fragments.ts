@@ -7,7 +7,7 @@ export type Side = 'left' | 'right';
 
 /**
  * What the outermost word of some text is. Recognisers drop a letter here and there and read specks as letters, so a
- * `clipped` word, which lacks just one or has only two, says less than a `torn` one.
+ * `clipped` word, which lacks just one, has only two or is whole in another language, says less than a `torn` one.
  */
 export type Wholeness = 'whole' | 'clipped' | 'torn' | 'unknown';
 
@@ -36,8 +36,8 @@ export function wholenessOf(text: string, side: Side, language: Language): Whole
   if (!letters) return side === 'left' && /^[,.)\]]/.test(text) ? 'clipped' : 'whole';
   if (isWord(letters, language)) return 'whole';
   const grown = (letter: string) => (side === 'left' ? letter + letters : letters + letter);
-  if (letters.length <= 2 || ALPHABET.some((letter) => languagesOfWord().has(grown(letter))))
-    return 'clipped';
+  if (letters.length <= 2 || languagesOfWord().has(letters)) return 'clipped';
+  if (ALPHABET.some((letter) => languagesOfWord().has(grown(letter)))) return 'clipped';
   const part = side === 'left' ? `${letters} ` : ` ${letters}`;
   const isPart = bundledLexicon().words.keys.includes(part) || ` ${headingWords().join(' ')} `.includes(part);
   return isPart ? 'torn' : 'unknown';

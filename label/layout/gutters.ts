@@ -4,6 +4,7 @@ import { hasSeparator, isTabular } from './wording';
 
 /** In letters. */
 const COLUMN_GAP = 4;
+const CLEAR_GUTTER = 1.2;
 /** In line heights. */
 const REACH = 7;
 const SIGNS_NEEDED = 4;
@@ -45,11 +46,10 @@ function freeOf(word: Word, spaces: Span[], narrowest: number): Span[] {
 }
 
 /** Follows the white space of a gap through `others`, which are ordered away from it. */
-function followChannel(gap: Gap, others: Word[]): Channel {
+function followChannel(gap: Gap, others: Word[], narrowest: number): Channel {
   const { letter, size } = longerOf(gap);
   const [before, after] = [last(gap.before.words), gap.after.words[0]];
-  const isNarrow = after.left - before.right < gap.space;
-  const narrowest = isNarrow ? -letter : Math.min(gap.space * 0.8, letter * 1.1);
+
   const channel: Channel = { rows: 0, starts: [], ends: 0, closed: false };
   let free = [{ left: before.right, right: after.left }];
   let [start, end, rowAt] = [after.left, before.right, 0];
@@ -93,16 +93,29 @@ export function gutterTest(runs: Word[][]): (gap: Gap) => boolean {
     const { letter, size } = longerOf(gap);
     const { y, left } = after.words[0];
     const width = left - before.right;
-    const up = followChannel(gap, wordsBetween(y - REACH * size, y).reverse());
-    const down = followChannel(gap, wordsBetween(y, y + REACH * size));
-    const starts = [...up.starts, ...down.starts];
     const step = Math.abs(dropBetween(before, after)) / size;
-    // Columns that all but touch show only in where the recogniser began its lines.
+    const follow = (narrowest: number) => [
+      followChannel(gap, wordsBetween(y - REACH * size, y).reverse(), narrowest),
+      followChannel(gap, wordsBetween(y, y + REACH * size), narrowest),
+    ];
     if (width < space) {
+      // Columns that all but touch show only in where the recogniser began its lines.
       const isOffset = !gap.readAsOne && step > 0.35 && Math.min(before.words.length, after.words.length) > 1;
-      return isOffset || starts.filter((word) => openers.has(word)).length >= 2;
+      if (
+        isOffset ||
+        follow(-letter)
+          .flatMap(({ starts }) => starts)
+          .filter((word) => openers.has(word)).length >= 2
+      )
+        return true;
+      if (width < letter * CLEAR_GUTTER) return false;
     }
 
+    const [up, down] = follow(Math.min(space * 0.8, letter * 1.1));
+    const starts = [...up.starts, ...down.starts];
+    // Justified columns may stand closer than their own words, but stand so on every row.
+    if (width < space)
+      return Math.min(starts.length, up.ends + down.ends + 1) >= (up.closed || down.closed ? 3 : 2);
     if (ratio(before.size, after.size) > 1.5 && ratio(before.letter, after.letter) > 1.3) return true;
     const rows = up.rows + down.rows;
     const aligned = Math.max(starts.length, up.ends + down.ends - 1);

@@ -26,6 +26,8 @@ export interface LineEnd {
 
 /** A list as it lies on the photo. */
 export interface ListShape extends FoundList {
+  /** The whole label's. */
+  text: string;
   photo: PhotoGeometry;
   /** Every line on the photo. */
   page: PrintedLine[];
@@ -129,6 +131,7 @@ export function shapeOf(pieces: FoundList[], label: LabelText): ListShape | unde
     final.end - list.end < 3 && widest - widthOf(final) < Math.min(LONG_WORD * final.letter, widest * 0.3);
   return {
     ...list,
+    text: label.text,
     photo: label.photo,
     page,
     lines,
