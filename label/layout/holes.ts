@@ -60,11 +60,14 @@ function lostMiddleOfLine({ lines, start, end, language }: ListShape): boolean {
 
 /** A line that begins well inside the margin, in the middle of a word. */
 function lostStartOfLine({ lines, ends }: ListShape): boolean {
-  const widest = lines.reduce((a, b) => (widthOf(b) > widthOf(a) ? b : a));
-  return ends.left.some(({ line, word, isInList }) => {
-    const isCentred = Math.abs(middleOf(line) - middleOf(widest)) < 2 * line.letter;
-    const isIndented = line.left - widest.left > SHORT_WORD * line.letter && overlapOf(line, widest) > 0;
-    return isInList && isBroken(word) && isIndented && !isCentred;
+  return ends.left.some(({ line, word, isInList }, index) => {
+    const isIndentedFrom = (other: PrintedLine | undefined) =>
+      !!other &&
+      overlapOf(line, other) > 0 &&
+      line.left - other.left > SHORT_WORD * line.letter &&
+      // A centred line is indented at both ends.
+      Math.abs(middleOf(line) - middleOf(other)) > 2 * line.letter;
+    return isInList && isBroken(word) && [lines[index - 1], lines[index + 1]].some(isIndentedFrom);
   });
 }
 
@@ -85,7 +88,11 @@ function lostEndOfLine({ lines, ends }: ListShape): boolean {
     const widths = around.map(widthOf);
     const { word } = ends.right[index];
     const wrapped = word === 'torn' ? 0 : next.words[0].right - next.words[0].left;
-    if (isBroken(word)) return Math.max(...widths) - widthOf(line) - wrapped > SHORT_WORD * line.letter;
+    if (isBroken(word))
+      return (
+        (word === 'torn' ? Math.max : Math.min)(...widths) - widthOf(line) - wrapped >
+        SHORT_WORD * line.letter
+      );
     if (index === 0 || !around.every(({ text }) => hasSeparator(text))) return false;
     const usual = Math.min(...widths);
     return usual - widthOf(line) - wrapped > Math.max(FEWEST_LETTERS * line.letter, usual * LARGE_PART);

@@ -24,7 +24,10 @@ export function openingOf(text: string, language: Language): Opening {
   if (closesUnopenedBracket(firstLine) || JOINERS.includes(roleOf(firstLine, 'left', language)))
     return 'torn';
   if (!/^[a-zà-ÿ]/.test(text)) return 'proper';
-  return wholenessOf(firstLine, 'left', language) === 'torn' ? 'torn' : 'lowercase';
+  const word = wholenessOf(firstLine, 'left', language);
+  // The one letter that a clipped word lacks may be its capital.
+  if (word === 'clipped' && /^[a-zà-ÿ]{3}/.test(text)) return 'proper';
+  return word === 'torn' ? 'torn' : 'lowercase';
 }
 
 export function endingOf(text: string, endsFull: boolean, language: Language): Ending {

@@ -8,9 +8,6 @@ const WIDEST_HOLE = 30;
 /** In letters: the widest space between words, but for justified and typewritten text. */
 const SPACE = 1.2;
 
-/** In letters: how much of a line a recogniser may read twice, where it cuts the line in two. */
-const DOUBLED = 8;
-
 /** Part of a recogniser's line that surely belongs together. */
 interface Piece<T extends BoxedText> {
   line: Line<T>;
@@ -47,7 +44,7 @@ function piecesOf<T extends BoxedText>(run: Word<T>[]): Piece<T>[] {
 function nearestOnRight<T extends BoxedText>(line: Line, candidates: { piece: Piece<T> }[]) {
   let nearest: Piece<T> | undefined;
   let limit = line.right + WIDEST_HOLE * line.letter;
-  const from = Math.max(line.right - DOUBLED * line.letter, line.left);
+  const from = Math.max(line.right - 3 * line.letter, line.left);
   for (const { piece } of candidates) {
     const { left, right } = piece.line;
     if (left <= from || left >= limit || right <= line.right) continue;

@@ -27,18 +27,10 @@ function firstSharedRow(host: Line[], side: Line[]): number | undefined {
     : undefined;
 }
 
-/** In a narrow justified column, the one space in a line can be wider than any gutter. */
-function endsJustifiedLines(host: Line[], side: Line[], row: number): boolean {
-  const near = host.slice(Math.max(0, row - 3), row + side.length + 3);
-  const isFlush = ({ right, letter, words, text }: Line) =>
-    words.length <= 2 && !isTabular(text) && near.some((line) => Math.abs(line.right - right) < letter / 2);
-  return side.length <= 3 && row + side.length <= host.length && side.every(isFlush);
-}
-
 /** Whether the lines above and below show `side` to be the other half of the host's rows, not a column of its own. */
 function isOtherHalf(host: Line[], side: Line[], row: number): boolean {
   // No column's line begins with a comma.
-  if (side.some(({ text }) => /^[,;)] ./.test(text)) || endsJustifiedLines(host, side, row)) return true;
+  if (side.some(({ text }) => /^[,;)] ./.test(text))) return true;
   if (
     !isProse([...host.slice(Math.max(0, row - 1), row + side.length + 1), ...side.slice(host.length - row)])
   )
