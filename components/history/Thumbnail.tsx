@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { Icon } from '../ui/Icon';
 
-/** The icon shows through when the photo was not kept or cannot be read. */
+/** The icon shows through when the photo was not kept or cannot be read. No cache holds it past its scan. */
 export function Thumbnail({ photo }: { photo: string | null }) {
   const uri = usePhotoUri(photo);
   return (
@@ -14,7 +14,7 @@ export function Thumbnail({ photo }: { photo: string | null }) {
           source={{ uri }}
           recyclingKey={photo}
           alt=""
-          cachePolicy="memory"
+          cachePolicy="none"
           style={StyleSheet.absoluteFill}
         />
       ) : null}

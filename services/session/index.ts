@@ -90,7 +90,8 @@ export function createSessionService(settings: SettingsStore) {
 
     /** Acts at once, and again after any call in flight, whose answer could sign the user back in. */
     async signOut() {
-      if (!backend) return;
+      // A browser that starts offline finds no backend, and may still hold a token.
+      if (!backend) return tokenStore.clear();
       await forget();
       inTurn(forget).catch(() => {});
     },

@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createSettingsStore } from '@/services/settings';
 import { launchApp, wait } from '../app';
 import { printedPage } from '../mlkit';
-import { backend, SESSION } from '../native/backend';
+import { backend, BACKEND_URL, SESSION } from '../native/backend';
 import { gallery } from '../native/gallery';
 import { keychain, signInBrowser } from '../native/sign-in';
 import { doubleTap } from '../scanning';
@@ -137,6 +137,17 @@ test('Delete all data signs out for good, and leaves the account', async () => {
   await relaunch();
   await expectSignedOut();
   expect(backend.sent('DELETE /account')).toEqual([]);
+});
+
+test('Delete all data drops the token also in a launch that found no backend', async () => {
+  await signIn();
+  delete process.env.EXPO_PUBLIC_BACKEND_URL;
+  await relaunch();
+  await press('Delete all data');
+  await press('Delete everything');
+  process.env.EXPO_PUBLIC_BACKEND_URL = BACKEND_URL;
+  await relaunch();
+  await expectSignedOut();
 });
 
 test('a double tap signs in once, and deletes the account once', async () => {
