@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useScanSession } from '@/context/ScanSessionProvider';
 import { useServices } from '@/context/ServicesProvider';
+import { useShowToast } from '@/context/ToastProvider';
 import { scanPhoto, type ScanFailure } from '@/services/scanning';
 import { paywallHref } from './useOpenPaywall';
-import { SCANS_KEY } from './useScan';
+import { scanKey, SCANS_KEY } from './useScan';
 
 const SLOW_AFTER_MS = 10_000;
 
@@ -15,6 +17,8 @@ type Progress = { status: 'working' | 'slow' | 'left' } | { status: 'failed'; fa
 export function useProcessing() {
   const services = useServices();
   const router = useRouter();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
   const client = useQueryClient();
   const { handOver, setLatest } = useScanSession();
   const [progress, setProgress] = useState<Progress>({ status: 'working' });
@@ -23,7 +27,10 @@ export function useProcessing() {
   useFocusEffect(
     useCallback(() => {
       const source = handOver.take();
-      if (!source) return router.dismissTo('/');
+      if (!source) {
+        showToast({ kind: 'error', message: t('processing.interrupted') });
+        return router.dismissTo('/');
+      }
 
       const controller = new AbortController();
       const { signal } = controller;
@@ -36,6 +43,8 @@ export function useProcessing() {
           if (signal.aborted || outcome.status === 'cancelled') return;
           if (outcome.status === 'failed') return setProgress(outcome);
           if (outcome.status === 'over_limit') return router.replace(paywallHref('scans'));
+          // Result need not read back what was just written.
+          if (outcome.saved) client.setQueryData(scanKey(outcome.scan.id), outcome.scan);
           setLatest(() => outcome);
           router.replace({ pathname: '/result/[id]', params: { id: outcome.scan.id } });
         },
@@ -46,7 +55,7 @@ export function useProcessing() {
         clearTimeout(slowTimer);
         setProgress({ status: 'left' });
       };
-    }, [client, handOver, router, services, setLatest]),
+    }, [client, handOver, router, services, setLatest, showToast, t]),
   );
 
   return { progress, photoUri };

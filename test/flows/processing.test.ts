@@ -51,8 +51,9 @@ test('a recogniser failure offers Retake and costs no scan', async () => {
   expect(await storedTotals()).toEqual(NOTHING);
 });
 
-test('opened with no photo, it goes to Scan', async () => {
+test('opened with no photo, as after a reload, it says so and goes to Scan', async () => {
   await launchApp({ url: '/processing' });
+  expect(screen.getByText(/That scan was interrupted/)).toBeOnTheScreen();
   expect(screen).toHavePathname('/');
 });
 
