@@ -8,7 +8,7 @@ import { createLedger } from './ledger';
 import { afterDelivery, afterRead } from './premium-rule';
 import { StoreError, type Entitlement, type SubscriptionService } from './types';
 
-export const READ_DEADLINE_MS = 15_000;
+const READ_DEADLINE_MS = 15_000;
 
 /** Both stores answer from a cache when offline, and such an answer proves nothing. */
 async function whileOnline<T>(ask: () => Promise<T>, deadlineMs: number): Promise<T> {

@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { LEGAL_URLS } from '@/config/legal';
 import { launchApp, wait } from '../app';
 import { setConnection } from '../network';
+import { doubleTap } from '../scanning';
 import { store } from '../store/simulator';
 
 const button = (name) => screen.getByRole('button', { name });
@@ -140,6 +141,15 @@ test('explains a subscription on hold, and on Play sells no second one', async (
   expect(screen.getByText('Your subscription is on hold')).toBeOnTheScreen();
   expect(button(isIos ? 'Subscribe' : 'Manage subscription')).toBeOnTheScreen();
 });
+
+if (isIos) {
+  test('asks for the store password once for a double tap on Restore', async () => {
+    const sync = jest.spyOn(globalThis.expo.modules.ExpoIap, 'syncIOS');
+    await launchPaywall();
+    await doubleTap('Restore');
+    expect(sync).toHaveBeenCalledTimes(1);
+  });
+}
 
 test('says when there is nothing to restore', async () => {
   await launchPaywall();

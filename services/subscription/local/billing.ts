@@ -6,7 +6,7 @@ import { loadScenario, saveScenario, scenarioSchema, type Scenario } from './sce
 
 /** Lost with the app's data, so that a fresh install has to restore. */
 const SYNCED_KEY = 'localStore.synced';
-export const SLOW_REPLY_MS = 3_000;
+const SLOW_REPLY_MS = 3_000;
 
 const PLANS: Plan[] = [
   { id: 'monthly', price: '$2.99', amount: 2.99, currency: 'USD', familyShareable: false },
