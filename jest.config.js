@@ -1,11 +1,13 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 const PURE_TESTS = ['<rootDir>/{label,dictionary,cli,bench}/**/*.test.ts', '<rootDir>/**/*.node.test.ts'];
+const HERMES = '<rootDir>/test/hermes.js';
 
 /** Code with no React Native in it runs once, in plain Node. */
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: PURE_TESTS,
+  setupFilesAfterEnv: [HERMES],
   transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
   moduleNameMapper: alias,
 };
@@ -17,7 +19,7 @@ const phone = (platform) => ({
     '<rootDir>/{components,context,hooks,i18n,services,test}/**/*.test.{ts,tsx}',
     '!**/*.node.test.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/store/install.ts'],
+  setupFilesAfterEnv: [HERMES, '<rootDir>/test/setup.ts', '<rootDir>/test/store/install.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/stylesheet.js',
     // Metro takes the source. In the compiled copy, the worklets plugin cannot find the gesture's callbacks.
