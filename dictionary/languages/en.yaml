@@ -41,7 +41,7 @@ tips: >
   goes well | pairs well | pair with | try | serve | served | add | just add | simply add | stir | mix with | top with | sprinkle |
   spread on | pour | drizzle over | dip into | use as | use in | use on | use instead | instead of | in place of | alternative to |
   you will need | you'll need | you need | recipe idea | accompaniment | accompany | not to be used | tested on | minutes | preheat |
-  bring to the boil | serves | cook the
+  bring to the boil | serves | cook the | as much | more | we love | tastes like
 addresses: >
   ltd | limited | inc | llc | plc | pty | pvt | corp | corporation | company | lane | street | road | avenue | boulevard |
   industrial estate | business park | po box
@@ -65,7 +65,8 @@ from: from | derived from | obtained from | sourced from | source | extracted fr
 and: and | or | and or | plus
 with: >
   with | in | including | containing | enriched with | fortified with | made with | coated with | filled with | preserved with | on | as |
-  using | includes | include | into | with the aid of | produced with the aid of | made with the aid of
+  using | includes | include | into | with the aid of | produced with the aid of | made with the aid of | that contain | that contains |
+  which contain | which contains
 links: of | the | a | an | for | to | by | its | their | other | each | at | per
 vitamin: vitamin | vit
 classes: >

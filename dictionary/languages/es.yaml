@@ -63,7 +63,7 @@ from: >
 and: y | e | o | u | y o | más
 with: >
   con | en | al | a la | sobre | como | incluyendo | incluido | enriquecido con | enriquecida con | fortificado con | fortificada con |
-  adicionado con | adicionada con | elaborado con | recubierto de | cubierto con | bañado en | incluye
+  adicionado con | adicionada con | elaborado con | recubierto de | cubierto con | bañado en | incluye | que contiene | que contienen
 links: de | del | el | la | los | las | un | una | a | por | para | su | sus | otro | otra | otros | otras | cada
 vitamin: vitamina | vitaminas | vit
 classes: >

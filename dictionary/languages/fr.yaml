@@ -73,7 +73,8 @@ from: >
 and: et | ou | et ou | plus | ainsi que
 with: >
   avec | au | aux | à la | à l' | dont | dans | sur | y compris | enrichi en | enrichie en | additionné de | additionnée de | enrobé de |
-  enrobés de | fourré de | fourré à | garni de | nappé de | recouvert de | accompagné de | inclut | incluant | comprenant
+  enrobés de | fourré de | fourré à | garni de | nappé de | recouvert de | accompagné de | inclut | incluant | comprenant | qui contient |
+  qui contiennent
 links: de | du | des | d | le | la | les | l | un | une | à | en | par | pour | sa | ses | leur | leurs | autre | autres | chaque
 vitamin: vitamine | vitamines | vit
 classes: >

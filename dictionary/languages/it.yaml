@@ -59,7 +59,7 @@ from: >
 and: e | ed | o | oppure | e o | più
 with: >
   con | in | al | allo | alla | all' | ai | agli | alle | su | di cui | tra cui | incluso | compreso | arricchito con | addizionato di |
-  addizionata di | ricoperto di | farcito con | come | include | comprende
+  addizionata di | ricoperto di | farcito con | come | include | comprende | che contiene | che contengono
 links: >
   di | d | del | dello | della | dell | dei | degli | delle | il | lo | la | l | i | gli | le | un | uno | una | a | ad | per | nel |
   nella | sul | suo | loro | altro | altra | altri | altre

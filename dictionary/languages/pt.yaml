@@ -61,7 +61,7 @@ from: proveniente de | provenientes de | derivado de | obtido de | obtido a part
 and: e | ou | e ou | mais
 with: >
   com | em | ao | sobre | como | incluindo | inclui | enriquecido com | enriquecida com | fortificado com | fortificada com |
-  adicionado de | coberto com | recheado com | preparado com | incluem
+  adicionado de | coberto com | recheado com | preparado com | incluem | que contém | que contêm
 links: de | do | da | dos | das | d | o | a | os | as | um | uma | no | na | por | para | seu | sua | outro | outra | outros | outras | cada
 vitamin: vitamina | vitaminas | vit
 classes: >

@@ -76,18 +76,18 @@ export function isStrayItem(list: Term[], { terms, start }: Clause, next: Clause
 }
 
 /** `Topping: honey, sesame` */
-function isLaterPart(terms: Term[]): boolean {
+function isTitledPart(terms: Term[]): boolean {
   const colon = terms.findIndex(({ kind }) => kind === 'colon');
   const title = terms.slice(0, Math.max(0, colon));
-  if (title.length > LONGEST_TITLE || !title.some(({ ingredient }) => ingredient?.category === 'made'))
-    return false;
+  const namesPart = title.some((term) => term.ingredient?.category === 'made' || isSureAnimal(term));
+  if (title.length > LONGEST_TITLE || !namesPart) return false;
   const { items, nutrients, others } = weigh(terms.slice(colon + 1));
   return items > nutrients && others === 0 && !hasRole(terms, 'tips');
 }
 
 /** The few items, too few to be a list alone, with which `list` goes on after other text has cut into it. */
 export function restOfList(list: Term[], terms: Term[]): Term[] | undefined {
-  if (isLaterPart(terms)) return terms;
+  if (isTitledPart(terms)) return terms;
   if (list.length === 0 || lastOf(list).kind === 'stop') return undefined;
   const canResume = (at: number) =>
     startsLine(terms[at]) || (at > 0 && breaksOff(list) && isAmount(terms[at - 1]));
@@ -125,7 +125,7 @@ function opensListInText(clause: Clause, { hasHeading, hasOtherText, firstClause
   const isProse = others > Math.max(2, items) && !hasComma(terms);
   if (!hasOtherText) return !isProse && terms.some(({ kind }) => kind === 'word');
   const foods = items - nutrients;
-  const isTable = nutrients > 0 && nutrients >= foods;
+  const isTable = nutrients > 0 && nutrients >= foods && !terms.some(isSureAnimal);
   if (clause !== firstClause) return !isTable && foods > Math.max(1, others);
   const isListed = substances > 0 || hasComma(terms);
   const isPlainName = !terms.some(
@@ -140,5 +140,6 @@ export function opensList(clause: Clause, isFirstList: boolean, around: Surround
   const isAboveHeading = around.hasHeading && isFirstList;
   if (isClearList(weigh(isAboveHeading ? withoutGuesses(clause.terms) : clause.terms))) return true;
   if (!isFirstList) return false;
+  if (isAboveHeading && isTitledPart(clause.terms)) return true;
   return around.needsListForm ? hasListForm(clause.terms, around) : opensListInText(clause, around);
 }

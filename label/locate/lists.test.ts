@@ -19,6 +19,8 @@ describe('an animal food that is in the product is found', () => {
     ['after an item that looks like a table', 'Ingredients: oats, carbohydrate blend, whey', 'whey'],
     ['after other text in mid-list', 'Ingredients: sugar, oats,\nNet wt 200 g\nwhey, salt.', 'whey'],
     ['in a later part', 'Ingredients: oats, salt. Store in a cool place. Topping: honey, sesame.', 'honey'],
+    ['in a part above the heading', 'Filling: cream. Other ingredients: sugar, cocoa.', 'cream'],
+    ['beside a vitamin alone', 'Milk, vitamin D3. Keep refrigerated.', 'Milk'],
     ['before a word that looks like a heading', 'oats, honey, dried ingredients sugar', 'honey'],
   ])('%s', (_, text, animal) => {
     expect(reds(text).join(' | ')).toContain(animal);
@@ -29,6 +31,8 @@ describe('an animal food that is only spoken of is no item', () => {
   test.each([
     'Ingredients: oats, salt. Ideal with meat, fish and eggs.',
     'Ingredients: oats, salt. Just add milk.',
+    'Ingredients: oats, salt. Dairy, egg and gluten free.',
+    'Ingredients: oats, salt. Made in a facility that handles nuts and foods that contain milk.',
     'Ingredients: oats, salt\nGreat with yogurt',
     'Ingredients: oats, salt. Milk and egg may be present.',
     'Ingredients: oats, salt\nMade in the UK for Northfield Ltd, 12 Mill Lane, Leeds.',

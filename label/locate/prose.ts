@@ -1,4 +1,4 @@
-import { isAllergen } from '@/dictionary/lexicon';
+import { isAllergen, lexiconOf } from '@/dictionary/lexicon';
 import { lastOf } from '../lastOf';
 import { withoutNegated } from '../match/negation';
 import { hasComma, hasRole, isAnimal, isHead, isUnknown, isWeight, type Term } from '../match/term';
@@ -8,12 +8,21 @@ import { namesSubstance, segmentsOf, weigh } from './evidence';
 const MEASURES_OF_A_RECIPE = 3;
 const POSTCODE = /^\d{5}$/;
 
+/** `free`, or a phrase such as `gluten free`. */
+function endsInFree({ key, language }: Term): boolean {
+  const lexicon = lexiconOf(language);
+  return [...key].some((_, cut) => {
+    if (lexicon.exact(key.slice(cut))?.role !== 'free') return false;
+    const denied = lexicon.word(key.slice(0, cut))?.ingredient;
+    return cut === 0 || (denied !== undefined && isAllergen(denied));
+  });
+}
+
 /** `Free from: gluten, milk, egg.` or `Gluten, milk and egg free.` */
 function isDenial(terms: Term[]): boolean {
   const words = terms.filter(({ kind }) => kind === 'word');
   if (words.length === 0) return false;
-  if (lastOf(words).role === 'free')
-    return words.every((word) => !isHead(word) || isAllergen(word.ingredient));
+  if (endsInFree(lastOf(words))) return words.every((word) => !isHead(word) || isAllergen(word.ingredient));
   const opener = words.findIndex(({ role }) => role === 'without');
   if (opener < 0 || words.slice(0, opener).some(isHead)) return false;
   const [firstSegment] = segmentsOf(terms.slice(terms.indexOf(words[opener])));

@@ -97,7 +97,8 @@ function addMatches(
 }
 
 function isWorthBorrowing({ key, meaning: { ingredient, role } }: Match): boolean {
-  return key.length >= SHORTEST_FOREIGN_KEY && (ingredient !== undefined || role !== 'stops');
+  const shortest = SHORTEST_FOREIGN_KEY - (isEverydayAnimal(ingredient) ? 1 : 0);
+  return key.length >= shortest && (ingredient !== undefined || role !== 'stops');
 }
 
 /** Every phrase that begins at `start`. A word that its list's language lacks is tried in those that have it. */
@@ -121,7 +122,8 @@ function toTerm(tokens: Token[], start: number, { end, key, meaning, lexicon }: 
   const term = termOf(tokens[start], tokens[end - 1], key, meaning);
   // A short word that is some meat or fish in another language is more often a misreading.
   const isBorrowed = lexicon.language !== term.language && key.length <= SHORTEST_FOREIGN_KEY;
-  if (isBorrowed && meaning.ingredient?.kind && !isEverydayAnimal(meaning.ingredient)) {
+  const isPlain = key.length === SHORTEST_FOREIGN_KEY && isEverydayAnimal(meaning.ingredient);
+  if (isBorrowed && meaning.ingredient?.kind && !isPlain) {
     term.repair = { word: key, certainty: 'doubtful' };
   }
   let brokenByLine = false;
