@@ -7,3 +7,9 @@ allergens: >
 tableNutrients: protein | fat | fibre | cholesterol | sodium | potassium | calcium | iron | magnesium | phosphorus | zinc | omega-3
 # What imitations of meat are built on. An animal name whose bracket starts with one, and holds no animal, is doubtful.
 imitationBases: tofu | tempeh | seitan | gluten
+# Animal foods that turn up in any list, so that a misread word near one is likely to be it. A guess at any other is doubtful.
+commonAnimals: >
+  milk | dairy | milk-solids | milk-fat | milk-protein | butter | butter-oil | buttermilk | ghee | cream | whey | whey-protein | casein |
+  caseinate | lactose | yogurt | cheese | cheddar | parmesan | mozzarella | emmental | egg | egg-white | egg-yolk | albumin | honey |
+  beeswax | gelatine | collagen | carmine | shellac | lanolin | isinglass | rennet | meat | beef | pork | chicken | turkey | ham | bacon |
+  lard | tallow | fish | anchovy | tuna | salmon | prawn

@@ -2,7 +2,7 @@ import { bundledLexicon } from './index';
 import { unpackMeaning, type Meaning } from './meaning';
 import { once } from './once';
 import { stem } from './stem';
-import { LANGUAGES, type Ingredient, type Language, type PackedMap } from './types';
+import { GROUPS, LANGUAGES, type Group, type Ingredient, type Language, type PackedMap } from './types';
 
 function unpackMap({ keys, values }: PackedMap): Map<string, number> {
   const map = new Map<string, number>();
@@ -72,7 +72,11 @@ export function lexiconOf(language: Language): Lexicon {
 export const languagesOfWord = once(() => unpackMap(bundledLexicon().words));
 
 const numbers = once(() => unpackMap(bundledLexicon().numbers));
-const allergens = once(() => new Set(bundledLexicon().allergens));
+const groups = once(() => new Map(GROUPS.map((group) => [group, new Set(bundledLexicon().groups[group])])));
+
+export function isInGroup(ingredient: Ingredient | undefined, group: Group): boolean {
+  return ingredient !== undefined && groups().get(group)!.has(ingredient.id);
+}
 
 /** `number` is lower case, such as `e160a`. */
 export function additiveNumbered(number: string): Ingredient | undefined {
@@ -81,23 +85,18 @@ export function additiveNumbered(number: string): Ingredient | undefined {
 }
 
 /** Whether labels name this food as an allergen, and so not always as a part or a source. */
-export function isAllergen({ id, kind }: Ingredient): boolean {
-  return allergens().has(id) || kind === 'fish' || kind === 'shellfish';
+export function isAllergen(food: Ingredient): boolean {
+  return isInGroup(food, 'allergens') || food.kind === 'fish' || food.kind === 'shellfish';
 }
 
 /** Whether nutrition tables have a row for it. */
-export function isTableNutrient({ id }: Ingredient): boolean {
-  return id.startsWith('vitamin') || bundledLexicon().tableNutrients.includes(id);
+export function isTableNutrient(food: Ingredient): boolean {
+  return food.id.startsWith('vitamin') || isInGroup(food, 'tableNutrients');
 }
 
 /** Whether plants are sold under this animal food's name. */
 export function isImitated(food: Ingredient): boolean {
   return food.id in bundledLexicon().imitations;
-}
-
-/** Whether imitations of meat are built on it. */
-export function isImitationBase({ id }: Ingredient): boolean {
-  return bundledLexicon().imitationBases.includes(id);
 }
 
 /** Whether the pair names a plant food, as `oat milk` does and `garlic butter` does not. */

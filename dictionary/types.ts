@@ -62,6 +62,10 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+/** The lists of ids in groups.yaml, which says what each is for. */
+export const GROUPS = ['allergens', 'tableNutrients', 'imitationBases', 'commonAnimals'] as const;
+export type Group = (typeof GROUPS)[number];
+
 /** A map as two parallel lists, which parse far faster than an object of as many keys. */
 export interface PackedMap {
   keys: string;
@@ -86,8 +90,6 @@ export interface BundledLexicon {
   words: PackedMap;
   headings: string[];
   imitations: Record<string, string[]>;
-  imitationBases: string[];
-  allergens: string[];
-  tableNutrients: string[];
+  groups: Record<Group, string[]>;
   languages: Record<Language, BundledLanguage>;
 }

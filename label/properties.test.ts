@@ -23,6 +23,8 @@ const animalAliases = allIngredients()
     LANGUAGES.flatMap((language) => detailsOf(id).aliases[language].map((alias) => ({ language, alias }))),
   );
 const animalAlias = fc.nat(animalAliases.length - 1).map((index) => animalAliases[index]);
+const isPlantWord = (word) =>
+  LANGUAGES.some((language) => lexiconOf(language).word(word)?.ingredient?.origin === 'plant');
 const position = fc.nat(BASE_IDS.length);
 
 test.each(LANGUAGES)('the plain list is Vegan in %s', (language) => {
@@ -45,8 +47,8 @@ test('an animal alias with a letter dropped or confused is never Vegan, unless i
       const index = seed % letters.length;
       letters[index] = (confuse && CONFUSED[letters[index]]) || '';
       const damaged = letters.join('');
-      const key = wordsOf(damaged).join('');
-      fc.pre(!LANGUAGES.some((other) => lexiconOf(other).word(key)?.ingredient?.origin === 'plant'));
+      const newWords = wordsOf(damaged).filter((word) => !wordsOf(alias).includes(word));
+      fc.pre(![wordsOf(damaged).join(''), ...newWords].some(isPlantWord));
       expect([damaged, rate(inserted(language, damaged, at))]).not.toEqual([damaged, 'vegan']);
     }),
     OPTIONS,

@@ -4,6 +4,7 @@ import {
   LANGUAGES,
   ROLES,
   type BundledLexicon,
+  type Group,
   type Ingredient,
   type IngredientDetails,
   type Language,
@@ -16,9 +17,7 @@ export interface Sources {
   entries: Entry[];
   vocabularies: Record<Language, Vocabulary>;
   imitations: Record<string, string[]>;
-  imitationBases: string[];
-  allergens: string[];
-  tableNutrients: string[];
+  groups: Record<Group, string[]>;
 }
 
 function byLanguage<T>(make: (language: Language) => T): Record<Language, T> {
@@ -55,7 +54,7 @@ function indexWords({ entries, vocabularies }: Sources): Map<string, number> {
 }
 
 export function bundleLexicon(sources: Sources): BundledLexicon {
-  const { entries, vocabularies, imitations, imitationBases, allergens, tableNutrients } = sources;
+  const { entries, vocabularies, imitations, groups } = sources;
   const headings = LANGUAGES.flatMap((language) => vocabularies[language].headings.map(wordsOf));
   const content = {
     ingredients: entries.map(toIngredient),
@@ -67,9 +66,7 @@ export function bundleLexicon(sources: Sources): BundledLexicon {
     words: packMap(indexWords(sources)),
     headings: [...new Set(headings.filter((words) => words.length === 1).flat())],
     imitations,
-    imitationBases,
-    allergens,
-    tableNutrients,
+    groups,
     languages: byLanguage((language) => indexLanguage(language, vocabularies[language], entries)),
   };
   const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 8);

@@ -86,7 +86,7 @@ function judgeGroup({ nodes, closer }: Group, context: Context): { parts: Judged
 function judgeOwnWords(node: Node, terms: Term[], context: Context, stated: Stated): Verdict | undefined {
   const verdict = judgeWords(terms, context.quote, stated);
   const isSound = terms.every(
-    (term) => !term.repair && term.gap !== 'inside' && lexiconOf(term.language).word(term.key),
+    (term) => !term.repair && term.gap !== 'inside' && lexiconOf(term.language).exact(term.key),
   );
   const isDoubtful = verdict
     ? verdict.status === 'unknown' || (verdict.status === 'green' && !isSound)

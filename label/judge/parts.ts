@@ -1,4 +1,4 @@
-import { isAllergen, isImitationBase } from '@/dictionary/lexicon';
+import { isAllergen, isInGroup } from '@/dictionary/lexicon';
 import type { Ingredient } from '@/dictionary/types';
 import { takesSource } from '../match/pairs';
 import { hasRole } from '../match/term';
@@ -39,7 +39,7 @@ function showsImitation(parts: Judged[], [{ closer, nodes }]: Group[]): boolean 
     return false;
   const base = parts.find(({ ingredient }) => ingredient?.id !== 'water')?.heads ?? [];
   return (
-    base.some(({ ingredient }) => isImitationBase(ingredient)) ||
+    base.some(({ ingredient }) => isInGroup(ingredient, 'imitationBases')) ||
     parts.some(({ terms }) => hasRole(terms, 'vegan'))
   );
 }
@@ -76,7 +76,7 @@ export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: 
   }
   if (own.status !== 'orange' || !food) return [parent, ...parts];
 
-  const isMade = own.isImitation || food.category === 'made';
+  const isMade = own.isImitation || (food.category === 'made' && food.origin === 'either');
   if (!isMade && food.origin === 'either') {
     const others = parts.filter(({ ingredient, status }) => ingredient !== food || status === 'green');
     const sources = groups[0].closer ? others : others.slice(0, 1);

@@ -1,6 +1,6 @@
 import { isAllergen } from '@/dictionary/lexicon';
 import { lastOf } from '../lastOf';
-import { breaksOff, isAmount, isAnimal, isConjunction, isHead, type Term } from '../match/term';
+import { breaksOff, hasRole, isAmount, isAnimal, isConjunction, isHead, type Term } from '../match/term';
 import type { Clause } from './clauses';
 import { namesSubstance, segmentsOf, weigh } from './evidence';
 
@@ -25,7 +25,13 @@ export function continuesStatement(statement: Term[], clause: Clause): boolean {
 export function leadsIntoTraces({ terms, start }: Clause, next: Clause | undefined): boolean {
   if (start === 'cut' || next?.kind !== 'traces' || next.start !== 'cut') return false;
   const isOneSentence = next.terms[0].gap === 'space' && lastOf(next.terms).kind === 'stop';
-  return isOneSentence && terms.some(isHead) && !terms.some(namesOtherFood) && !next.terms.some(isHead);
+  return (
+    isOneSentence &&
+    terms.some(isHead) &&
+    !hasRole(terms, 'with') &&
+    !terms.some(namesOtherFood) &&
+    !next.terms.some(isHead)
+  );
 }
 
 /** Whether what a product `contains` is its ingredients rather than its allergens. */

@@ -2,11 +2,13 @@ import type { Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 
 import { lastOf } from '../lastOf';
-import { isEverydayAnimal } from './term';
+import { isCommonAnimal, isRareAnimal } from './term';
 
 const LONGEST_PIECE = 32;
 const LONGEST_WORD = 80;
 const SHORTEST_PARTIAL_PIECE = 4;
+
+const SHORTEST_INNER_NAME = 5;
 
 interface Split {
   pieces: string[];
@@ -63,10 +65,7 @@ export function splitCompound(word: string, lexicon: Lexicon): string[] | undefi
   const startsLoosely =
     pieces[0].length < 3 &&
     !lexicon.exact(pieces[0])?.ingredient &&
-    pieces.some((piece) => {
-      const food = lexicon.word(piece)?.ingredient;
-      return food?.kind && !isEverydayAnimal(food);
-    });
+    pieces.some((piece) => isRareAnimal(lexicon.word(piece)?.ingredient));
   return solidLetters * 2 >= word.length && !startsLoosely && !(endsLoosely && word.length < 8)
     ? pieces
     : undefined;
@@ -97,4 +96,17 @@ export function splitEnds(word: string, lexicon: Lexicon): PartialSplit {
     else return split;
     split.rest = rest.slice(head?.length, tail ? -tail.length : undefined);
   }
+}
+
+/** The longest animal name anywhere in a word. Where words are not compounded, only a common one counts. */
+export function animalInside(word: string, lexicon: Lexicon): string | undefined {
+  if (word.length > LONGEST_WORD) return undefined;
+  for (let length = Math.min(LONGEST_PIECE, word.length - 1); length >= SHORTEST_INNER_NAME; length--) {
+    for (let start = 0; start + length <= word.length; start++) {
+      const name = word.slice(start, start + length);
+      const food = lexicon.exact(name)?.ingredient;
+      if (isCommonAnimal(food) || (lexicon.joiners.length > 0 && isRareAnimal(food))) return name;
+    }
+  }
+  return undefined;
 }

@@ -36,6 +36,8 @@ const CONFUSIONS: [read: string, printed: string[]][] = [
   ['ge', ['oe']],
   ['ae', ['oe']],
   ['uf', ['oeuf']],
+  // Nor do they all have `ß`.
+  ['wei', ['weiss']],
 ];
 const DIGITS_AS_LETTERS: Record<string, string> = { 0: 'o', 1: 'l', 5: 's' };
 

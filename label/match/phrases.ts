@@ -2,7 +2,7 @@ import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 import { LANGUAGES } from '@/dictionary/types';
 import { startsLine, type Token, type TokenKind } from '../text/tokens';
-import { isEverydayAnimal, termOf, type Term } from './term';
+import { isCommonAnimal, termOf, type Term } from './term';
 
 const LONGEST_PHRASE = 12;
 const SHORTEST_FOREIGN_KEY = 4;
@@ -97,7 +97,7 @@ function addMatches(
 }
 
 function isWorthBorrowing({ key, meaning: { ingredient, role } }: Match): boolean {
-  const shortest = SHORTEST_FOREIGN_KEY - (isEverydayAnimal(ingredient) ? 1 : 0);
+  const shortest = SHORTEST_FOREIGN_KEY - (isCommonAnimal(ingredient) ? 1 : 0);
   return key.length >= shortest && (ingredient !== undefined || role !== 'stops');
 }
 
@@ -122,7 +122,7 @@ function toTerm(tokens: Token[], start: number, { end, key, meaning, lexicon }: 
   const term = termOf(tokens[start], tokens[end - 1], key, meaning);
   // A short word that is some meat or fish in another language is more often a misreading.
   const isBorrowed = lexicon.language !== term.language && key.length <= SHORTEST_FOREIGN_KEY;
-  const isPlain = key.length === SHORTEST_FOREIGN_KEY && isEverydayAnimal(meaning.ingredient);
+  const isPlain = key.length === SHORTEST_FOREIGN_KEY && isCommonAnimal(meaning.ingredient);
   if (isBorrowed && meaning.ingredient?.kind && !isPlain) {
     term.repair = { word: key, certainty: 'doubtful' };
   }

@@ -3,15 +3,16 @@ import { languagesOfWord, lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import { LANGUAGES, type Ingredient } from '@/dictionary/types';
 import type { Repair, Token } from '../text/tokens';
 import { looksNumbered, splitNumbersOff } from './additives';
-import { splitCompound, splitEnds } from './compounds';
+import { animalInside, splitCompound, splitEnds } from './compounds';
 import { undoConfusions } from './confusions';
 import { animalKeysOneLetterLonger, nearestHeading, nearestWords } from './nearness';
 import { matchesAt } from './phrases';
-import { isEverydayAnimal, isProseRole } from './term';
+import { isProseRole, isRareAnimal } from './term';
 
 const CONTEXT_WORDS = 3;
 /** Below this, changing any one letter of an ordinary word spells some animal. */
 const DISTINCTIVE_LENGTH = 6;
+const CHANCE_LENGTH = 8;
 const SHORTEST_RUN_TOGETHER = 13;
 const LATIN_WORD = /^[a-z0-9]+$/;
 const DIGITS_AT_ENDS = /^\d+|\d+$/g;
@@ -73,7 +74,12 @@ function byConfusion(tokens: Token[], at: number, readings: string[], lexicon: L
   // `ait` is as likely to be `lait` as `ail`.
   const fit = worstFit(tokens, at, [...known, ...animalKeysOneLetterLonger(tokens[at].key, lexicon)]);
   if (!fit) return undefined;
-  const certainty = fit.isAnimal && (fit.isContested || !known.includes(fit.key)) ? 'doubtful' : 'confusion';
+  // Real words differ by one such letter too: `camelia`, `camella`.
+  const { key } = tokens[at];
+  const isChance =
+    fit.words === 1 && isRareAnimal(fit.ingredient) && !/\d/.test(key) && key.length < CHANCE_LENGTH;
+  const certainty =
+    fit.isAnimal && (fit.isContested || isChance || !known.includes(fit.key)) ? 'doubtful' : 'confusion';
   return [respelled(tokens[at], fit.key, { word: fit.key, certainty })];
 }
 
@@ -106,8 +112,9 @@ function byNearness(tokens: Token[], at: number, lexicon: Lexicon): Token | unde
   )
     return undefined;
   const isShort = token.key.length < DISTINCTIVE_LENGTH;
+  const isScrap = token.key.length < 3 && fit.ingredient?.kind !== 'egg';
   const isWeak =
-    fit.words === 1 && (isRemote || (isShort && !(lostLetter && isEverydayAnimal(fit.ingredient))));
+    fit.words === 1 && (isRemote || isRareAnimal(fit.ingredient) || isScrap || (isShort && !lostLetter));
   const certainty = fit.isAnimal && (fit.isContested || isWeak) ? 'doubtful' : 'near';
   return respelled(token, fit.key, { word: fit.key, certainty });
 }
@@ -119,19 +126,28 @@ function byKnownEnds(token: Token, lexicon: Lexicon): Token[] | undefined {
   const pieces = inPieces(token, [...before, rest, ...after]);
   const mended = rest.length > 3 && byNearness(pieces, before.length, lexicon);
   if (mended) pieces[before.length] = mended;
+  else if (animalInside(rest, lexicon)) return undefined;
   else if (lexicon.joiners.length === 0 && rest.length * 2 > token.key.length) return undefined;
   else if (lexicon.joiners.length === 0 && rest.length * 3 > token.key.length) {
     for (const piece of pieces)
       if (piece.key !== rest) piece.repair = { word: piece.key, certainty: 'doubtful' };
   }
-  // Where words are not compounded, a rare animal inside one is chance: the `remol` of `remolturada`.
-  for (const piece of lexicon.joiners.length === 0 ? pieces : []) {
-    const food = lexicon.word(piece.key)?.ingredient;
-    if (food?.kind && !isEverydayAnimal(food)) piece.repair = { word: piece.key, certainty: 'doubtful' };
+  // A rare animal inside a strange word may be chance: the `remol` of `remolturada`, the `Rogen` of `Hydrogen`.
+  for (const piece of pieces) {
+    if (isRareAnimal(lexicon.word(piece.key)?.ingredient))
+      piece.repair = { word: piece.key, certainty: 'doubtful' };
   }
   // The unread piece keeps the whole word from being green, however short it is.
   if (!mended) pieces[before.length].key = token.key;
   return pieces;
+}
+
+/** `Flussforellenfilet`: neither end is known, but the middle is. */
+function byInnerAnimal(token: Token, lexicon: Lexicon): Token[] | undefined {
+  const word = animalInside(token.key, lexicon);
+  if (!word) return undefined;
+  const isSure = lexicon.joiners.length > 0 && !isRareAnimal(lexicon.exact(word)?.ingredient);
+  return [respelled(token, word, { word, certainty: isSure ? 'near' : 'doubtful' })];
 }
 
 function asForeignCompound(token: Token): Token[] | undefined {
@@ -181,6 +197,9 @@ export function repairWord(tokens: Token[], at: number): Token[] | undefined {
   if (heading && !near?.repair) return [respelled(token, heading)];
   if (near) return [near];
   return (
-    byConfusedCompound(token, readings, lexicon) ?? asForeignCompound(token) ?? byKnownEnds(token, lexicon)
+    byConfusedCompound(token, readings, lexicon) ??
+    asForeignCompound(token) ??
+    byKnownEnds(token, lexicon) ??
+    byInnerAnimal(token, lexicon)
   );
 }

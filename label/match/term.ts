@@ -1,11 +1,10 @@
+import { isInGroup } from '@/dictionary/lexicon';
 import type { Meaning } from '@/dictionary/meaning';
 import type { Ingredient, Role } from '@/dictionary/types';
 import { lastOf } from '../lastOf';
 import type { Token } from '../text/tokens';
 
 const FIRST_IDEOGRAPH = '\u3040';
-const EVERYDAY_KINDS = ['dairy', 'egg', 'bee'];
-const EVERYDAY_IDS = ['beef', 'pork', 'chicken', 'lard', 'fish', 'tuna', 'ham', 'bacon'];
 
 /** A dictionary phrase, an unknown word or a punctuation mark. */
 export interface Term extends Token {
@@ -64,10 +63,13 @@ export function isUnknown(term: Term): boolean {
   return term.key.length > 2 || term.key >= FIRST_IDEOGRAPH;
 }
 
-/** Milk, egg, honey and the common meats turn up in any list, so a short word near one is likely to be it. */
-export function isEverydayAnimal(ingredient: Ingredient | undefined): boolean {
-  if (!ingredient?.kind) return false;
-  return EVERYDAY_KINDS.includes(ingredient.kind) || EVERYDAY_IDS.includes(ingredient.id);
+export function isCommonAnimal(ingredient: Ingredient | undefined): boolean {
+  return isInGroup(ingredient, 'commonAnimals');
+}
+
+/** A word near to one of these is more often some other word: `noyaux` is not `boyaux`. */
+export function isRareAnimal(ingredient: Ingredient | undefined): boolean {
+  return ingredient?.origin === 'animal' && !isCommonAnimal(ingredient);
 }
 
 export function hasRole(terms: Term[], role: Role): boolean {

@@ -1,5 +1,6 @@
 import { lexiconOf } from '@/dictionary/lexicon';
 import { lastOf } from '../lastOf';
+import { animalKeysOneLetterLonger } from '../match/nearness';
 import { formsImitation, namesCheeseFlavour, takesSource } from '../match/pairs';
 import {
   hasRole,
@@ -118,7 +119,16 @@ function splitRun(terms: Term[]): Term[][] {
   return cuts.map((cut, index) => terms.slice(cut, cuts[index + 1]));
 }
 
+/** `harina e huesos` has lost the `d` of `de`, and is not two items. */
+function isDamagedAnimalName(terms: Term[]): boolean {
+  if (!terms.some(isConjunction) || !terms.some((term) => isUnknown(term) || term.repair)) return false;
+  const key = terms.map((term) => term.key).join('');
+  return animalKeysOneLetterLonger(key, lexiconOf(terms[0].language)).length > 0;
+}
+
 /** Splits the words between two separators into items: at `and`, at `with`, and where a separator was lost. */
 export function splitItems(terms: Term[]): Term[][] {
-  return terms.length === 1 ? [terms] : splitAtConjunctions(terms).flatMap(splitRun);
+  return terms.length === 1 || isDamagedAnimalName(terms)
+    ? [terms]
+    : splitAtConjunctions(terms).flatMap(splitRun);
 }
