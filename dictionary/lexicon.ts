@@ -71,6 +71,15 @@ export function lexiconOf(language: Language): Lexicon {
 /** Every word of every phrase, with the bits of `BundledLexicon.words`. */
 export const languagesOfWord = once(() => unpackMap(bundledLexicon().words));
 
+/** The languages that write a letter beyond `a` to `z`, as bits. */
+export function languagesOfLetter(letter: string): number {
+  const { languages } = bundledLexicon();
+  return LANGUAGES.reduce(
+    (bits, language, bit) => bits | (languages[language].letters.includes(letter) ? 1 << bit : 0),
+    0,
+  );
+}
+
 const numbers = once(() => unpackMap(bundledLexicon().numbers));
 const groups = once(() => new Map(GROUPS.map((group) => [group, new Set(bundledLexicon().groups[group])])));
 

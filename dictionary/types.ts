@@ -74,6 +74,7 @@ export interface PackedMap {
 
 export interface BundledLanguage {
   headFirst: boolean;
+  letters: string;
   endings: string[];
   joiners: string[];
   /** Phrases without their spaces, to packed meanings. */

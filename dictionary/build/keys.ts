@@ -32,7 +32,7 @@ export function packMap(map: Iterable<[string, number]>): PackedMap {
 
 /** Indexes one language's aliases and vocabulary by exact key and by stem. */
 export function indexLanguage(language: Language, vocabulary: Vocabulary, entries: Entry[]): BundledLanguage {
-  const { headFirst, endings, joiners } = vocabulary;
+  const { headFirst, letters, endings, joiners } = vocabulary;
   const exact = new Map<string, Claims>();
   const stems = new Map<string, Claims>();
   const conjunctions = new Set(vocabulary.and.flatMap(wordsOf));
@@ -67,7 +67,10 @@ export function indexLanguage(language: Language, vocabulary: Vocabulary, entrie
   for (const role of ROLES) {
     for (const words of vocabulary[role].map(wordsOf)) {
       claim(exact, words, role);
-      if (INFLECTED_ROLES.includes(role)) claim(stems, stemmed(words), role);
+      if (!INFLECTED_ROLES.includes(role)) continue;
+      claim(stems, stemmed(words), role);
+      // `gemahlen` only looks inflected, and is the stem of `gemahlene`.
+      if (joiners.length > 0 && words.length === 1) claim(stems, words, role);
     }
   }
 
@@ -80,5 +83,5 @@ export function indexLanguage(language: Language, vocabulary: Vocabulary, entrie
         .filter(([, claims]) => isClear(claims))
         .map(([key, claims]) => [key, packMeaning(claims.entries[0] ?? -1, claims.role, claims.words)]),
     );
-  return { headFirst, endings, joiners, exact: pack(exact), stems: pack(stems) };
+  return { headFirst, letters, endings, joiners, exact: pack(exact), stems: pack(stems) };
 }

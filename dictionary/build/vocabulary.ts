@@ -9,6 +9,7 @@ const affixList = phraseList.transform((affixes) =>
 
 const vocabularySchema = z.strictObject({
   headFirst: z.boolean(),
+  letters: z.string(),
   endings: affixList,
   joiners: affixList,
   ...fieldsFor(ROLES, phraseList.default([])),

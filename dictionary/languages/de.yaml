@@ -1,5 +1,6 @@
 # The words around the ingredients on a German label. docs/dictionary.md explains each list.
 headFirst: false
+letters: äöüßé
 endings: en | em | er | es | e | n | s
 joiners: s | es | n | en | e | er
 headings: Zutaten | Zutat | Zutatenliste | Zutatenverzeichnis | Inhaltsstoffe | Zusammensetzung | ernährungsphysiologische Zusatzstoffe
@@ -52,7 +53,7 @@ likeness: Art | Typ | Style
 vegetarian: vegetarisch | veggie
 plantSource: >
   pflanzlich | Pflanzen | pflanzlichen Ursprungs | pflanzlicher Ursprung | pflanzlicher Herkunft | aus pflanzlichen Quellen |
-  nicht tierisch | nicht tierischen Ursprungs | mikrobiell | mikrobiologisch | bakteriell | synthetisch
+  nicht tierisch | nicht tierischen Ursprungs | mikrobiell | mikrobiologisch | synthetisch
 from: aus | von | vom | gewonnen aus | hergestellt aus | auf Basis von | auf der Basis von | Quelle
 and: und | oder | und oder | sowie | bzw | plus
 with: >
@@ -85,7 +86,8 @@ places: >
   kanadisch | Kalifornien | kalifornisch | Alaska | Mexiko | Südamerika | Brasilien | Argentinien | Chile | Peru | Bolivien | Ecuador |
   Kolumbien | Paraguay | Costa Rica | Dominikanische Republik | Australien | Neuseeland | Bayern | bayerisch | Allgäu | Schwarzwald |
   Spreewald | Spreewälder | Bodensee | Tirol | Südtirol | Steiermark | steirisch | Alpen | Sizilien | sizilianisch | Piemont | Toskana |
-  Modena | Provence | Mittelmeer | mediterran | Atlantik | Nordostatlantik | Pazifik | Nordsee | Ostsee | Himalaya
+  Modena | Provence | Mittelmeer | mediterran | Atlantik | Nordostatlantik | Pazifik | Nordsee | Ostsee | Himalaya | britisch |
+  peruanisch | brasilianisch | Pariser
 modifiers: >
   bio | öko | biologisch | ökologisch | biodynamisch | kbA | aus kontrolliert biologischem Anbau | aus kontrolliert ökologischem Anbau |
   aus biologischem Anbau | aus ökologischem Anbau | aus ökologischer Landwirtschaft | aus biologischer Landwirtschaft |
@@ -132,4 +134,6 @@ modifiers: >
   hitzebehandelt | thermisch behandelt | Pentahydrat | Heptahydrat | gentechnisch verändert | genetisch verändert |
   ernährungsphysiologisch | deaktiviert | inaktiviert | elementar | isoliert | insgesamt | verdünnt | amorph | wässrig | resistent |
   importiert | Milliarden | Millionen | Körpergewicht | mit hohem Ölsäuregehalt | hohem Ölsäuregehalt | Williams | natürlich vorkommend |
-  aus eigenem Betrieb | vom eigenen Betrieb | weißes | bestrichen | geschönt | bestreut | nicht vegan | nicht pflanzlich
+  aus eigenem Betrieb | vom eigenen Betrieb | weißes | bestrichen | geschönt | bestreut | nicht vegan | nicht pflanzlich | bakteriell |
+  hydriert | hydrolisiert | dextriniert | glatt | geölt | extrahiert | hochwertig | kohlensäurehaltig | autolysiert | invertiert |
+  grilliert | vorgebraten | feinkörnig | mediterran | Flakes | Sticks | Zellen | dunkle | dunkler | dunkles | Rinden

@@ -1,5 +1,6 @@
 # The words around the ingredients on an English label. docs/dictionary.md explains each list.
 headFirst: false
+letters: é
 endings: ies | es | s | e | y
 joiners: ''
 headings: ingredients | ingredient | ingredients list | ingredient list | list of ingredients | composition | nutritional additives
@@ -60,7 +61,7 @@ likeness: style | type
 vegetarian: vegetarian | veggie
 plantSource: >
   plant | vegetable | vegetal | plant origin | vegetable origin | plant source | vegetable source | plant derived | vegetable derived |
-  vegetable based | non animal | microbial | fungal | bacterial | synthetic | botanical
+  vegetable based | non animal | microbial | fungal | synthetic | botanical
 from: from | derived from | obtained from | sourced from | source | extracted from | made from | made of
 and: and | or | and or | plus
 with: >
@@ -164,4 +165,5 @@ modifiers: >
   inactivated | amorphous | electrolytic | aqueous | brand | types of | kinds of | after culturing | after pasteurization |
   after pasteurisation | may be processed with alkali | own | in their own | acidity | aerial parts | short chain | japonica |
   body weight | sachet | overall | spores | free run | derived | brushed | topped | dusted | sprinkled | fined | waxed | basted | filled |
-  stuffed | marinated | dipped | finished | encased | cold filtered | non vegan | non vegetable | non plant
+  stuffed | marinated | dipped | finished | encased | cold filtered | non vegan | non vegetable | non plant | bacterial | totally |
+  highly | compressed | restructured | dextrinated | mountain | forest | oiled | pounded | in shell | spears | heads | cells

@@ -1,5 +1,6 @@
 # The words around the ingredients on a Spanish label. docs/dictionary.md explains each list.
 headFirst: true
+letters: áéíñóúü
 endings: os | as | es | s | o | a | e
 joiners: ''
 headings: ingredientes | ingrediente | lista de ingredientes | composición | aditivos nutricionales
@@ -56,10 +57,10 @@ likeness: estilo | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetal | vegetales | origen vegetal | de origen vegetal | fuente vegetal | no animal | de origen no animal | microbiano |
-  de origen microbiano | fúngico | bacteriano | sintético
+  de origen microbiano | fúngico | sintético
 from: >
   procedente de | procedentes de | proveniente de | provenientes de | derivado de | obtenido de | obtenido a partir de | a partir de |
-  a base de | extraído de | fuente
+  a base de | extraído de | fuente | desde
 and: y | e | o | u | y o | más
 with: >
   con | en | al | a la | sobre | como | incluyendo | incluido | enriquecido con | enriquecida con | fortificado con | fortificada con |
@@ -145,4 +146,4 @@ modifiers: >
   de cadena corta | de fuerza | extraído | hojuelado | marino | legítimo | peso corporal | IDA | millones | esporas | según | ley | RSA |
   aporte de | de cultivo | naturalmente presente | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
   Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp | pintado | barnizado | rizado |
-  no vegano | no vegetal
+  no vegano | no vegetal | bacteriano | procedente | cubeteado | precocinado | con gas

@@ -1,5 +1,6 @@
 # The words around the ingredients on a French label. docs/dictionary.md explains each list.
 headFirst: true
+letters: àâæçéèêëîïôœùûüÿ
 endings: ees | ee | es | s | e | x
 joiners: ''
 headings: >
@@ -65,8 +66,7 @@ likeness: façon | style | type
 vegetarian: végétarien | végétarienne | végétariens | veggie | végé
 plantSource: >
   végétal | végétale | végétaux | végétales | origine végétale | d'origine végétale | source végétale | non animal | non animale |
-  d'origine non animale | microbien | microbienne | d'origine microbienne | fongique | bactérien | bactérienne | synthétique |
-  de synthèse
+  d'origine non animale | microbien | microbienne | d'origine microbienne | fongique | synthétique | de synthèse
 from: >
   issu de | issue de | issus de | issues de | issu du | issu d' | dérivé de | dérivé du | provenant de | provenant du |
   obtenu à partir de | à partir de | à partir d' | à base de | à base d' | source
@@ -108,7 +108,7 @@ places: >
   lorraine | auvergne | savoie | corse | bourgogne | aquitaine | périgord | sud-ouest | pays basque | vendée | charentes |
   charentes-poitou | ardèche | jura | alpes | pyrénées | camargue | guérande | noirmoutier | île de ré | isigny | agen | dijon |
   espelette | menton | grenoble | sicile | piémont | toscane | calabre | modène | andalousie | méditerranée | atlantique |
-  atlantique nord-est | pacifique | océan | himalaya | afrique de l'ouest | française | jamaïque
+  atlantique nord-est | pacifique | océan | himalaya | afrique de l'ouest | française | jamaïque | thaïlandais
 modifiers: >
   bio | biologique | agriculture biologique | issu de l'agriculture biologique | issue de l'agriculture biologique |
   issus de l'agriculture biologique | issues de l'agriculture biologique | ingrédients issus de l'agriculture biologique |
@@ -161,4 +161,5 @@ modifiers: >
   breveté | épuisé | épuisée | dilué | parties aériennes | à haute teneur en acide oléique | riche en acide oléique | à haute teneur en |
   proportions variables | de trempage | de gonflement | amorphe | élémentaire | aqueux | résistant | importé | autorisé | milliard |
   million | poids corporel | affinage | surface | maritime | éventuellement | pourcentage | spores | williams | utilisé comme |
-  utilisée comme | doré | badigeonné | non végan | non végétalien | non végétal
+  utilisée comme | doré | badigeonné | non végan | non végétalien | non végétal | bactérien | bactérienne | rectifié | trouble | à cuire |
+  allongé | préemballé

@@ -1,5 +1,6 @@
 # The words around the ingredients on an Italian label. docs/dictionary.md explains each list.
 headFirst: true
+letters: àèéìíòóùú
 endings: he | hi | ia | ie | ii | io | a | e | i | o
 joiners: ''
 headings: >
@@ -52,7 +53,7 @@ likeness: stile | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetale | vegetali | origine vegetale | di origine vegetale | fonte vegetale | non animale | di origine non animale | microbico |
-  di origine microbica | fungino | batterico | sintetico
+  di origine microbica | fungino | sintetico
 from: >
   da | dal | dalla | dallo | dai | dalle | derivato da | derivante da | ottenuto da | ottenuta da | proveniente da | ricavato da |
   a base di | fonte
@@ -86,7 +87,7 @@ places: >
   colombia | australia | nuova zelanda | sicilia | siciliano | sardegna | calabria | calabrese | puglia | pugliese | campania | lazio |
   toscana | umbria | abruzzo | liguria | ligure | piemonte | piemontese | lombardia | veneto | trentino | alto adige | emilia romagna |
   modena | sorrento | amalfi | bronte | tropea | pachino | trapani | cervia | mediterraneo | adriatico | atlantico | pacifico | oceano |
-  himalaya | genovese | Fucino
+  himalaya | genovese | Fucino | britannico | tailandese | scozzese | irlandese | inglese | canadese
 modifiers: >
   bio | biologico | da agricoltura biologica | agricoltura biologica | ingredienti biologici | ingrediente biologico |
   proveniente da agricoltura biologica | provenienti da agricoltura biologica | coltivazione | biodinamico | equo | equosolidale |
@@ -133,4 +134,5 @@ modifiers: >
   ceroso | trattato termicamente | trattata termicamente | pentaidrato | eptaidrato | geneticamente modificato | nutrizionale |
   rigonfiante | inattivato | amorfo | elementare | acquoso | resistente | importato | diluito | glutinoso | di bosco | arancione |
   invertito | complessivo | miliardi | milioni | peso corporeo | spore | williams | naturalmente presente | spennellato | non vegano |
-  non vegetale
+  non vegetale | batterico | in scatola | in guscio | con guscio | a grani lunghi | grani | spicchi | esausto | devitalizzato |
+  autolizzato

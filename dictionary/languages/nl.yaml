@@ -1,5 +1,6 @@
 # The words around the ingredients on a Dutch label. docs/dictionary.md explains each list.
 headFirst: false
+letters: áéèëïóöü
 endings: jes | je | en | es | e | s
 joiners: s | en | e
 headings: ingrediënten | ingrediënt | ingrediëntenlijst | ingrediëntendeclaratie | samenstelling | nutritionele toevoegingsmiddelen
@@ -47,7 +48,7 @@ likeness: stijl | type
 vegetarian: vegetarisch | vega | veggie
 plantSource: >
   plantaardig | planten | plantaardige oorsprong | van plantaardige oorsprong | plantaardige bron | niet dierlijk |
-  van niet dierlijke oorsprong | microbieel | microbiële | microbiologisch | bacterieel | bacteriële | synthetisch
+  van niet dierlijke oorsprong | microbieel | microbiële | microbiologisch | synthetisch
 from: uit | van | afkomstig van | afkomstig uit | verkregen uit | gewonnen uit | gemaakt van | op basis van | bron
 and: en | of | en of | plus | evenals
 with: >
@@ -119,4 +120,5 @@ modifiers: >
   kristallijn | g | gr | mg | mcg | kg | ml | cl | gram | brix | wasachtig | warmtebehandeld | pentahydraat | heptahydraat |
   genetisch gemodificeerd | nutritioneel | nutritionele | supplement | brokken | veresterd | elementair | geïnactiveerd | amorf |
   waterig | resistent | geïmporteerd | verdund | miljard | miljoen | lichaamsgewicht | van nature aanwezig | van eigen bedrijf |
-  afkomstig | bestreken | bestrooid | niet vegan | niet veganistisch | niet plantaardig
+  afkomstig | bestreken | bestrooid | niet vegan | niet veganistisch | niet plantaardig | bacterieel | bacteriële | gehydroliseerd |
+  bruisend | zeer | uitgeput | geëxtraheerd | plat | platte

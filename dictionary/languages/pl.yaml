@@ -1,5 +1,6 @@
 # The words around the ingredients on a Polish label. docs/dictionary.md explains each list.
 headFirst: true
+letters: ąćęłńóśźż
 endings: >
   iego | iemu | iami | iach | ami | ach | ego | emu | ych | ich | ymi | imi | iej | iem | ym | im | ej | em | om | ow | ia | ie | ii |
   io | iu | a | e | i | o | u | y
@@ -50,7 +51,7 @@ likeness: typu | w stylu | à la
 vegetarian: wegetariański | wege | vege
 plantSource: >
   roślinny | pochodzenia roślinnego | ze źródeł roślinnych | niezwierzęcy | mikrobiologiczny | pochodzenia mikrobiologicznego |
-  bakteryjny | syntetyczny
+  syntetyczny
 from: z | ze | pochodzący z | pochodzące z | otrzymany z | otrzymywany z | uzyskany z | na bazie | źródło
 and: i | oraz | lub | albo | i lub | a także | plus
 with: w | we | w tym | z dodatkiem | wraz z | między innymi | wzbogacony w | wzbogacona w | jako | włącznie z | łącznie z
@@ -127,4 +128,5 @@ modifiers: >
   poddany obróbce termicznej | pentahydrat | pięciowodny | siedmiowodny | genetycznie modyfikowany | genetycznie zmodyfikowany |
   produkty pochodne | suplement | teksturat | mikrofiltrowany | niskoerukowy | nasycony | pilzneński | goryczkowy | górnej fermentacji |
   dolnej fermentacji | kwasowości | miliardów | milionów | masy ciała | inaktywowany | amorficzny | elementarny | importowany |
-  rozcieńczony | dodatkowo | spoza | smarowany | nie wegański | nie roślinny
+  rozcieńczony | dodatkowo | spoza | smarowany | nie wegański | nie roślinny | bakteryjny | bezglutenowy | górski | lekarski | pospolity |
+  łuszczony | skarmelizowany | izolowany | ekstrudat | wielkoowocowy | o zmniejszonej zawartości tłuszczu

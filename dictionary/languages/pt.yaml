@@ -1,5 +1,6 @@
 # The words around the ingredients on a Portuguese label. docs/dictionary.md explains each list.
 headFirst: true
+letters: áàâãçéêíóôõú
 endings: ais | oes | al | ao | os | as | es | s | o | a | e
 joiners: ''
 headings: ingredientes | ingrediente | ingr | lista de ingredientes | composição | aditivos nutricionais | aditivos nutritivos
@@ -56,7 +57,7 @@ likeness: estilo | tipo
 vegetarian: vegetariano | vegetariana | veggie
 plantSource: >
   vegetal | vegetais | origem vegetal | de origem vegetal | fonte vegetal | não animal | de origem não animal | microbiano |
-  de origem microbiana | fúngico | bacteriano
+  de origem microbiana | fúngico
 from: proveniente de | provenientes de | derivado de | obtido de | obtido a partir de | a partir de | à base de | extraído de | fonte
 and: e | ou | e ou | mais
 with: >
@@ -135,4 +136,4 @@ modifiers: >
   inativado | in natura | invertido | industrial | próprio | HCl | bilhões | milhões | peso corporal | IDA | esporos | gene |
   espécie doadora | espécies doadoras | doador | Bacillus thuringiensis | Agrobacterium | Agrobacterium tumefaciens |
   Streptomyces viridochromogenes | Streptomyces hygroscopicus | Sphingobium herbicidovorans | sp | spp | pincelado | não vegano |
-  não vegetal
+  não vegetal | bacteriano

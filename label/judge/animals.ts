@@ -1,4 +1,4 @@
-import { isImitated, lexiconOf } from '@/dictionary/lexicon';
+import { isImitated, isInGroup, lexiconOf } from '@/dictionary/lexicon';
 import { formsImitation, namesCheeseFlavour } from '../match/pairs';
 import {
   hasRole,
@@ -18,6 +18,7 @@ export type Excuse = { kind: 'plant' | 'imitation' | 'place'; by: Term };
 type Side = 1 | -1;
 
 const RENNET = 'rennet';
+const SOYA = 'soya';
 const LONGEST_GRADE = 2;
 
 function neighbour(terms: Term[], from: number, step: Side): Term | undefined {
@@ -91,6 +92,10 @@ export function excuseFor(terms: Term[], at: number, remark: Term | undefined): 
   );
   if (stated) return { kind: 'plant', by: stated };
 
+  // `tofu sausage` is often bound with egg.
+  const isMeatless = source?.ingredient?.id === SOYA || isInGroup(source?.ingredient, 'imitationBases');
+  if (source && isMeatless && food.ingredient.kind === 'meat' && isImitated(food.ingredient))
+    return { kind: 'imitation', by: source };
   const likeness = likenessOf(terms, at, side);
   if (likeness) return { kind: 'imitation', by: likeness };
   const flavouring = terms.find(

@@ -90,6 +90,8 @@ function addMatches(
     const meaning =
       exact ?? lexicon.byStem(stemKey) ?? (words > 1 ? lexicon.byStem(lexicon.stem(key)) : undefined);
     if (!meaning || (words > meaning.words && !joinable) || (crossesRow && meaning.ingredient)) continue;
+    // `Vitamin E` is not `Vitamine`.
+    if (words > 1 && meaning.role === 'vitamin') continue;
     // `cocoa & butter` is not cocoa butter.
     if (crossesAnd && hiddenAnimalWord(tokens.slice(start, at + 1), meaning)) continue;
     matches.push({ end: at + 1, key, meaning, lexicon, cost: (exact ? COST.exact : COST.stem) + extraCost });

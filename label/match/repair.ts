@@ -150,6 +150,17 @@ function byInnerAnimal(token: Token, lexicon: Lexicon): Token[] | undefined {
   return [respelled(token, word, { word, certainty: isSure ? 'near' : 'doubtful' })];
 }
 
+/** A compound that the dictionary has only within a longer name, where an animal in it may mean something else. */
+function asLoneCompound(token: Token, lexicon: Lexicon): Token[] | undefined {
+  const pieces = lexicon.joiners.length > 0 && splitCompound(token.key, lexicon);
+  if (!pieces) return undefined;
+  return inPieces(token, pieces).map((piece) =>
+    lexicon.word(piece.key)?.ingredient?.kind
+      ? respelled(piece, piece.key, { word: piece.key, certainty: 'doubtful' })
+      : piece,
+  );
+}
+
 function asForeignCompound(token: Token): Token[] | undefined {
   for (const language of LANGUAGES) {
     const lexicon = lexiconOf(language);
@@ -169,8 +180,8 @@ export function repairWord(tokens: Token[], at: number): Token[] | undefined {
   const token = tokens[at];
   const { key } = token;
   const lexicon = lexiconOf(token.language);
-  if (key.length < 2 || !LATIN_WORD.test(key) || looksNumbered(key) || isKnown(key, lexicon))
-    return undefined;
+  if (key.length < 2 || !LATIN_WORD.test(key) || looksNumbered(key) || lexicon.word(key)) return undefined;
+  if (isKnown(key, lexicon)) return asLoneCompound(token, lexicon);
 
   const numbered = splitNumbersOff(key);
   if (numbered && (looksNumbered(numbered[0]) || isAdditiveWord(numbered[0], lexicon))) {

@@ -24,7 +24,7 @@ function rejoinWrappedRows(tokens: Token[]): void {
 /** Matches a text to the dictionary: as written first, then again with the unknown words repaired. */
 export function matchTerms(text: string, corrections: Correction[]): Term[] {
   const tokens = applyCorrections(tokenise(text), corrections);
-  assignLanguages(tokens);
+  assignLanguages(tokens, text);
   rejoinWrappedRows(tokens);
   const repairs = new Map<number, Token[]>();
   let terms = matchPhrases(tokens, (at) => {
