@@ -106,6 +106,15 @@ describe('a whole list is complete', () => {
       'with a comma on its short last line, cropped tightly',
       tightly(paragraph(BISCUIT.replace('vanilla flavouring.', 'vanilla,'))),
     ],
+    [
+      'with no full stop, on a wide screen with even margins',
+      crop(paragraph('Ingredients: water, oats, sunflower oil, sugar, maize starch, cocoa mass, sea salt'), {
+        left: 80,
+        top: 80,
+        bottom: 166,
+      }),
+    ],
+    ['set with wide spacing', pageOf(paragraph(BISCUIT, { spacing: 46 }))],
     ['justified in a narrow column', pageOf(paragraph(BISCUIT, { width: 230, align: 'justify' }))],
   ])('%s', (_, page) => {
     expect(check(page)).toBeNull();

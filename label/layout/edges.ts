@@ -115,11 +115,12 @@ function runsOffLeft(list: ListShape): boolean {
   );
 }
 
-/** A crop leaves as much room below the list as above it. */
+/** A crop or a screen leaves as much room below the list as above it, or clearly more. */
 function hasEvenMargins(list: ListShape): boolean {
   const { lines, photo, size } = list;
-  const difference = marginAcross(topOf(list), 'above', photo) - marginAcross(last(lines), 'below', photo);
-  return Math.abs(difference) < size * 0.3;
+  const below = marginAcross(last(lines), 'below', photo);
+  const extra = below - marginAcross(topOf(list), 'above', photo);
+  return extra > -size * 0.3 && (extra < size * 0.3 || below > size * 1.1);
 }
 
 function runsOffBottom(list: ListShape): boolean {
@@ -136,12 +137,13 @@ function runsOffBottom(list: ListShape): boolean {
   if (isUnfinished(list) || isSliced(final, 'below', list)) return true;
   if (lines.length === 1 && !hasSeparator(final.text)) return false;
 
+  if (list.standsAlone && !below && ending === 'bare' && hasEvenMargins(list)) return false;
   const isCropped = isCroppedToList(list);
   if (!isParagraph(lines)) return !isCropped;
   if (list.shortfall > LONGEST_WORD && margin > final.size * 1.5) return false;
   if (belowIsSliced) return list.endsFull || !isCropped;
   if (lines.length === 1) return !isCropped && !startsInCorner(list);
-  return !isCropped || (ending === 'bare' && list.shortfall < SHORT_WORD && !hasEvenMargins(list));
+  return !isCropped || (ending === 'bare' && list.shortfall < SHORT_WORD);
 }
 
 /** Where the list goes on in another column, the foot of the first may be out of the picture. */

@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ['Recycle', 470],
+  ['Cholesterol', 450],
   ['Try it with butter, or jam.', 600],
 ])('"%s" beside a list is no part of it', (stray, x) => {
   expect(withStray(stray, x).rating).toBe('vegan');

@@ -1,5 +1,5 @@
 import { wordsOf } from '@/dictionary/fold';
-import { lexiconOf } from '@/dictionary/lexicon';
+import { isTableNutrient, lexiconOf } from '@/dictionary/lexicon';
 import { overlapOf, sharesRow } from './line';
 import { widthOf, type ListShape } from './list-shape';
 import type { PrintedLine } from './printed-lines';
@@ -34,7 +34,8 @@ export function hasOrphans({ lines, page, language, text }: ListShape): boolean 
       overlapOf(line, piece) > -WIDEST_GLARE * line.letter &&
       sharesRow(line, piece);
     if (!lines.some(isBeside)) return false;
-    if (isWithin && foodsIn(piece.text).some(({ origin }) => origin === 'animal')) return true;
+    if (isWithin && foodsIn(piece.text).some((food) => food.origin === 'animal' && !isTableNutrient(food)))
+      return true;
     const listsFood = (piece.text.match(/[^\s,]+,/g) ?? []).some((word) => foodsIn(word).length > 0);
     return listsFood && (isWithin || /^[a-zà-ÿ,;)]|,$/.test(blockAround(piece, text)));
   });

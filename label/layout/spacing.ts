@@ -20,20 +20,22 @@ export const typeHeightOf = (lines: PrintedLine[]) =>
     ),
   );
 
+const dropsIn = (lines: PrintedLine[]) =>
+  lines.slice(1).flatMap((lower, index) => {
+    const upper = lines[index];
+    return isBeneath(upper, lower) && ratio(upper.letter, lower.letter) < 1.3
+      ? dropBetween(upper, lower)
+      : [];
+  });
+
 /** From one line of a list to the next, in pixels. A short list may have lost a line, so like text near it has a say. */
 export function spacingOf(lines: PrintedLine[], page: PrintedLine[]): number {
   const height = typeHeightOf(lines);
-  const dropsIn = (some: PrintedLine[]) =>
-    some.slice(1).flatMap((lower, index) => {
-      const upper = some[index];
-      if (!isBeneath(upper, lower) || ratio(upper.letter, lower.letter) > 1.3) return [];
-      const drop = dropBetween(upper, lower);
-      return drop > height * CLOSEST && drop < height * FURTHEST ? drop : [];
-    });
   const own = dropsIn(lines);
-  if (own.length > 2) return median(own);
+  if (own.length > 1 && ratio(Math.min(...own), Math.max(...own)) < 1.3) return median(own);
+  const isSpacing = (drop: number) => drop > height * CLOSEST && drop < height * FURTHEST;
   const first = page.indexOf(lines[0]);
-  const around = dropsIn(page.slice(Math.max(0, first - NEIGHBOURS), first + lines.length + NEIGHBOURS));
-
-  return around.length ? median(around) : height * USUAL_SPACING;
+  const around = page.slice(Math.max(0, first - NEIGHBOURS), first + lines.length + NEIGHBOURS);
+  const spacings = (own.filter(isSpacing).length > 2 ? own : dropsIn(around)).filter(isSpacing);
+  return spacings.length ? median(spacings) : height * USUAL_SPACING;
 }
