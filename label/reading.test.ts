@@ -146,7 +146,8 @@ test('a correction is rated in place of the word, and keeps its range', () => {
   expect(items[1]).toMatchObject({ rawText: 'grimbolax', ingredientId: 'whey', start: 6, end: 15 });
 });
 
-test('text past the limit is refused, and deep brackets within it are read', () => {
+test('text past the limit is refused, and endless words and deep brackets within it are read', () => {
   expect(() => read('a'.repeat(MAX_TEXT_LENGTH + 1))).toThrow(TextTooLongError);
+  expect(read(`whey, ${'m1'.repeat(24_000)}`).rating).toBe('not_vegan');
   expect(read(`${'oats ('.repeat(5000)}whey${')'.repeat(5000)}`).rating).toBe('not_vegan');
 });

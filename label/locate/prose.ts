@@ -6,12 +6,13 @@ import type { Clause } from './clauses';
 import { namesSubstance, segmentsOf, weigh } from './evidence';
 
 const MEASURES_OF_A_RECIPE = 3;
+const LONGEST_ALLERGEN = 20;
 const POSTCODE = /^\d{5}$/;
 
 /** `free`, or a phrase such as `gluten free`. */
 function endsInFree({ key, language }: Term): boolean {
   const lexicon = lexiconOf(language);
-  return [...key].some((_, cut) => {
+  return [...key.slice(0, LONGEST_ALLERGEN)].some((_, cut) => {
     if (lexicon.exact(key.slice(cut))?.role !== 'free') return false;
     const denied = lexicon.word(key.slice(0, cut))?.ingredient;
     return cut === 0 || (denied !== undefined && isAllergen(denied));

@@ -5,7 +5,7 @@ import { lastOf } from '../lastOf';
 import { isCommonAnimal, isRareAnimal } from './term';
 
 const LONGEST_PIECE = 32;
-const LONGEST_WORD = 80;
+
 const SHORTEST_PARTIAL_PIECE = 4;
 
 const SHORTEST_INNER_NAME = 5;
@@ -52,7 +52,7 @@ function splitPrefixes(word: string, lexicon: Lexicon): (Split | undefined)[] {
 
 /** The known words that make up a compound (`Vollmilchpulver`) or a run with its spaces lost (`soylecithin`). */
 export function splitCompound(word: string, lexicon: Lexicon): string[] | undefined {
-  if (word.length < 4 || word.length > LONGEST_WORD) return undefined;
+  if (word.length < 4) return undefined;
   const pieces = splitPrefixes(word, lexicon)[word.length]?.pieces;
   if (!pieces) return undefined;
   // Short pieces alone spell too many unrelated words.
@@ -86,7 +86,6 @@ export function splitEnds(word: string, lexicon: Lexicon): PartialSplit {
     return undefined;
   };
   const split: PartialSplit = { before: [], rest: word, after: [] };
-  if (word.length > LONGEST_WORD) return split;
   for (;;) {
     const { rest } = split;
     const head = peel(rest, (length) => rest.slice(0, length));
@@ -100,7 +99,6 @@ export function splitEnds(word: string, lexicon: Lexicon): PartialSplit {
 
 /** The longest animal name anywhere in a word. Where words are not compounded, only a common one counts. */
 export function animalInside(word: string, lexicon: Lexicon): string | undefined {
-  if (word.length > LONGEST_WORD) return undefined;
   for (let length = Math.min(LONGEST_PIECE, word.length - 1); length >= SHORTEST_INNER_NAME; length--) {
     for (let start = 0; start + length <= word.length; start++) {
       const name = word.slice(start, start + length);

@@ -1,6 +1,8 @@
 import { isAmount, isAnimal, isCertain, isConjunction, isUnknown, type Term } from './term';
 import { startsLine } from '../text/tokens';
 
+const LONGEST_DENIAL = 20;
+
 const isDeniable = (term: Term) =>
   term.ingredient !== undefined ||
   isUnknown(term) ||
@@ -12,7 +14,7 @@ const isDeniable = (term: Term) =>
 function deniedAfter(terms: Term[], opener: number): number[] {
   const denied: number[] = [];
   let isQualified = false;
-  for (let at = opener + 1; at < terms.length; at++) {
+  for (let at = opener + 1; at < Math.min(terms.length, opener + LONGEST_DENIAL); at++) {
     const term = terms[at];
     // `No 1 honey` denies nothing.
     if (term.gap === 'row' || term.gap === 'block' || isAmount(term)) break;

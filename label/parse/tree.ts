@@ -19,6 +19,9 @@ export interface Group {
 /** Deeper brackets are read as commas, so that no input can overflow the stack. */
 const MAX_DEPTH = 8;
 
+/** A run with no separator is cut here, so that the time stays in step with the text. */
+const LONGEST_RUN = 120;
+
 interface Frame {
   group: Group;
   /** The index of the bracket that ends it, if it has one. */
@@ -93,7 +96,7 @@ export function parseList(terms: Term[]): Node[] {
       const closed = stack.find((frame) => frame.endsAt === at);
       closeWhile((frame) => (closed ? stack.includes(closed) : frame.group.kind === 'colon'));
       if (closed) [closed.group.closer, last] = [term, closed.owner];
-    } else words.push(term);
+    } else if (words.push(term) >= LONGEST_RUN) flush();
   });
   flush();
   return root.nodes;
