@@ -74,6 +74,8 @@ describe('ratings and colours', () => {
     ['rice, bacterial cultures', 'possibly', { orange: ['bacterial cultures'] }],
     ['rice, tofu sausage', 'possibly', { orange: ['tofu sausage'] }],
     ['rice, tofu sausage (tofu, oats, salt)', 'vegan', {}],
+    ['rice, vegetarian oyster sauce', 'possibly', { orange: ['vegetarian oyster sauce'] }],
+    ['rice, vegetarian-fed chicken', 'not_vegan', { red: ['vegetarian-fed chicken'] }],
     ['oats, Why, salt', 'not_vegan', { red: ['Why'] }],
     ['oats, soylecithin, W heat', 'vegan', {}],
     ['oats, sunflowr oil', 'unknown', { unknown: ['sunflowr oil'] }],

@@ -56,7 +56,9 @@ veganClaims: >
   suitable for vegans | suitable for vegetarians and vegans | suitable for vegans and vegetarians | suitable for a vegan diet |
   vegan friendly | certified vegan | vegan certified | vegan society
 vegan: vegan | plant based
-imitation: alternative | substitute | imitation | analogue | analog | replacer | mock | meat free | meatless | dairy free | non dairy | egg free
+imitation: >
+  alternative | substitute | imitation | analogue | analog | replacer | mock | meat free | meatless | dairy free | non dairy | egg free |
+  eggless | fishless | chickenless | beefless
 likeness: style | type
 vegetarian: vegetarian | veggie
 plantSource: >
@@ -166,4 +168,5 @@ modifiers: >
   after pasteurisation | may be processed with alkali | own | in their own | acidity | aerial parts | short chain | japonica |
   body weight | sachet | overall | spores | free run | derived | brushed | topped | dusted | sprinkled | fined | waxed | basted | filled |
   stuffed | marinated | dipped | finished | encased | cold filtered | non vegan | non vegetable | non plant | bacterial | totally |
-  highly | compressed | restructured | dextrinated | mountain | forest | oiled | pounded | in shell | spears | heads | cells
+  highly | compressed | restructured | dextrinated | mountain | forest | oiled | pounded | in shell | spears | heads | cells | ears |
+  vegetarian fed | fed

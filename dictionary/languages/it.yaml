@@ -135,4 +135,4 @@ modifiers: >
   rigonfiante | inattivato | amorfo | elementare | acquoso | resistente | importato | diluito | glutinoso | di bosco | arancione |
   invertito | complessivo | miliardi | milioni | peso corporeo | spore | williams | naturalmente presente | spennellato | non vegano |
   non vegetale | batterico | in scatola | in guscio | con guscio | a grani lunghi | grani | spicchi | esausto | devitalizzato |
-  autolizzato
+  autolizzato | coste | gambi

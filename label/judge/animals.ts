@@ -1,4 +1,5 @@
 import { isImitated, isInGroup, lexiconOf } from '@/dictionary/lexicon';
+import type { AnimalKind } from '@/dictionary/types';
 import { formsImitation, namesCheeseFlavour } from '../match/pairs';
 import {
   hasRole,
@@ -19,6 +20,7 @@ type Side = 1 | -1;
 
 const RENNET = 'rennet';
 const SOYA = 'soya';
+const FLESH: (AnimalKind | undefined)[] = ['meat', 'fish', 'shellfish'];
 const LONGEST_GRADE = 2;
 
 function neighbour(terms: Term[], from: number, step: Side): Term | undefined {
@@ -72,6 +74,13 @@ function likenessOf(terms: Term[], at: number, side: Side): Term | undefined {
     : word;
 }
 
+/** `vegetarian oyster sauce` and `tofu sausage` hold no flesh, though they are often bound with egg. */
+function namesMeatless({ ingredient: food }: IngredientTerm, source: Term): boolean {
+  if (!FLESH.includes(food.kind)) return false;
+  const isBase = source.ingredient?.id === SOYA || isInGroup(source.ingredient, 'imitationBases');
+  return source.role === 'vegetarian' || (isBase && isImitated(food));
+}
+
 /** What explains away the animal word at `at`: its item's other words, or a `remark` in its bracket. */
 export function excuseFor(terms: Term[], at: number, remark: Term | undefined): Excuse | undefined {
   const food = terms[at];
@@ -92,10 +101,7 @@ export function excuseFor(terms: Term[], at: number, remark: Term | undefined): 
   );
   if (stated) return { kind: 'plant', by: stated };
 
-  // `tofu sausage` is often bound with egg.
-  const isMeatless = source?.ingredient?.id === SOYA || isInGroup(source?.ingredient, 'imitationBases');
-  if (source && isMeatless && food.ingredient.kind === 'meat' && isImitated(food.ingredient))
-    return { kind: 'imitation', by: source };
+  if (source && namesMeatless(food, source)) return { kind: 'imitation', by: source };
   const likeness = likenessOf(terms, at, side);
   if (likeness) return { kind: 'imitation', by: likeness };
   const flavouring = terms.find(
