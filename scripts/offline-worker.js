@@ -15,12 +15,12 @@ async function dropOtherBuilds() {
 
 /** The server always goes first, so the stored copy can never hide a newer build. */
 async function answer(request) {
-  try {
-    return await fetch(request);
-  } catch {
-    const file = request.mode === 'navigate' ? '/index.html' : request.url;
-    return (await caches.match(file, { cacheName: BUILD.name, ignoreSearch: true })) ?? Response.error();
-  }
+  const isPage = request.mode === 'navigate';
+  const response = await fetch(request).catch(() => Response.error());
+  // A plain static server has no file for a route such as /history.
+  if (response.type !== 'error' && !(isPage && response.status === 404)) return response;
+  const file = isPage ? '/index.html' : request.url;
+  return (await caches.match(file, { cacheName: BUILD.name, ignoreSearch: true })) ?? response;
 }
 
 self.addEventListener('install', (event) => event.waitUntil(storeBuild()));

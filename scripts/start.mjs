@@ -1,17 +1,7 @@
 // Builds the browser app when it is out of date, and serves it on this machine only.
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import './setup.mjs';
-import { makeAvailableOffline } from './offline.mjs';
-import { ROOT, run } from './run.mjs';
-import { whenStale } from './stale.mjs';
-
-const SOURCES = [
-  ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
-  ...['dictionary', 'patches', 'public', 'global.css', 'package-lock.json'],
-  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
-  ...['scripts/offline.mjs', 'scripts/offline-worker.js'],
-];
+import { ROOT } from './run.mjs';
 
 const port = Number(process.env.PORT || 8080);
 if (!Number.isInteger(port) || port < 0 || port > 65535) {
@@ -19,12 +9,7 @@ if (!Number.isInteger(port) || port < 0 || port > 65535) {
   process.exit(1);
 }
 
-await whenStale('dist/.built', SOURCES, () => {
-  run('npx', ['expo', 'export', '--platform', 'web'], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
-  makeAvailableOffline(join(ROOT, 'dist'));
-});
+await import('./build-site.mjs');
 
 // Imported late, since a fresh clone has no packages until the set-up has run.
 const { default: sirv } = await import('sirv');

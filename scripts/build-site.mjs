@@ -1,0 +1,20 @@
+// Builds the browser app into dist/ when it is out of date.
+import { join } from 'node:path';
+import './setup.mjs';
+import { makeAvailableOffline } from './offline.mjs';
+import { ROOT, run } from './run.mjs';
+import { whenStale } from './stale.mjs';
+
+const SOURCES = [
+  ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
+  ...['dictionary', 'patches', 'public', 'global.css', 'package-lock.json'],
+  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+  ...['scripts/offline.mjs', 'scripts/offline-worker.js'],
+];
+
+await whenStale('dist/.built', SOURCES, () => {
+  run('npx', ['expo', 'export', '--platform', 'web'], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  makeAvailableOffline(join(ROOT, 'dist'));
+});
