@@ -86,6 +86,25 @@ const KINDS = [
     },
   ],
   [
+    'a plant word that begins like an animal one',
+    'green',
+    {
+      en: 'salad potatoes | soy leghemoglobin',
+      de: 'Bratapfel | Eberesche | Apfelschnitzel',
+      nl: 'margriet | wilde rijst',
+      pl: 'cukry proste | prosa',
+    },
+  ],
+  [
+    'an animal food whose name overlaps a milder one',
+    'red',
+    {
+      en: 'white chocolate chips | ocean sticks',
+      fr: 'pépites de chocolat blanc',
+      es: 'cobertura de chocolate blanco | rojo natural 4',
+    },
+  ],
+  [
     'a food that is made both ways',
     'orange',
     {

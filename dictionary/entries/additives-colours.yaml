@@ -7,12 +7,12 @@ entries:
     number: E120
     all: Dactylopius coccus | CI 75470
     en: carmine | carmines | cochineal | cochineal extract | carminic acid | natural red 4 | crimson lake | carmine lake
-    fr: carmin | carmins | cochenille | acide carminique | carmin de cochenille | rouge carmin
+    fr: carmin | carmins | cochenille | acide carminique | carmin de cochenille | rouge carmin | rouge naturel 4
     de: Karmin | Carmin | echtes Karmin | Cochenille | Koschenille | Karminsäure | Carminsäure
-    es: carmín | carmines | cochinilla | ácido carmínico | carmín de cochinilla | grana cochinilla
-    it: carminio | cocciniglia | acido carminico | carminio di cocciniglia
+    es: carmín | carmines | cochinilla | ácido carmínico | carmín de cochinilla | grana cochinilla | rojo natural 4
+    it: carminio | cocciniglia | acido carminico | carminio di cocciniglia | rosso naturale 4
     nl: karmijn | karmijnen | karmijnzuur | cochenille | karmijnrood
-    pt: carmim | carmins | carminas | cochonilha | ácido carmínico | carmim de cochonilha
+    pt: carmim | carmins | carminas | cochonilha | ácido carmínico | carmim de cochonilha | vermelho natural 4
     pl: karmin | karminy | koszenila | kwas karminowy
     short: A red dye made from crushed female cochineal insects.
     more: The insects are farmed on prickly pear cactus, mostly in Peru, and killed for the pigment. It colours pink yogurts, sweets and sausages, and may be called a natural colour. Beetroot red and anthocyanins are the plant alternatives.
@@ -824,7 +824,7 @@ entries:
     name: Silver
     origin: plant
     number: E174
-    en: silver | edible silver
+    en: silver | edible silver | vark | chandi vark
     fr: argent
     de: Silber | Blattsilber
     es: plata

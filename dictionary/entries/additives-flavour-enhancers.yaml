@@ -4,7 +4,7 @@ entries:
     name: Monosodium glutamate
     origin: plant
     number: E621
-    all: MSG
+    all: MSG | ajinomoto
     en: monosodium glutamate | sodium glutamate | monosodium L-glutamate | glutamate
     fr: glutamate monosodique | glutamate de sodium | glutamate de monosodium | glutamate
     de: Mononatriumglutamat | Natriumglutamat | Glutamat

@@ -197,8 +197,8 @@ entries:
     kind: meat
     en: sausage | sausagemeat | banger | bangers | cumberland sausage | lincolnshire sausage | lorne sausage | boerewors | hot dog | kransky | makanek | brats | goetta
     fr: saucisse | saucisses | saucisse de toulouse | crépinette | diot | godiveau | montbéliard | longeole | boutefas | sabodet | grenier médocain
-    de: Wurst | Würste | Würstchen | Würstel | Würstl | Brühwurst | Rohwurst | Kochwurst | Schüblig | Salsiz | Wienerli | Brät | Pinkel | Nürnberger | Knacker | Adrio | Ahle Wurscht | Stracke | Klobasse
-    es: salchicha | salchichas | androlla | farinato | prieta
+    de: Wurst | Würste | Würstchen | Würstel | Würstl | Brühwurst | Rohwurst | Kochwurst | Schüblig | Salsiz | Wienerli | Pinkel | Nürnberger | Knacker | Adrio | Ahle Wurscht | Stracke | Klobasse | Bratwurstbrät
+    es: salchicha | salchichas | androlla | farinato
     it: salsiccia | salsicce | luganega | salamella | salamelle | mazzafegato
     nl: worst | worsten | worstje | worstjes | saucijs | saucijzen | boulogne
     pt: salsicha | salsichas | painho | maranho | paiola

@@ -366,7 +366,7 @@ entries:
     kind: dairy
     en: butter | buttered | dairy butter | creamery butter | makhan | makkhan | beurre noisette | beurre
     fr: beurre | beurré | beurre noisette
-    de: Butter | Süßrahmbutter | Sauerrahmbutter | Markenbutter | Anke
+    de: Butter | Süßrahmbutter | Sauerrahmbutter | Markenbutter
     es: mantequilla | manteca de vaca | manteca de leche
     it: burro
     nl: boter | roomboter | grasboter

@@ -306,7 +306,7 @@ entries:
     kind: fish
     en: fish oil | marine oil | fish body oil
     fr: huile de poisson | huiles de poissons | huile marine
-    de: Fischöl | Lachsöl | Thunfischöl | Tran
+    de: Fischöl | Lachsöl | Thunfischöl | Fischtran
     es: aceite de pescado
     it: olio di pesce
     nl: visolie

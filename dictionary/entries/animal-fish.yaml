@@ -6,7 +6,7 @@ entries:
     kind: fish
     en: fish | fishes | whitefish | white fish | fishmeal | machli | machhli | tarakihi | warehou | opah | tilefish | cisco | crappie | bluegill | black drum
     fr: poisson | poissons | fumet de poisson | produits de la pêche | produit de la pêche | achigan
-    de: Fisch | Fische | Seefisch | Weißfisch | Reinanke | Äsche | Trüsche
+    de: Fisch | Fische | Seefisch | Weißfisch | Reinanke | Trüsche
     es: pescado | pez | peces | reineta
     it: pesce | pesci | ittico | san pietro | murena
     nl: vis | vissen | witvis | visfilet | vispoeder | visextract | viseiwit | vismeel | visvlees | zeevis | zoetwatervis | zoutwatervis | lekkerbekje
@@ -49,7 +49,7 @@ entries:
     origin: animal
     kind: fish
     all: Clupea harengus | Clupea
-    en: herring | sild | shad
+    en: herring | sild | american shad
     fr: hareng | bouffi
     de: Hering | Herings
     es: arenque | parrochas
@@ -109,7 +109,7 @@ entries:
     origin: animal
     kind: fish
     all: Thunnus | Thunnus alalunga | Thunnus obesus | Thunnus thynnus | Euthynnus
-    en: tuna | tunny | albacore | bluefin | tongol | ahi
+    en: tuna | tunny | albacore | bluefin | tongol
     fr: thon | thons | germon | thon germon
     de: Thunfisch | Tunfisch | Thon | Thun
     es: atún | atunes | ventresca | mojama | bonito del norte | albacora
@@ -360,7 +360,7 @@ entries:
     fr: limande | flet | cardine
     de: Flunder | Kliesche
     es: limanda | pez gallo
-    it: limanda | passera di mare | passera
+    it: limanda | passera di mare | filetti di passera
     nl: schar | botfilet | pladijs
     pt: patruça | areiro | limanda
     pl: flądra | flądry | stornia | limanda | zimnica
@@ -391,7 +391,7 @@ entries:
     de: Steinbutt | Glattbutt
     es: rodaballo | rémol
     it: rombo
-    nl: tarbot | griet
+    nl: tarbot | grietfilet
     pt: pregado | rodovalho
     pl: turbot
     short: Costly round flatfish, now often farmed in tanks in Spain and China.
@@ -861,7 +861,7 @@ entries:
     origin: animal
     kind: fish
     all: surimi | kamaboko | narutomaki | chikuwa | kanikama
-    en: crab stick | imitation crab | imitation crab meat | seafood stick | fish ball | eomuk | hanpen
+    en: crab stick | imitation crab | imitation crab meat | seafood stick | fish ball | eomuk | hanpen | ocean sticks | sea legs
     fr: bâtonnet de surimi
     de: Krebsfleischimitat
     es: palitos de cangrejo | palitos de mar | gulas

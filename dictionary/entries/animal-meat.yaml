@@ -50,7 +50,7 @@ entries:
     en: beef | bovine | cattle | cow | cows | ox | oxen | bull | steer | heifer | angus | aberdeen angus
     fr: bœuf | bœufs | bovin | bovine | vache | génisse | taureau | charolais | jeune bovin
     de: Rind | Rinder | Rinds | Rindfleisch | Ochse | Ochsen | Kuh | Kühe | Jungbulle | Färse | Beef
-    es: vacuno | res | carne de res | buey | bovino | vaca | novillo | añojo | toro | vacuna
+    es: vacuno | res | carne de res | buey | bovino | vaca | novillo | añojo | toro | vacuna | pulpa negra de res
     it: manzo | bovino | bovina | bue | buoi | vacca | vaccino | mucca | scottona | vitellone | chianina | fassona
     nl: rund | runder | runderen | rundvlees | runds | koe | koeien | ossen | beef
     pt: bovino | bovina | vaca | boi | novilho | carne de vaca | vacum
@@ -76,14 +76,14 @@ entries:
     origin: animal
     kind: meat
     all: Sus scrofa domesticus
-    en: pork | pig | pigs | porcine | swine | hog | hogs | piglet | suckling pig | chashu | hock | jowl | chine
+    en: pork | pig | pigs | porcine | swine | hog | hogs | piglet | suckling pig | chashu | hock | jowl | baby back ribs
     fr: porc | porcs | porcin | porcine | cochon | porcelet | cochon de lait | truie
-    de: Schwein | Schweine | Schweins | Schweinefleisch | Ferkel | Spanferkel | Schweinekamm | Schweinebrust | Schopf | Schopfbraten | Sau | Eber | Schäufele | Gnagi | Wädli
+    de: Schwein | Schweine | Schweins | Schweinefleisch | Ferkel | Spanferkel | Schweinekamm | Schweinebrust | Schopfbraten | Schäufele | Gnagi | Wädli | Sauenfleisch | Eberfleisch
     es: cerdo | porcino | puerco | chancho | cochino | cochinillo | lechón | marrano | cerdo ibérico | secreto ibérico | presa ibérica | pluma ibérica | gorrín
     it: maiale | suino | suina | suini | porco | maialino | cinta senese | scrofa | bombette
     nl: varken | varkens | varkensvlees | speenvarken | hamlap | hamlappen
     pt: porco | suíno | suína | porcino | leitão | leitoa | costelinha | febras | secretos | cachaço de porco
-    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosięcy | prosiak | prosię | prosięcina | pachwina | biodrówka
+    pl: wieprzowina | wieprzowy | wieprzowiny | wieprz | świnia | świński | prosięcy | prosiak | prosięcina | pachwina | biodrówka
     short: The meat of pigs, which are slaughtered at about six months old.
     more: It is the basis of ham, bacon and most sausages, and a main source of gelatine. Young jackfruit shreds like pulled pork.
   - id: lamb
@@ -139,7 +139,7 @@ entries:
     de: Huhn | Hühner | Hühnchen | Hähnchen | Hahn | Henne | Hendl | Poulet | Suppenhuhn | Poularde | Kapaun | Chicken | Stubenküken | Gockel | Mistkratzerli
     es: pollo | gallina | capón | pollito | pularda
     it: pollo | polli | gallina | cappone
-    nl: kip | kippen | kippenvlees | kipfilet | kippetje | kuiken | haantje | kipvlees | kippenvet | kipvet | kippoeder | kipextract | kipdij | kipdijfilet | scharrelkip | kipseparatorvlees | kippendij | kippendijen | haan
+    nl: kip | kippen | kippenvlees | kipfilet | kippetje | kuiken | haantje | kipvlees | kippenvet | kipvet | kippoeder | kipextract | kipdij | kipdijfilet | scharrelkip | kipseparatorvlees | kippendij | kippendijen | haantjes
     pt: frango | galinha | galeto | galo | capão
     pl: kurczak | kurczaka | kurczę | kurczęcy | kurcząt | kurczęcia | kura | kury | kur | kurzy | kurze | kurzego | kogut | brojler | kurczęta | kapłon
     short: The meat of the domestic fowl, usually killed at five to seven weeks old.
@@ -502,7 +502,7 @@ entries:
     origin: animal
     kind: meat
     all: ribeye | entrecôte | chateaubriand | tournedos | picanha
-    en: steak | beefsteak | sirloin | rump steak | t-bone | porterhouse | filet mignon | topside | silverside | striploin | flank steak | skirt steak | chuck steak | chuck | tri-tip | burnt ends | rump | prime rib
+    en: steak | beefsteak | sirloin | rump steak | t-bone | porterhouse | filet mignon | topside | silverside | striploin | flank steak | skirt steak | chuck steak | chuck | tri-tip | burnt ends | rump | prime rib | top round | ground round | eye of round
     fr: steak | bifteck | rumsteck | faux-filet | bavette d'aloyau | onglet | filet mignon | aloyau | bavette
     de: Steak | Rumpsteak | Beefsteak | Tafelspitz | Hochrippe | Beiried
     es: bistec | bife | entrecot | chuletón | arrachera | churrasco | bisté | entraña | cuadril | peceto
@@ -532,7 +532,7 @@ entries:
     origin: animal
     kind: meat
     en: loin | tenderloin | pork chop | lamb chop | spare ribs | spareribs | back ribs | boston butt | pork shoulder
-    fr: échine | côtelette | travers de porc | gigot | longe de porc | longe de veau
+    fr: échine | côtelette | travers de porc | gigot | longe de porc | longe de veau | longe de thon
     de: Kotelett | Lende | Schweinelende | Rippchen | Spareribs | Karree
     es: solomillo | chuleta | costilla | costillas | costillar | aguja de cerdo | lomo | lomito
     it: lonza | arista | braciola | costine | lombata

@@ -419,7 +419,7 @@ entries:
     origin: animal
     kind: shellfish
     all: Paracentrotus lividus | Strongylocentrotus
-    en: sea urchin | uni roe | kina | uni
+    en: sea urchin | uni roe | kina | uni paste
     fr: oursin
     de: Seeigel
     es: erizo de mar | erizos de mar | oricio

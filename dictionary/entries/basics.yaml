@@ -36,7 +36,7 @@ entries:
     it: sale | sali | sale da cucina | sale alimentare | salgemma | cloruro di sodio | sale a grana fine | sale a grana grossa | sale grana grossa | sale grana fine
     nl: zout | keukenzout | tafelzout | steenzout | bakkerszout | natriumchloride | kookzout
     pt: sal | sais | sal de cozinha | sal de mesa | sal-gema | cloreto de sódio
-    pl: sól | soli | sól kuchenna | sól kamienna | sól spożywcza | sól warzona | sól kłodawska | chlorek sodu | z solą | solą kamienną | solą kuchenną | solą himalajską
+    pl: sól | soli | sól kuchenna | sól kamienna | sól spożywcza | sól warzona | sól kłodawska | chlorek sodu | z solą | solą kamienną | solą kuchenną | solą himalajską | i solą | oraz solą
     short: Sodium chloride, a mineral that is mined as rock or evaporated from brine.
     more: It seasons and preserves, and the anti-caking agents that keep it running freely are mineral or synthetic too.
   - id: sea-salt
@@ -116,7 +116,7 @@ entries:
     it: zucchero | zuccheri | saccarosio | zucchero di canna | zucchero di barbabietola | zucchero semolato
     nl: suiker | sacharose | saccharose | sucrose | rietsuiker | bietsuiker | kristalsuiker | parelsuiker | kandij | kandijsuiker | suikerstroop | kandijstroop | kandijsiroop
     pt: açúcar | açúcares | sacarose | açúcar de cana | açúcar cristal | açúcar de beterraba
-    pl: cukier | cukru | cukrem | cukry | cukrów | cukrze | cukrowy | sacharoza | cukier trzcinowy | cukier buraczany
+    pl: cukier | cukru | cukrem | cukry | cukrów | cukrze | cukrowy | sacharoza | cukier trzcinowy | cukier buraczany | cukry proste
     short: Sucrose, crystallised from the juice of sugar cane or sugar beet.
     more: Some cane refineries, mainly in the United States, filter it through bone char, which does not stay in the sugar; beet sugar and US certified organic sugar are made without it.
   - id: brown-sugar
@@ -509,7 +509,7 @@ entries:
     name: Baking powder
     origin: plant
     en: baking powder | chemical yeast
-    fr: levure chimique | poudre à lever | poudres à lever | poudre levante
+    fr: levure chimique | poudre à lever | poudres à lever | poudre levante | poudre à pâte
     de: Backpulver | Weinsteinbackpulver
     es: levadura química | polvo de hornear | polvo para hornear | polvos de hornear
     it: lievito chimico | polvere lievitante | lievito per dolci | polveri da forno | polvere da forno
@@ -573,7 +573,7 @@ entries:
   - id: smoke-flavouring
     name: Smoke flavouring
     origin: plant
-    en: smoke flavouring | smoke flavoring | smoke flavour | smoke flavor | liquid smoke | smoke aroma
+    en: smoke flavouring | smoke flavoring | smoke flavour | smoke flavor | liquid smoke | smoke aroma | hickory smoke flavor | hickory smoke flavour | mesquite smoke flavor
     fr: arôme de fumée | arômes de fumée | arôme fumée | fumée liquide
     de: Raucharoma | Raucharomen | Flüssigrauch
     es: aroma de humo | aromas de humo | sabor humo | sabor a humo | humo líquido

@@ -289,7 +289,7 @@ entries:
     de: Gänseblümchen
     es: margarita común
     it: pratolina
-    nl: madeliefje
+    nl: madeliefje | margriet
     pt: bonina
     pl: stokrotka
     short: The small white and yellow flower of lawns.

@@ -58,7 +58,7 @@ entries:
     name: Coffee
     origin: plant
     all: arabica | robusta | Coffea arabica | espresso
-    en: coffee | coffee bean | cold brew
+    en: coffee | coffee bean | cold brew | mocha coffee
     fr: café | cafés | expresso
     de: Kaffee | Kaffeebohne | Bohnenkaffee | Röstkaffee
     es: café | cafés

@@ -3,13 +3,13 @@ entries:
   - id: fruit
     name: Fruit
     origin: plant
-    en: fruit | tropical fruit | exotic fruit | stone fruit | vine fruit | fruit flesh | multifruit | snake fruit | salak
-    fr: fruit | fruits exotiques | chair de fruit | multifruits
+    en: fruit | tropical fruit | exotic fruit | stone fruit | vine fruit | fruit flesh | multifruit | snake fruit | salak | jamun | bael | huito | fruit salad
+    fr: fruit | fruits exotiques | chair de fruit | multifruits | salade de fruits
     de: Frucht | Früchte | Früchten | Obst | Fruchtfleisch | Trockenobst | Mehrfrucht | Wildfrucht | Wildfrüchte
-    es: fruta | fruto
-    it: frutta | frutto | frutti
+    es: fruta | fruto | curuba | calafate | ensalada de frutas
+    it: frutta | frutto | frutti | macedonia di frutta
     nl: fruit | vrucht | vruchten | vruchtvlees
-    pt: fruta | fruto
+    pt: fruta | fruto | salada de frutas
     pl: owoc | owoce | owoców | owocowy | wieloowocowy
     short: The fleshy, seed-bearing parts of plants, usually sweet or sour.
     more: A mix may change with the harvest, which is why a label can leave the proportions open.
@@ -45,8 +45,8 @@ entries:
     origin: plant
     all: Malus domestica | Granny Smith | Golden Delicious | Braeburn | Elstar | Jonagold | Boskoop | Pink Lady | Royal Gala | Gala | Fuji
     en: apple | Bramley | applesauce | Cox | apple butter | honeycrisp | dessert apple | cider apple | cooking apple | apple cider
-    fr: pomme | reinette | pomme à cidre | pomme à cuire
-    de: Apfel | Äpfel | Äpfeln | Apfelmus | Apfelbutter | Mostäpfel
+    fr: pomme | reinette | pomme à cidre | pomme à cuire | beurre de pomme
+    de: Apfel | Äpfel | Äpfeln | Apfelmus | Apfelbutter | Mostäpfel | Bratapfel | Apfelschnitzel
     es: manzana | manzana reineta | manzana de sidra
     it: mela | mele | renetta | annurca | mela da sidro
     nl: appel | appelen | appelmoes | goudreinet
@@ -156,7 +156,7 @@ entries:
     name: Lemon
     origin: plant
     all: Citrus limon
-    en: lemon | nimbu | lemon rind
+    en: lemon | nimbu | lemon rind | meyer lemon
     fr: citron
     de: Zitrone
     es: limón | limones
@@ -268,7 +268,7 @@ entries:
   - id: raisin
     name: Raisin
     origin: plant
-    en: raisin | sultana | currant | Zante currant | kishmish
+    en: raisin | sultana | currant | Zante currant | kishmish | flame raisins | vostizza currants
     fr: raisin sec | raisins secs | raisins de Corinthe | sultanine
     de: Rosine | Sultanine | Korinthe | Sultana
     es: pasa | pasas | uva pasa | uvas pasas | sultana | sultanina
@@ -379,7 +379,7 @@ entries:
     name: Cranberry
     origin: plant
     all: Vaccinium macrocarpon | cranberry | cranberries
-    fr: canneberge
+    fr: canneberge | atocas
     de: Moosbeere | Kranbeere
     es: arándano rojo | arándano agrio
     it: mirtillo rosso | ossicocco
@@ -956,7 +956,7 @@ entries:
     en: prickly pear | cactus pear | cactus fruit
     fr: figue de Barbarie
     de: Kaktusfeige
-    es: higo chumbo | jugo de tuna | pulpa de tuna | tuna roja | tuna verde | mermelada de tuna
+    es: higo chumbo | jugo de tuna | pulpa de tuna | tuna roja | tuna verde | mermelada de tuna | xoconostle
     it: fico d'India | fichi d'India
     nl: cactusvijg
     pt: figo-da-índia
@@ -1276,7 +1276,7 @@ entries:
     de: Hagebutte | Hetschepetsch | Hundsrose
     es: escaramujo | rosa mosqueta
     it: cinorrodo
-    nl: rozenbottel | rozebottel
+    nl: rozenbottel | rozebottel | bottelroos
     pt: roseira-brava | rosa mosqueta
     pl: dzika róża | dzikiej róży | owoc róży
     short: The red fruit of the wild rose.

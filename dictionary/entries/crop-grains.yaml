@@ -18,9 +18,9 @@ entries:
     origin: plant
     all: Triticum aestivum | Triticum vulgare
     en: wheat | wholewheat | wheatgerm | wheatflour | wheatmeal | wheat berries | maida | gehun | graham flour | red fife | wheaten | bread flour | cake flour | pastry flour | pasta flour | pizza flour
-    fr: blé | blés | froment
+    fr: blé | blés | froment | blé poulard
     de: Weizen | Weichweizen | Grahammehl | Ruchmehl | Brotmehl | Weizenbrotmehl | Pizzamehl | Spätzlemehl
-    es: trigo | trigo candeal
+    es: trigo | trigo candeal | mote de trigo | trigo mote
     it: frumento | grano | grano tenero | manitoba | farina bigia | cruschello
     nl: tarwe | tarwebloem | patentbloem
     pt: trigo
@@ -58,7 +58,7 @@ entries:
     name: Bulgur
     origin: plant
     all: bulgur
-    en: bulghur | bulgar | burghul | cracked wheat | dalia
+    en: bulghur | bulgar | burghul | cracked wheat | dalia | daliya
     fr: boulgour | boulghour
     es: burgol | trigo burgol
     it: boulgour
@@ -248,10 +248,10 @@ entries:
     en: maize | corn | cornmeal | masa | masa harina | hominy | makki | makai | corn masa | nixtamalized corn
     fr: maïs | crème de maïs
     de: Mais | Kukuruz
-    es: maíz | maíces | nixtamal | maíz nixtamalizado | masa de maíz | masa de maíz nixtamalizado
-    it: mais | granoturco | granturco
+    es: maíz | maíces | nixtamal | maíz nixtamalizado | masa de maíz | masa de maíz nixtamalizado | maíz pozolero | maíz cacahuazintle | chuchoca
+    it: mais | granoturco | granturco | fioretto di mais
     nl: maïs | maïsgrits | maïsgrutten
-    pt: milho | fubá | canjica | quirera | flocão
+    pt: milho | fubá | canjica | quirera | flocão | canjiquinha
     pl: kukurydza | kukurydziany
     short: A tall American cereal, known as corn in the United States.
     more: It is milled for tortillas and snacks, and is the source of much starch, syrup and oil.
@@ -304,14 +304,14 @@ entries:
     name: Millet
     origin: plant
     all: Panicum miliaceum
-    en: millet | bajra | ragi | pearl millet | finger millet | foxtail millet | barnyard millet | kodo | proso | little millet | kodo millet
+    en: millet | bajra | ragi | pearl millet | finger millet | foxtail millet | barnyard millet | kodo | proso | little millet | kodo millet | nachni
     fr: millet
     de: Hirse | Goldhirse | Braunhirse
     es: mijo | mijos
     it: miglio
     nl: gierst
     pt: painço | milhete | milho-miúdo | milho painço
-    pl: proso | prosa | jaglany | jagły
+    pl: proso | prosa | jaglany | jagły | prosem | prosu
     short: The small round grain of several drought-hardy grasses.
     more: It has no gluten, and is a staple across India and the Sahel.
   - id: sorghum

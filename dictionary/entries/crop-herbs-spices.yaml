@@ -117,7 +117,7 @@ entries:
     en: chillies | chilies | chile | chiles | chilli pepper | chili pepper | chile pepper | cayenne pepper | hot pepper | bird's eye chilli | bird's eye chillies | Scotch bonnet | ancho | serrano pepper | serrano chilli | ghost pepper | mirch | mirchi | lal mirch | pul biber | pepperoncini | scorpion chilli | scorpion chili | scorpion pepper | moruga scorpion | goat pepper | aleppo pepper | pili-pili | urfa biber
     fr: piment | piment d'Espelette | piment oiseau | piment de Cayenne | poivre de Cayenne | piment scorpion | piment œil d'oiseau | piment langue d'oiseau | pili-pili
     de: Chilis | Chilischote | Cayennepfeffer | Pfefferoni | Peperoncini | Skorpion-Chili | Vogelaugenchili
-    es: chile | chiles | guindilla | ají | ajíes | cayena | chile serrano | chile ancho | chile de árbol | pasilla | rocoto | merkén | chile escorpión | ají escorpión | chile ojo de pájaro | chile pico de pájaro | ají cacho de cabra | chile cuerno de cabra | ají panca | piparra | carne de pimiento choricero | carne de ñora
+    es: chile | chiles | guindilla | ají | ajíes | cayena | chile serrano | chile ancho | chile de árbol | pasilla | rocoto | merkén | chile escorpión | ají escorpión | chile ojo de pájaro | chile pico de pájaro | ají cacho de cabra | chile cuerno de cabra | ají panca | piparra | carne de pimiento choricero | carne de ñora | chile morita | chile cascabel | chile piquín | chiltepín
     it: peperoncino | peperoncini | pepe di Caienna | peperoncino scorpione | peperoncino occhio di uccello
     nl: chilipeper | cayennepeper | Spaanse peper | rode peper | rawit | lombok | chilipasta | schorpioenpeper | pili-pili | espelettepeper
     pt: malagueta | pimenta malagueta | pimenta-caiena | caiena | pimenta calabresa | pimenta dedo-de-moça | pimenta vermelha | pimenta biquinho | pimenta-de-bode | jalapenho | pimenta escorpião
@@ -208,7 +208,7 @@ entries:
     name: Galangal
     origin: plant
     all: galanga | Alpinia galanga
-    en: galangal
+    en: galangal | fingerroot | krachai
     de: Galgant
     es: galangal
     nl: laos | galangawortel | kentjoer
@@ -360,7 +360,7 @@ entries:
     en: saffron | kesar
     fr: safran
     de: Safran
-    es: azafrán
+    es: azafrán | hebras de azafrán
     it: zafferano
     nl: saffraan
     pt: açafrão
@@ -422,7 +422,7 @@ entries:
     name: Asafoetida
     origin: plant
     all: asafoetida | Ferula
-    en: asafetida | hing
+    en: asafetida | hing | compounded asafoetida
     fr: ase fétide
     de: Asant
     es: asafétida
@@ -743,7 +743,7 @@ entries:
     en: mint | garden mint | pudina
     fr: menthe
     de: Minze | Minz
-    es: menta
+    es: menta | poleo | peperina
     it: menta | mentuccia | nepitella
     nl: munt
     pt: menta | hortelã | poejo
@@ -810,7 +810,7 @@ entries:
     name: Curry leaf
     origin: plant
     all: Murraya koenigii
-    en: curry leaf | curry leaves | kadi patta
+    en: curry leaf | curry leaves | kadi patta | green curry leaves
     fr: feuilles de curry | kaloupilé
     de: Curryblatt | Curryblätter
     es: hojas de curry
@@ -824,7 +824,7 @@ entries:
     name: Pandan
     origin: plant
     all: pandan | Pandanus
-    en: screwpine | kewra
+    en: screwpine | kewra | kewda
     es: pandano
     it: pandano
     pt: pandano

@@ -310,7 +310,7 @@ entries:
     name: Hemp
     origin: plant
     all: Cannabis sativa
-    en: hemp | hempseed | hemp hearts
+    en: hemp | hempseed | hemp hearts | hemp seed hearts
     fr: chanvre | chènevis
     de: Hanf | Hanfherzen
     es: cáñamo
@@ -325,7 +325,7 @@ entries:
     origin: plant
     all: Papaver somniferum
     en: poppy | poppyseed | khus khus
-    fr: pavot | œillette | coquelicot
+    fr: pavot | œillette | coquelicot | pavot bleu
     de: Mohn | Blaumohn | Graumohn
     es: amapola | adormidera
     it: papavero

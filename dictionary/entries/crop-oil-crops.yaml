@@ -73,7 +73,7 @@ entries:
     name: Olive oil
     origin: plant
     en: olive oil | evoo | olive pomace oil
-    fr: huile d'olive | huile de grignons d'olive
+    fr: huile d'olive | huile de grignons d'olive | filet d'huile d'olive
     de: Olivenöl | Oliventresteröl
     es: aceite de oliva | AOVE | aceite de orujo de oliva
     it: olio d'oliva | olio di oliva | olio evo | olio extravergine di oliva | olio extra vergine di oliva | olio extravergine d'oliva | olio extra vergine d'oliva | olio di sansa di oliva
@@ -88,7 +88,7 @@ entries:
     all: Cocos nucifera
     en: coconut | copra | coconut meat | coconut flesh | nariyal | khopra | nata de coco | creamed coconut | coconut water | cream of coconut | coconut jelly | coconut aminos
     fr: coco | cocos | noix de coco | coprah | chair de coco | chair de noix de coco | cocotier
-    de: Kokos | Kokosnuss | Kokosnüsse | Kokosfleisch | Kokosnussfleisch | Kokosblüte | Kokosraspel | Kopra | Kokoscreme | Kokosnusscreme
+    de: Kokos | Kokosnuss | Kokosnüsse | Kokosfleisch | Kokosnussfleisch | Kokosblüte | Kokosraspel | Kopra | Kokoscreme | Kokosnusscreme | Kokosschnitzel
     es: coco | cocos | copra | carne de coco | nuez de coco | cocotero | crema de coco
     it: cocco | noce di cocco | copra
     nl: kokos | kokosnoot | kokosnoten | kokosvlees | kokosbloesem | klapper | santen | kokoscrème

@@ -94,7 +94,7 @@ entries:
     name: Pea
     origin: plant
     all: Pisum sativum
-    en: pea | peas | garden pea | garden peas | split pea | split peas | petit pois | petits pois | marrowfat | marrowfat peas | matar | vatana
+    en: pea | peas | garden pea | garden peas | split pea | split peas | petit pois | petits pois | marrowfat | marrowfat peas | matar | vatana | mushy peas
     fr: pois | petit pois | petits pois | pois cassés
     de: Erbse | Schälerbse | Markerbse
     es: guisante | arveja | chícharo
@@ -164,7 +164,7 @@ entries:
     fr: lentille | lentille corail | lentille beluga | lentillon | lentilles vertes du Puy | lentilles du Puy
     de: Linse | Belugalinse | Tellerlinse | Berglinse
     es: lenteja | lenteja pardina | lenteja beluga | lenteja caviar | pardina
-    it: lenticchia | lenticchie | lenticchie beluga
+    it: lenticchia | lenticchie | lenticchie beluga | lenticchie di Castelluccio
     nl: linze | linzen | belugalinzen
     pt: lentilha | lentilha beluga | lentilha coral
     pl: soczewica | soczewicy | soczewica beluga
@@ -188,7 +188,7 @@ entries:
     name: Kidney bean
     origin: plant
     en: kidney bean | red kidney bean | rajma | red kidney | dark red kidney
-    fr: haricot rouge
+    fr: haricot rouge | haricots rognons
     de: Kidneybohne | Nierenbohne | Kidney
     es: alubia roja | judía roja | frijol rojo | alubia riñón | alubia de riñón | judía riñón | judía de riñón | frijol riñón
     it: fagioli rossi | fagioli kidney
@@ -202,7 +202,7 @@ entries:
     origin: plant
     all: cannellini
     en: white bean | haricot | haricot bean | navy bean | great northern bean | white kidney bean
-    fr: haricot blanc | lingot | mogette | haricot coco | coco de Paimpol
+    fr: haricot blanc | lingot | mogette | haricot coco | coco de Paimpol | lingots du Nord | haricots tarbais
     de: weiße Bohnen
     es: alubia blanca | judía blanca | faba | fabes | pochas
     it: fagioli bianchi | cannellino
@@ -255,9 +255,9 @@ entries:
   - id: green-bean
     name: Green bean
     origin: plant
-    en: green bean | French bean | string bean | runner bean | wax bean | fine beans | yardlong bean
+    en: green bean | French bean | string bean | runner bean | wax bean | fine beans | yardlong bean | winged bean
     fr: haricot vert | haricot beurre | haricots beurre | haricot plat | haricot princesse
-    de: Brechbohne | Prinzessbohne | Wachsbohne | Stangenbohne | Buschbohne | Fisole | grüne Bohnen | Schnittbohne
+    de: Brechbohne | Prinzessbohne | Wachsbohne | Stangenbohne | Buschbohne | Fisole | grüne Bohnen | Schnittbohne | Flügelbohne
     es: judía verde | ejote | chaucha | vainita | poroto verde
     it: fagiolino | fagiolini | fagiolini burro
     nl: sperzieboon | sperziebonen | snijboon | snijbonen | haricots verts | kousenband | prinsessenbonen | prinsessenboon
@@ -277,7 +277,7 @@ entries:
     name: Broad bean
     origin: plant
     all: Vicia faba
-    en: broad bean | fava | faba | fava bean | faba bean | field bean | horse bean
+    en: broad bean | fava | faba | fava bean | faba bean | field bean | horse bean | foul medames | ful medames
     fr: fève | féverole | gourgane
     de: Ackerbohne | Saubohne | Pferdebohne | Puffbohne | Favabohne | Fababohne | dicke Bohnen
     es: haba | habas | habitas | habón | habones

@@ -30,12 +30,12 @@ entries:
     name: Tomato
     origin: plant
     all: Solanum lycopersicum | San Marzano
-    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh | ox heart tomato | buffalo tomato
+    en: tomato | tomatoes | beef tomato | beef tomatoes | beefsteak tomato | beefsteak tomatoes | oxheart tomato | cherry tomato | cherry tomatoes | plum tomato | plum tomatoes | Roma tomato | vine tomato | tamatar | tomato flesh | ox heart tomato | buffalo tomato | salad tomatoes
     fr: tomate | tomate cerise | tomate cœur de bœuf | tomates cœur de bœuf | chair de tomate | tomate grappe | caviar de tomates | tomate cornue | filets de tomate
     de: Tomate | Fleischtomate | Eiertomate | Kirschtomate | Cherrytomate | Ochsenherztomate | Strauchtomate | Tomatenfruchtfleisch | Tomatenfleisch | Paradeiser | Cocktailtomate | Honigtomate | Tomatenfilets
     es: tomate | jitomate | tomate cherry | tomate pera | tomate corazón de buey | carne de tomate | filetes de tomate
     it: pomodoro | pomodori | pomodorino | datterino | datterini | ciliegino | pelati | pomodoro cuore di bue | pomodori cuore di bue | filetti di pomodoro | pomodorini | pomodori a filetti | pomodoro a filetti
-    nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori | ossenhart tomaat | ossenharttomaten | honingtomaat | honingtomaten | snoeptomaatjes | snoeptomaten | snacktomaten
+    nl: tomaat | tomaten | tomaatjes | vleestomaat | vleestomaten | kerstomaat | kerstomaten | cherrytomaat | cherrytomaten | trostomaten | pomodori | ossenhart tomaat | ossenharttomaten | honingtomaat | honingtomaten | snoeptomaatjes | snoeptomaten | snacktomaten | tomatenfilet
     pt: tomate | tomate cereja | tomate coração de boi | tomate chucha
     pl: pomidor | pomidorowy | pomidorki | pomidor bawole serce | pomidory bawole serce | pomidory koktajlowe | pomidorki koktajlowe
     short: The juicy red fruit of a South American nightshade, used as a vegetable.
@@ -65,7 +65,7 @@ entries:
     name: Potato
     origin: plant
     all: Solanum tuberosum
-    en: potato | potatoes | aloo | Maris Piper | russet | Yukon Gold
+    en: potato | potatoes | aloo | Maris Piper | russet | Yukon Gold | salad potatoes
     fr: pomme de terre | pommes de terre | patate | ratte | pomme de terre de consommation | pommes de terre de consommation
     de: Kartoffel | Kartoffeln | Speisekartoffel | Erdapfel | Erdäpfel
     es: patata | papa | papas | chuño
@@ -93,7 +93,7 @@ entries:
     name: Yam
     origin: plant
     all: Dioscorea | ube
-    en: yam | yams
+    en: yam | yams | suran
     fr: igname
     de: Yams | Yamswurzel
     es: ñame
@@ -136,7 +136,7 @@ entries:
     de: Zwiebel | Zwiebeln | Silberzwiebel | Speisezwiebel | Gemüsezwiebel
     es: cebolla | cebollita | cebolla dorada
     it: cipolla | cipolline | borettane | lampascioni
-    nl: ui | uien | uitjes | ajuin | zilveruitjes | zilverui
+    nl: ui | uien | uitjes | ajuin | zilveruitjes | zilverui | saladeui
     pt: cebola | cebola dourada
     pl: cebula | cebulka | cebulowy | cebulka perłowa | cebula perłowa
     short: A layered bulb that is the starting point of most savoury cooking.
@@ -146,7 +146,7 @@ entries:
     origin: plant
     all: Allium fistulosum
     en: spring onion | scallion | green onion | salad onion | Welsh onion
-    fr: ciboule | cébette | oignon nouveau | oignon vert
+    fr: ciboule | cébette | oignon nouveau | oignon vert | cive
     de: Frühlingszwiebel | Lauchzwiebel
     es: cebolleta | cebolla de verdeo | cebollín | calçot
     it: cipollotto
@@ -485,10 +485,10 @@ entries:
     origin: plant
     all: Lactuca sativa | lollo rosso | lollo bionda | batavia | iceberg
     en: lettuce | romaine | cos | little gem | butterhead | butter lettuce | butterhead lettuce | romaine hearts | lettuce hearts | oak leaf lettuce | deer tongue lettuce
-    fr: laitue | romaine | sucrine | cœur de laitue | laitue beurre | feuille de chêne | salade frisée | salade verte
+    fr: laitue | romaine | sucrine | cœur de laitue | laitue beurre | feuille de chêne | salade frisée | salade verte | salade iceberg | salade romaine | salade batavia
     de: Kopfsalat | Eisbergsalat | Eissalat | Romanasalat | Römersalat | Salatherzen | Buttersalat | Eichblattsalat | Lattich | Gartensalat | Bindesalat
     es: lechuga | cogollo | lechuga mantecosa | lechuga mantequilla | corazones de lechuga | lechuga trocadero
-    it: lattuga | lattughino | cuori di lattuga | insalata iceberg
+    it: lattuga | lattughino | cuori di lattuga | insalata iceberg | insalata riccia | insalata romana | insalata gentile
     nl: sla | kropsla | ijsbergsla | botersla | eikenbladsla | bindsla | romeinse sla
     pt: alface | alface manteiga | alface americana
     pl: sałata | sałata masłowa | sałaty masłowej | sałata lodowa | sałata rzymska
@@ -512,7 +512,7 @@ entries:
     name: Rocket
     origin: plant
     all: rucola | Eruca sativa
-    en: rocket | arugula
+    en: rocket | arugula | salad rocket
     fr: roquette
     de: Rauke
     es: rúcula | arúgula | roqueta | rúgula
@@ -530,7 +530,7 @@ entries:
     fr: endive | scarole | frisée
     de: Endivie | Frisée
     es: endibia | endivia | escarola
-    it: indivia | scarola
+    it: indivia | scarola | insalata belga
     nl: andijvie | krulandijvie
     pt: endívia | escarola
     pl: endywia
@@ -542,7 +542,7 @@ entries:
     all: radicchio
     fr: trévise
     es: achicoria roja
-    it: trevisano
+    it: trevisano | radicchio trevigiano
     nl: roodlof
     short: A red Italian chicory with white ribs.
     more: Grilling softens its marked bitterness.
@@ -564,7 +564,7 @@ entries:
     name: Cress
     origin: plant
     all: Lepidium sativum
-    en: cress | garden cress | halim
+    en: cress | garden cress | halim | salad cress
     fr: cresson alénois
     de: Kresse | Gartenkresse
     es: mastuerzo
@@ -743,7 +743,7 @@ entries:
     name: Gourd
     origin: plant
     all: Lagenaria | Benincasa
-    en: gourd | bottle gourd | ash gourd | ridge gourd | snake gourd | winter melon | lauki | dudhi | tinda
+    en: gourd | bottle gourd | ash gourd | ridge gourd | snake gourd | winter melon | lauki | dudhi | tinda | parwal
     fr: calebasse
     de: Flaschenkürbis | Wachskürbis
     es: calabaza de peregrino
@@ -965,7 +965,7 @@ entries:
     fr: câpre | câpron
     de: Kaper | Kapern | Kapernäpfel
     es: alcaparra | alcaparrón
-    it: cappero | capperi | cucunci
+    it: cappero | capperi | cucunci | capperi di Pantelleria
     nl: kappertjes | kappers | kapperappeltjes
     pt: alcaparra
     pl: kapar | kapary
@@ -1095,7 +1095,7 @@ entries:
     origin: plant
     en: sugar beet
     fr: betterave sucrière | betterave à sucre
-    de: Zuckerrübe
+    de: Zuckerrübe | Zuckerrübenschnitzel | Rübenschnitzel
     es: remolacha azucarera
     it: barbabietola da zucchero
     nl: suikerbiet

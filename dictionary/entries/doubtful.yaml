@@ -11,8 +11,8 @@ entries:
     es: aguja | gallo | falda | erizo | locos | secreto
     it: fragolino | fragolini | colomba | cacciatore | stracciatella | razza | spatola | treccia | nodini | galletto
     nl: bot | been | hom | berliner
-    pt: cavalinha | músculo | filhote | cachaço | Azeitão
-    pl: sola | gąski | gąska | ren
+    pt: cavalinha | músculo | filhote | cachaço
+    pl: sola | gąski | gąska | ren | prosię
     short: This word names an animal food in one sense and something harmless in another.
     more: Polish sola is a flatfish or a form of the word for salt, and Italian fragolino is a bream or a strawberry drink. The front of the pack will show which is meant.
   - id: unnamed-cut
@@ -21,10 +21,10 @@ entries:
     vegetarian: unsure
     en: fillet | filet | cutlet | escalope | schnitzel | chops | ribs | kebab | kofta | goujons | tenders
     fr: filet | escalope | suprême | paupiette | hachis | brochette | cordon bleu
-    de: Filet | Schnitzel | Geschnetzeltes | Roulade | Braten | Döner | Cordon bleu | Medaillons
+    de: Filet | Schnitzel | Geschnetzeltes | Roulade | Döner | Cordon bleu | Medaillons
     es: filete | milanesa | escalope | picadillo | brocheta
     it: filetto | cotoletta | scaloppina | spiedini | brasato
-    nl: filet | schnitzel | saté | spiesjes
+    nl: filet | schnitzel | spiesjes | satéstokjes
     pt: filé | filete | escalope | espetada
     pl: filet | sznycel | pieczeń | zrazy
     short: A cut that is nearly always meat or fish, though the label does not say of what.

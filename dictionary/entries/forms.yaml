@@ -140,13 +140,13 @@ entries:
     vegetarian: unsure
     sources: any
     en: romano | marrow | whites | marron
-    fr: julienne | vive | romano | sabre | jaunes | tartare
+    fr: julienne | vive | romano | sabre | tartare
     de: Wild | Gehacktes | Romano | Herz | Granat
-    es: magro | rosada | dorado | lisa | oreja | rabo
-    it: affettati | affettato | spianata | cuore | coda
+    es: magro | rosada | dorado | lisa | oreja | rabo | tinta | prieta
+    it: affettati | affettato | spianata | cuore | coda | dado | passera
     nl: préparé | wild | hart
-    pt: tender | calabresa | dourado | coração | orelha | rabo
-    pl: dzik | serca | jałowcowa
+    pt: tender | calabresa | dourado | coração | orelha | rabo | tinta
+    pl: dzik | serca | mielone
     short: This word describes the food beside it, but alone it names a meat, a fish or a cheese.
     more: Spanish magro means lean, and also lean pork. Italian affettati means sliced, and also cold cuts. With no food beside it, the animal sense is the likelier.
   - id: with-skin

@@ -5,7 +5,7 @@ entries:
     origin: either
     en: bread | loaf | bun | buns | bread roll | roll | toast | hot dog bun | hot dog roll | hamburger bun | burger bun
     fr: pain | pain de mie | petit pain | toast
-    de: Brot | Brötchen | Toast | Toastbrot | Semmel
+    de: Brot | Brötchen | Toast | Toastbrot | Semmel | Kaisersemmel
     es: pan | panes | pan de molde | panecillo | bollo | pan de hamburguesa
     it: pane | pan | panino | pancarré
     nl: brood | broodje | broden | toast
@@ -305,7 +305,7 @@ entries:
     origin: either
     en: gingerbread
     fr: pain d'épices
-    de: Lebkuchen | Pfefferkuchen
+    de: Lebkuchen | Pfefferkuchen | Pfeffernüsse | Pfeffernuss
     es: pan de jengibre | pan de especias
     it: pan di zenzero | panpepato
     nl: ontbijtkoek | peperkoek | kruidkoek
@@ -370,7 +370,7 @@ entries:
     origin: either
     en: pancake | crepe | blini
     fr: crêpe | pancake | blini
-    de: Pfannkuchen | Crêpe | Palatschinken
+    de: Pfannkuchen | Crêpe | Palatschinken | Kartoffelpuffer | Reibekuchen
     es: crepe | panqueque | tortita
     it: crespella | crêpe | pancake
     nl: pannenkoek | flensje | poffertjes | pannekoeken

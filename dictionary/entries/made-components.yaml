@@ -146,14 +146,14 @@ entries:
   - id: seasoning
     name: Seasoning
     origin: either
-    en: seasoning | seasoning mix | seasoning blend | condiment | flavour base | rub
-    fr: assaisonnement | condiment | base aromatisante
-    de: Würzmischung | Würzung | Würzmittel | Gewürzzubereitung | Würzzubereitung | Streuwürze
+    en: seasoning | seasoning mix | seasoning blend | condiment | flavour base | rub | poultry seasoning | steak seasoning | steak spice
+    fr: assaisonnement | condiment | base aromatisante | épices à steak
+    de: Würzmischung | Würzung | Würzmittel | Gewürzzubereitung | Würzzubereitung | Streuwürze | Hähnchengewürz | Brathähnchengewürz | Steakgewürz | Fischgewürz | Hackfleischgewürz | Wildgewürz
     es: condimento | sazonador | sazón | aderezo | preparado aromatizante
     it: condimento | insaporitore | preparazione aromatica
-    nl: kruiderij | smaakmaker | seasoning
+    nl: kruiderij | smaakmaker | seasoning | gehaktkruiden | kipkruiden | viskruiden | satékruiden | vleeskruiden
     pt: tempero | condimento | condimento preparado
-    pl: przyprawa do potraw | mieszanka smakowa | preparat aromatyzujący
+    pl: przyprawa do potraw | mieszanka smakowa | preparat aromatyzujący | przyprawa do kurczaka | przyprawa do ryb | przyprawa do mięs
     short: A ready-made blend of salt, spices and flavourings.
     more: On crisps and noodles it often carries whey, cheese powder or meat extract. Look for its parts, and for milk among the allergens.
   - id: stock
@@ -212,7 +212,7 @@ entries:
     name: Plant drink or base
     origin: plant
     all: tonyu
-    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink | potato milk
+    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink | potato milk | barley drink | sesame drink
     fr: boisson au soja | boisson de soja | boisson à l'avoine | boisson d'avoine | boisson de riz | boisson à l'amande | base d'avoine | base de soja | boisson végétale
     de: Haferdrink | Haferbasis | Sojadrink | Sojabasis | Sojagetränk | Mandeldrink | Reisdrink | Kokosdrink | Dinkeldrink | Pflanzendrink
     es: bebida de soja | bebida de soya | bebida de avena | bebida de arroz | bebida de almendras | bebida de coco | base de avena | base de soja | bebida vegetal | horchata de chufa | licuado de soja | leche de alpiste
@@ -277,13 +277,13 @@ entries:
   - id: dessert
     name: Dessert
     origin: either
-    en: dessert | pudding
+    en: dessert | pudding | trifle
     fr: dessert | entremets | pudding
-    de: Dessert | Pudding | Nachspeise | Grießbrei
+    de: Dessert | Pudding | Nachspeise | Grießbrei | Rote Grütze
     es: postre | pudin | budín
     it: dessert | budino
     nl: dessert | toetje | pudding
-    pt: sobremesa | pudim
+    pt: sobremesa | pudim | canjica doce | curau | pamonha
     pl: deser | pudding | budyń | budyniu | kisiel
     short: A general name for a sweet dish eaten with a spoon.
     more: Most are based on milk, egg or gelatine, but soya, coconut and fruit versions go by the same name. Read what it is made from.
@@ -407,7 +407,7 @@ entries:
   - id: creamer
     name: Creamer
     origin: either
-    en: creamer | coffee creamer | coffee whitener | whitener | non-dairy creamer
+    en: creamer | coffee creamer | coffee whitener | whitener | non-dairy creamer | coffee mate
     fr: blanchisseur de café | succédané de crème
     de: Kaffeeweißer
     es: blanqueador de café | sustituto de crema

@@ -145,7 +145,7 @@ entries:
   - id: hot-sauce
     name: Chilli sauce
     origin: plant
-    all: sriracha | Tabasco
+    all: sriracha | Tabasco | zhug
     en: hot sauce | chilli sauce | chili sauce | hot pepper sauce | sweet chilli sauce | sweet chili sauce | sriracha sauce
     fr: sauce piquante | sauce pimentée
     de: Chilisauce | Chilisoße
@@ -204,7 +204,7 @@ entries:
   - id: curry-paste
     name: Curry paste
     origin: either
-    en: curry paste | red curry paste | green curry paste | Thai curry paste | tom yum paste | laksa paste | tikka paste
+    en: curry paste | red curry paste | green curry paste | Thai curry paste | tom yum paste | laksa paste | tikka paste | thai green curry | thai red curry | green curry | red curry | massaman | rendang
     fr: pâte de curry
     de: Currypaste
     es: pasta de curry
@@ -328,7 +328,7 @@ entries:
     en: aioli | garlic sauce
     fr: aïoli
     de: Aioli | Knoblauchsauce
-    es: alioli | allioli
+    es: alioli | allioli | ajoaceite
     it: aioli
     nl: aioli | knoflooksaus
     pt: aioli | molho de alho
@@ -532,7 +532,7 @@ entries:
   - id: pickles
     name: Pickles
     origin: plant
-    en: pickle | mixed pickles | dill pickle
+    en: pickle | mixed pickles | dill pickle | zha cai | amba
     fr: pickles
     de: Mixed Pickles | Gewürzgurken | Essiggurken
     es: encurtidos

@@ -44,14 +44,14 @@ entries:
     name: White chocolate
     origin: animal
     kind: dairy
-    en: white chocolate | blond chocolate | ruby chocolate
-    fr: chocolat blanc | chocolat blond
-    de: weiße Schokolade | weiße Kuvertüre
-    es: chocolate blanco
+    en: white chocolate | blond chocolate | ruby chocolate | white chocolate chips | white chocolate chunks | white chocolate drops | white couverture | white choc
+    fr: chocolat blanc | chocolat blond | pépites de chocolat blanc | chocolat de couverture blanc | chocolat de couverture ivoire | chocolat ivoire
+    de: weiße Schokolade | weiße Kuvertüre | weiße Schoko
+    es: chocolate blanco | cobertura de chocolate blanco
     it: cioccolato bianco
-    nl: witte chocolade
+    nl: witte chocolade | witte couverture
     pt: chocolate branco
-    pl: biała czekolada | czekolada biała
+    pl: biała czekolada | czekolada biała | kuwertura biała | biała kuwertura
     short: A sweet of cocoa butter, sugar and milk solids.
     more: In Europe and the United States at least 14% of it must come from milk. Vegan versions are sold as white bars or white choc.
   - id: chocolate-spread
@@ -263,12 +263,12 @@ entries:
   - id: candy
     name: Sweets
     origin: either
-    en: candy | candies | confectionery | confection | dragee | ladoo | laddu | soan papdi
+    en: candy | candies | confectionery | confection | dragee | ladoo | laddu | soan papdi | coconut ice
     fr: bonbon | confiserie | dragée | calisson
     de: Bonbon | Süßware | Dragee | Zuckerware | Konfekt
     es: golosina | confite | dulces confitados | bombón
     it: caramella | confetto | confetti | mandorlato
-    nl: snoep | snoepjes | suikerwerk | bonbon | dragee
+    nl: snoep | snoepjes | suikerwerk | bonbon | dragee | tumtum | hopjes
     pt: rebuçado | bala | balas | bombom | drageia | paçoca | cocada
     pl: cukierek | cukierki | draże | drażetki | sezamki
     short: Sugar confectionery of an unnamed kind.

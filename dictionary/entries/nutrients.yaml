@@ -1299,3 +1299,16 @@ entries:
     pl: chitozan
     short: A fibre made from the shells of prawns and crabs, or from fungi.
     more: Slimming pills mostly use the shellfish kind, and European wines the fungal kind. Only a stated source tells them apart.
+  - id: leghaemoglobin
+    name: Soya leghaemoglobin
+    origin: plant
+    en: leghemoglobin | leghaemoglobin
+    fr: léghémoglobine
+    de: Leghämoglobin
+    es: leghemoglobina
+    it: legemoglobina
+    nl: leghemoglobine
+    pt: leghemoglobina
+    pl: leghemoglobina
+    short: A red protein from soya roots, made in quantity by yeast.
+    more: It gives some plant burgers the colour and taste of meat. No blood is involved.
