@@ -612,7 +612,7 @@ entries:
     origin: animal
     kind: dairy
     en: infant milk | follow-on milk | growing up milk
-    fr: lait infantile | lait de suite | lait de croissance
+    fr: lait infantile | lait de suite | lait de croissance | préparation de suite
     de: Anfangsmilch | Folgemilch | Säuglingsmilch
     es: leche de continuación | leche infantil
     it: latte di proseguimento | latte per lattanti

@@ -281,7 +281,7 @@ entries:
     origin: animal
     kind: fish
     all: Merlangius merlangus | Micromesistius | Micromesistius poutassou | Trisopterus
-    en: whiting | blue whiting | pouting
+    en: whiting | blue whiting | pouting | pout
     fr: merlan | merlan bleu | tacaud
     de: Wittling | Merlan
     es: merlán | bacaladilla | faneca
@@ -481,7 +481,7 @@ entries:
     de: Knurrhahn | Petersfisch
     es: pez de san pedro | bejel
     it: gallinella | pesce san pietro | pesce coccio
-    nl: zonnevis | rode poon | poon
+    nl: zonnevis | rode poon | poon | ponen
     pt: peixe galo | cabrinha | peixe ruivo
     pl: kurek czerwony | piotrosz
     short: Big-headed fish that live near the seabed.

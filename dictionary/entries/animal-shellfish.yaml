@@ -106,7 +106,7 @@ entries:
     kind: shellfish
     all: Cancer pagurus | Portunus | Callinectes sapidus | Chionoecetes | Chionoecetes opilio | Paralithodes camtschaticus | Maja squinado | Scylla serrata | Carcinus maenas
     en: crab | crabmeat | king crab | snow crab
-    fr: crabe | araignée de mer | étrille | chair de tourteau | crabe tourteau | pinces de tourteau
+    fr: crabe | araignée de mer | étrille | chair de tourteau | crabe tourteau | pinces de tourteau | dormeur
     de: Krabbe | Krabben | Taschenkrebs | Königskrabbe | Seespinne
     es: cangrejo | centollo | centolla | buey de mar | nécora | jaiba
     it: granchio | granchi | granseola | granciporro | moeche
@@ -255,10 +255,10 @@ entries:
     kind: shellfish
     all: Pecten maximus | Placopecten magellanicus | Argopecten | Argopecten purpuratus | Aequipecten opercularis | Chlamys | Chlamys opercularis | Zygochlamys patagonica | Patinopecten yessoensis
     en: scallop | conpoy | queenies
-    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle | peigne du canada | peigne du pérou | peigne hauturier
+    fr: saint-jacques | noix de saint-jacques | coquille saint-jacques | coquilles saint-jacques | st-jacques | noix de st-jacques | pétoncle | peigne du canada | peigne du pérou | peigne hauturier | vanneau
     de: Jakobsmuschel | Kammmuschel | Pilgermuschel
     es: vieira | zamburiña | volandeira | callo de hacha | concha de abanico | venera
-    it: capasanta | capesante | cappasanta | cappesante | canestrello di mare
+    it: capasanta | capesante | cappasanta | cappesante | canestrello di mare | canestrello
     nl: sint-jakobsschelp | jakobsschelp | coquille | coquilles | mantelschelp | grote mantel | wijde mantel
     pt: vieira
     pl: przegrzebek | przegrzebki | małże świętego jakuba

@@ -44,7 +44,7 @@ entries:
     name: Carob
     origin: plant
     all: Ceratonia siliqua
-    en: carob | locust bean | St John's bread | honey locust
+    en: carob | locust bean | St John's bread
     fr: caroube | caroubier
     de: Johannisbrot | Carob
     es: algarroba | algarrobo | garrofa | algarrobina

@@ -180,7 +180,7 @@ entries:
     fr: riz | riz gluant | riz pour risotto | riz à risotto | riz à sushi | riz pour sushi | riz cargo | riz à dessert | hom mali
     de: Reis | Naturreis | Jasminreis | Klebreis | Langkornreis | Rundkornreis | Puffreis | Risottoreis | Milchreis-Rundkorn | Rundkorn-Milchreis | Sushireis
     es: arroz | arroz bomba | crema de arroz | arroz para risotto | arroz para sushi | arroz para paella
-    it: riso | risi | riso venere | crema di riso | riso per risotto | riso per risotti | riso per sushi | riso a grana media | riso a grana lunga | riso a grana tonda
+    it: riso | risi | riso venere | crema di riso | riso per risotto | riso per risotti | riso per sushi | riso a grana media | riso a grana lunga | riso a grana tonda | riso bianco a grana media | riso bianco a grana lunga
     nl: rijst | zilvervliesrijst | pandanrijst | kleefrijst | ketanrijst | ketan | risottorijst | dessertrijst | paprijst | sushirijst
     pt: arroz | arroz agulha | arroz carolino | creme de arroz | arroz arbóreo | arroz para risoto | arroz para sushi
     pl: ryż | ryżu | ryżem | ryżowy | ryż do risotto | ryż do sushi

@@ -3,7 +3,7 @@ entries:
   - id: pulse
     name: Pulses
     origin: plant
-    en: pulse | legume | dal | dals | dhal | daal
+    en: pulse | legume | dal | dals | dhal | daal | honey locust
     fr: légumineuse | légumes secs
     de: Hülsenfrucht | Hülsenfrüchte | Leguminosen
     es: legumbre | leguminosa
@@ -304,7 +304,7 @@ entries:
   - id: bean-sprout
     name: Bean sprouts
     origin: plant
-    en: bean sprout | beansprouts
+    en: bean sprout | beansprouts | mung bean seedlings
     fr: pousses de haricot mungo | germes de soja
     de: Bohnensprossen | Mungobohnenkeimlinge | Sojasprossen
     es: brotes de soja | germinados

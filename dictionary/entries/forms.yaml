@@ -140,9 +140,9 @@ entries:
     vegetarian: unsure
     sources: any
     en: romano | marrow | whites | marron
-    fr: julienne | vive | romano | sabre | tartare
+    fr: julienne | vive | romano | sabre | tartare | tourteau
     de: Wild | Gehacktes | Romano | Herz | Granat
-    es: magro | rosada | dorado | lisa | oreja | rabo | tinta | prieta
+    es: magro | rosada | dorado | lisa | oreja | rabo | tinta | prieta | rubio
     it: affettati | affettato | spianata | cuore | coda | dado | passera
     nl: préparé | wild | hart
     pt: tender | calabresa | dourado | coração | orelha | rabo | tinta

@@ -212,7 +212,7 @@ entries:
     name: Plant drink or base
     origin: plant
     all: tonyu
-    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink | potato milk | barley drink | sesame drink
+    en: oat drink | oat base | soya drink | soya base | soy drink | soy base | soy beverage | almond drink | almond base | rice drink | rice base | coconut drink | coconut base | cashew base | plant drink | potato milk
     fr: boisson au soja | boisson de soja | boisson à l'avoine | boisson d'avoine | boisson de riz | boisson à l'amande | base d'avoine | base de soja | boisson végétale
     de: Haferdrink | Haferbasis | Sojadrink | Sojabasis | Sojagetränk | Mandeldrink | Reisdrink | Kokosdrink | Dinkeldrink | Pflanzendrink
     es: bebida de soja | bebida de soya | bebida de avena | bebida de arroz | bebida de almendras | bebida de coco | base de avena | base de soja | bebida vegetal | horchata de chufa | licuado de soja | leche de alpiste

@@ -689,7 +689,8 @@ entries:
     name: Ratatouille
     origin: plant
     all: ratatouille
-    es: pisto
+    de: Pisto Manchego
+    es: pisto | pisto manchego
     short: A stew of aubergine, courgette, pepper and tomato.
     more: It is cooked in olive oil and needs no stock.
   - id: baked-beans
