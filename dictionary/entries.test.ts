@@ -99,7 +99,7 @@ const KINDS = [
     'an animal food whose name overlaps a milder one',
     'red',
     {
-      en: 'white chocolate chips | ocean sticks',
+      en: 'white couverture | ocean sticks',
       fr: 'pépites de chocolat blanc',
       es: 'cobertura de chocolate blanco | rojo natural 4',
     },

@@ -44,7 +44,7 @@ entries:
     name: White chocolate
     origin: animal
     kind: dairy
-    en: white chocolate | blond chocolate | ruby chocolate | white chocolate chips | white chocolate chunks | white chocolate drops | white couverture | white choc
+    en: white chocolate | blond chocolate | ruby chocolate | white couverture | white choc
     fr: chocolat blanc | chocolat blond | pépites de chocolat blanc | chocolat de couverture blanc | chocolat de couverture ivoire | chocolat ivoire
     de: weiße Schokolade | weiße Kuvertüre | weiße Schoko
     es: chocolate blanco | cobertura de chocolate blanco
