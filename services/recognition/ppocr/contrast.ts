@@ -20,26 +20,23 @@ function smoothed(grid: Float32Array, columns: number): Float32Array {
   });
 }
 
-/** Spreads a value for each patch smoothly over its pixels. */
-function spread(grid: Float32Array, width: number, height: number): Float32Array {
-  const columns = width / PATCH;
-  const values = new Float32Array(width * height);
-  for (let y = 0; y < height; y++) {
-    const row = clamp(y / PATCH - 0.5, 0, height / PATCH - 1);
-    const [upper, lower] = [Math.floor(row) * columns, Math.ceil(row) * columns];
-    const valueAt = (column: number) => {
-      const at = clamp(column, 0, columns - 1);
-      return grid[upper + at] + (grid[lower + at] - grid[upper + at]) * (row % 1);
-    };
-    for (let column = -1; column < columns; column++) {
-      const left = valueAt(column);
-      const slope = (valueAt(column + 1) - left) / PATCH;
-      const start = (column + 0.5) * PATCH;
-      for (let x = Math.max(0, start); x < Math.min(width, start + PATCH); x++)
-        values[y * width + x] = left + slope * (x - start);
-    }
+/** Spreads a value for each patch smoothly over its pixels, and gives those of row `y` in `values`. */
+function spreadRow(grid: Float32Array, y: number, values: Float32Array): void {
+  const columns = values.length / PATCH;
+  const row = clamp(y / PATCH - 0.5, 0, grid.length / columns - 1);
+  const upper = Math.floor(row) * columns;
+  const lower = Math.ceil(row) * columns;
+  const share = row - Math.floor(row);
+  let left = grid[upper] + (grid[lower] - grid[upper]) * share;
+  let x = PATCH / 2;
+  values.fill(left, 0, x);
+  for (let column = 1; column < columns; column++) {
+    const right = grid[upper + column] + (grid[lower + column] - grid[upper + column]) * share;
+    const slope = (right - left) / PATCH;
+    for (let offset = 0; offset < PATCH; offset++) values[x++] = left + slope * offset;
+    left = right;
   }
-  return values;
+  values.fill(left, x);
 }
 
 /** The detector misses lines in shade and glare, so each neighbourhood is centred on grey and given contrast. */
@@ -64,9 +61,16 @@ export function evenOut({ data, width, height }: Planes): void {
     }),
   );
   const gainFor = (variance: number) => clamp(CONTRAST / Math.sqrt(variance), 1, MAX_GAIN);
-  const gains = spread(smoothed(variances, columns).map(gainFor), width, height);
-  planes.forEach((plane, index) => {
-    const centres = spread(smoothed(means[index], columns), width, height);
-    for (let at = 0; at < size; at++) plane[at] = (plane[at] - centres[at]) * gains[at];
-  });
+  const gains = smoothed(variances, columns).map(gainFor);
+  const centres = means.map((grid) => smoothed(grid, columns));
+  const rowGains = new Float32Array(width);
+  const rowCentres = new Float32Array(width);
+  for (let y = 0; y < height; y++) {
+    spreadRow(gains, y, rowGains);
+    for (let plane = 0; plane < planes.length; plane++) {
+      spreadRow(centres[plane], y, rowCentres);
+      for (let x = 0, at = plane * size + y * width; x < width; x++, at++)
+        data[at] = (data[at] - rowCentres[x]) * rowGains[x];
+    }
+  }
 }

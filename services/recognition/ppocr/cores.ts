@@ -26,33 +26,39 @@ const TEXT_THRESHOLD = 0.3;
 const MIN_MEAN_PROBABILITY = 0.5;
 const MIN_CELLS = 12;
 
-function connectedCells({ probabilities, width }: TextMap): number[][] {
+function connectedCells({ probabilities, width }: TextMap): Int32Array[] {
   const unclaimed = new Uint8Array(probabilities.length);
   for (let cell = 0; cell < unclaimed.length; cell++)
     if (probabilities[cell] >= TEXT_THRESHOLD) unclaimed[cell] = 1;
-  const groups: number[][] = [];
+  const claimed = new Int32Array(unclaimed.length);
+  let count = 0;
+  const claim = (cell: number) => {
+    unclaimed[cell] = 0;
+    claimed[count++] = cell;
+  };
+  const groups: Int32Array[] = [];
   for (let seed = unclaimed.indexOf(1); seed >= 0; seed = unclaimed.indexOf(1, seed)) {
-    const group: number[] = [];
-    const claim = (cell: number) => {
-      if (!unclaimed[cell]) return;
-      unclaimed[cell] = 0;
-      group.push(cell);
-    };
+    const start = count;
     claim(seed);
-    for (const cell of group) {
-      if (cell % width > 0) claim(cell - 1);
-      if (cell % width < width - 1) claim(cell + 1);
-      claim(cell - width);
-      claim(cell + width);
+    for (let next = start; next < count; next++) {
+      const cell = claimed[next];
+      if (cell % width > 0 && unclaimed[cell - 1]) claim(cell - 1);
+      if (cell % width < width - 1 && unclaimed[cell + 1]) claim(cell + 1);
+      if (cell >= width && unclaimed[cell - width]) claim(cell - width);
+      if (cell + width < unclaimed.length && unclaimed[cell + width]) claim(cell + width);
     }
-    groups.push(group);
+    groups.push(claimed.subarray(start, count));
   }
   return groups;
 }
 
 function mean(values: Float32Array): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index];
+  return sum / values.length;
 }
+
+const shifted = (values: Float32Array, distance: number) => values.map((value) => value + distance);
 
 /** Takes over `xs` and `ys`, which start as positions on the photo. */
 function measureCore(xs: Float32Array, ys: Float32Array, area: number): Core {
@@ -82,36 +88,39 @@ function measureCore(xs: Float32Array, ys: Float32Array, area: number): Core {
 }
 
 export function findCores(map: TextMap): Core[] {
-  const cellWidth = map.region.w / map.width;
-  const cellHeight = map.region.h / map.height;
-  const isText = (cells: number[]) =>
-    cells.length >= MIN_CELLS &&
-    cells.reduce((sum, cell) => sum + map.probabilities[cell], 0) >= MIN_MEAN_PROBABILITY * cells.length;
-  return connectedCells(map)
-    .filter(isText)
-    .map((cells) =>
-      measureCore(
-        new Float32Array(cells.map((cell) => map.region.x + ((cell % map.width) + 0.5) * cellWidth)),
-        new Float32Array(
-          cells.map((cell) => map.region.y + (Math.floor(cell / map.width) + 0.5) * cellHeight),
-        ),
-        cells.length * cellWidth * cellHeight,
-      ),
-    );
+  const { probabilities, width, region } = map;
+  const cellWidth = region.w / width;
+  const cellHeight = region.h / map.height;
+  return connectedCells(map).flatMap((cells) => {
+    if (cells.length < MIN_CELLS) return [];
+    const xs = new Float32Array(cells.length);
+    const ys = new Float32Array(cells.length);
+    let total = 0;
+    for (let index = 0; index < cells.length; index++) {
+      xs[index] = region.x + ((cells[index] % width) + 0.5) * cellWidth;
+      ys[index] = region.y + (Math.floor(cells[index] / width) + 0.5) * cellHeight;
+      total += probabilities[cells[index]];
+    }
+    const isText = total >= MIN_MEAN_PROBABILITY * cells.length;
+    return isText ? [measureCore(xs, ys, cells.length * cellWidth * cellHeight)] : [];
+  });
 }
 
-export function mergeCores(...cores: Core[]): Core {
-  return measureCore(
-    new Float32Array(cores.flatMap(({ xs, centreX }) => Array.from(xs, (x) => x + centreX))),
-    new Float32Array(cores.flatMap(({ ys, centreY }) => Array.from(ys, (y) => y + centreY))),
-    cores.reduce((sum, core) => sum + core.area, 0),
-  );
+export function mergeCores(first: Core, second: Core): Core {
+  const joined = (offsets: 'xs' | 'ys', centre: 'centreX' | 'centreY') => {
+    const [head, tail] = [first, second].map((core) => shifted(core[offsets], core[centre]));
+    const positions = new Float32Array(head.length + tail.length);
+    positions.set(head);
+    positions.set(tail, head.length);
+    return positions;
+  };
+  return measureCore(joined('xs', 'centreX'), joined('ys', 'centreY'), first.area + second.area);
 }
 
 /** Takes a core found on a photo turned clockwise back to the photo itself. */
 export function turnedBack({ xs, ys, centreX, centreY, area }: Core, photoHeight: number): Core {
   return measureCore(
-    ys.map((y) => y + centreY),
+    shifted(ys, centreY),
     xs.map((x) => photoHeight - x - centreX),
     area,
   );

@@ -11,6 +11,10 @@ export const BLANK = 0;
 const BLANK_WEIGHT = 0.15;
 /** A comma's tail is the first thing that blur takes. */
 const COMMA_WEIGHT = 5;
+const WEIGHTS = new Map([
+  ['', BLANK_WEIGHT],
+  [',', COMMA_WEIGHT],
+]);
 /** The reader was trained mostly on Chinese, and so is shy of spaces. */
 const SPACE_THRESHOLD = 0.025;
 const SLIGHT_CHANCE = 0.02;
@@ -18,7 +22,7 @@ const SLIGHT_CHANCE = 0.02;
 /** Splits probabilities into steps, pools those of a character that the alphabet has twice, and corrects their biases. */
 export function toSteps(probabilities: Float32Array, alphabet: string[]): Steps {
   const firsts = alphabet.map((character) => alphabet.indexOf(character));
-  const weights = alphabet.map((character) => ({ '': BLANK_WEIGHT, ',': COMMA_WEIGHT })[character] ?? 1);
+  const weights = alphabet.map((character) => WEIGHTS.get(character) ?? 1);
   return Array.from({ length: probabilities.length / alphabet.length }, (_, step) => {
     const scores = new Float32Array(alphabet.length);
     for (let index = 0; index < alphabet.length; index++)

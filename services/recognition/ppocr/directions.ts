@@ -1,5 +1,5 @@
 import { type Core, mergeCores } from './cores';
-import { pointOn, type Ribbon, ribbonAround } from './ribbon';
+import { type Ribbon, ribbonAround } from './ribbon';
 
 /** The axis of anything stubbier, such as a lone digit, says nothing about its text. */
 const MIN_ELONGATION = 2.5;
@@ -24,10 +24,12 @@ function ribbonAlong(core: Core, direction: number): Ribbon {
 }
 
 function continues(first: Ribbon, second: Ribbon): boolean {
-  const [shorter, taller] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
+  const shorter = Math.min(first.height, second.height);
+  const taller = Math.max(first.height, second.height);
   if (first === second || taller > MAX_HEIGHT_RATIO * shorter) return false;
-  const [end, start] = [pointOn(first, 1, 0), pointOn(second, 0, 0)];
-  const [x, y] = [start.x - end.x, start.y - end.y].map((distance) => distance / (first.height * taller));
+  const end = first.spine[first.spine.length - 1];
+  const x = (second.spine[0].x - end.x) / (first.height * taller);
+  const y = (second.spine[0].y - end.y) / (first.height * taller);
   const gap = x * first.down.y - y * first.down.x;
   const offset = x * first.down.x + y * first.down.y;
   return gap < MAX_GAP && gap > -MAX_OVERLAP && Math.abs(offset) < MAX_OFFSET;

@@ -3,7 +3,7 @@ import { shareAmong } from './networks';
 test('keeps every lane busy with one job at a time, and goes on after a failure', async () => {
   const busy = new Set();
   let mostAtOnce = 0;
-  const lanes = ['a', 'b'].map((name) => async (_, job) => {
+  const lanes = ['a', 'b'].map((name) => async (_, { data: { length: job } }) => {
     expect(busy.has(name)).toBe(false);
     mostAtOnce = Math.max(mostAtOnce, busy.add(name).size);
     await new Promise(setImmediate);
@@ -12,7 +12,16 @@ test('keeps every lane busy with one job at a time, and goes on after a failure'
     return job;
   });
   const run = shareAmong(lanes);
-  const results = await Promise.all([0, 1, 2, 3, 4].map((job) => run('reader', job).catch(() => null)));
+  const results = await Promise.all(
+    [0, 1, 2, 3, 4].map((job) => run('reader', { data: Array(job) }).catch(() => null)),
+  );
   expect(results).toEqual([null, null, 2, 3, 4]);
   expect(mostAtOnce).toBe(2);
+});
+
+test('gives a free lane the largest job that waits', async () => {
+  const order = [];
+  const run = shareAmong([async (_, { data }) => order.push(data.length)]);
+  await Promise.all([1, 2, 9, 5].map((size) => run('reader', { data: Array(size) })));
+  expect(order).toEqual([1, 9, 5, 2]);
 });

@@ -44,17 +44,25 @@ export async function loadNetworks(runtime: Runtime, files: NetworkFiles): Promi
   };
 }
 
-/** Hands each job to the first lane that is free, and never more than one at a time to a lane. */
+/**
+ * Hands each job to the first lane that is free, and never more than one at a time to a lane.
+ * The largest go first, so that the lanes finish together.
+ */
 export function shareAmong(lanes: RunNetwork[]): RunNetwork {
   const free = [...lanes];
-  const waiting: ((lane: RunNetwork) => void)[] = [];
+  const waiting: { size: number; start(lane: RunNetwork): void }[] = [];
+  const waitForLane = (size: number) =>
+    new Promise<RunNetwork>((start) => {
+      waiting.push({ size, start });
+      waiting.sort((a, b) => b.size - a.size);
+    });
   return async (network, input) => {
-    const lane = free.pop() ?? (await new Promise<RunNetwork>((resolve) => waiting.push(resolve)));
+    const lane = free.pop() ?? (await waitForLane(input.data.length));
     try {
       return await lane(network, input);
     } finally {
       const next = waiting.shift();
-      if (next) next(lane);
+      if (next) next.start(lane);
       else free.push(lane);
     }
   };

@@ -1,11 +1,6 @@
 import type { Box } from '@/label/types';
 import type { Core } from './cores';
-import { clamp } from './raster';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import { clamp, type Point } from './raster';
 
 /** A line of text as it lies on the photo, bends included. */
 export interface Ribbon {
@@ -25,22 +20,49 @@ const END_ROOM = 0.25;
 const KNOT_SPACING = 4;
 const SMOOTHING_REACH = 16;
 
-/** The line through the samples near `at`, nearer ones counting more, evaluated at `at`. */
-function localFit(alongs: number[], acrosses: number[], at: number, reach: number): number {
+/** A core's cells summed across its line, in slices a pixel wide. */
+interface Profile {
+  first: number;
+  length: number;
+  counts: Float32Array;
+  acrosses: Float32Array;
+}
+
+function profileOf({ xs, ys }: Core, cos: number, sin: number): Profile {
+  let first = Infinity;
+  let last = -Infinity;
+  for (let cell = 0; cell < xs.length; cell++) {
+    const along = xs[cell] * cos + ys[cell] * sin;
+    if (along - 0.5 < first) first = along - 0.5;
+    if (along + 0.5 > last) last = along + 0.5;
+  }
+  const counts = new Float32Array(Math.ceil(last - first));
+  const acrosses = new Float32Array(counts.length);
+  for (let cell = 0; cell < xs.length; cell++) {
+    const slice = Math.floor(xs[cell] * cos + ys[cell] * sin - first);
+    counts[slice]++;
+    acrosses[slice] += ys[cell] * cos - xs[cell] * sin;
+  }
+  return { first, length: last - first, counts, acrosses };
+}
+
+/** The line through the cells near `at`, nearer ones counting more, evaluated at `at`. */
+function localFit({ first, counts, acrosses }: Profile, at: number, reach: number): number {
   let total = 0;
   let sumX = 0;
   let sumY = 0;
   let sumXX = 0;
   let sumXY = 0;
-  alongs.forEach((along, index) => {
-    const x = along - at;
-    const weight = Math.max(0, 1 - (x / reach) ** 2);
-    total += weight;
-    sumX += weight * x;
-    sumY += weight * acrosses[index];
-    sumXX += weight * x * x;
-    sumXY += weight * x * acrosses[index];
-  });
+  for (let slice = 0; slice < counts.length; slice++) {
+    const x = first + slice + 0.5 - at;
+    const weight = 1 - (x * x) / (reach * reach);
+    if (weight <= 0) continue;
+    total += weight * counts[slice];
+    sumX += weight * x * counts[slice];
+    sumY += weight * acrosses[slice];
+    sumXX += weight * x * x * counts[slice];
+    sumXY += weight * x * acrosses[slice];
+  }
   const determinant = total * sumXX - sumX * sumX;
   return determinant > 0 ? (sumXX * sumY - sumX * sumXY) / determinant : 0;
 }
@@ -49,10 +71,8 @@ function localFit(alongs: number[], acrosses: number[], at: number, reach: numbe
 export function ribbonAround(core: Core, direction: number): Ribbon {
   const cos = Math.cos(direction);
   const sin = Math.sin(direction);
-  const alongs = Array.from(core.xs, (x, index) => x * cos + core.ys[index] * sin);
-  const acrosses = Array.from(core.xs, (x, index) => core.ys[index] * cos - x * sin);
-  const first = alongs.reduce((a, b) => Math.min(a, b)) - 0.5;
-  const coreLength = alongs.reduce((a, b) => Math.max(a, b)) + 0.5 - first;
+  const profile = profileOf(core, cos, sin);
+  const { first, length: coreLength } = profile;
   const thickness = core.area / coreLength;
   const margin = (GROWTH * core.area) / (2 * (coreLength + thickness));
   const height = thickness + 2 * margin;
@@ -62,7 +82,7 @@ export function ribbonAround(core: Core, direction: number): Ribbon {
   const spans = Math.ceil(length / (KNOT_SPACING * thickness));
   const spine = Array.from({ length: spans + 1 }, (_, knot) => {
     const along = first - overhang + (length * knot) / spans;
-    const across = coreLength > reach / 2 ? localFit(alongs, acrosses, along, reach) : 0;
+    const across = coreLength > reach / 2 ? localFit(profile, along, reach) : 0;
     return { x: core.centreX + along * cos - across * sin, y: core.centreY + along * sin + across * cos };
   });
   return { spine, down: { x: -sin * height, y: cos * height }, length, height };

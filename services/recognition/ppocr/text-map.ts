@@ -2,7 +2,7 @@ import type { Box } from '@/label/types';
 import { evenOut } from './contrast';
 import type { TextMap } from './cores';
 import type { Networks } from './networks';
-import { emptyPlanes, type Raster, samplePixel } from './raster';
+import { emptyPlanes, type Raster, samplePath } from './raster';
 
 /** The detector takes only multiples of this. */
 const GRID = 32;
@@ -36,15 +36,19 @@ export async function mapText(
   await Promise.all(
     tiles.map(async ({ rows, columns }) => {
       const tile = emptyPlanes(columns.size, rows.size);
-      for (let y = rows.start, index = 0; y < rows.start + rows.size; y++)
-        for (let x = columns.start; x < columns.start + columns.size; x++)
-          samplePixel(
-            photo,
-            region.x + (x + 0.5) * cellWidth,
-            region.y + (y + 0.5) * cellHeight,
-            tile,
-            index++,
-          );
+      for (let y = 0; y < rows.size; y++) {
+        const start = {
+          x: region.x + columns.start * cellWidth,
+          y: region.y + (rows.start + y + 0.5) * cellHeight,
+        };
+        samplePath(
+          photo,
+          { start, step: { x: cellWidth, y: 0 }, count: columns.size },
+          tile,
+          y * columns.size,
+          1,
+        );
+      }
       evenOut(tile);
       const answer = await networks.run('detector', tile);
       for (let y = rows.from; y < rows.to; y++) {
