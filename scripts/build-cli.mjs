@@ -11,8 +11,9 @@ await whenStale('bin/.built', SOURCES, async () => {
   const { build } = await import('esbuild');
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['cli/main.ts'],
-    outfile: 'bin/vegan-scan.cjs',
+    entryPoints: { 'vegan-scan': 'cli/main.ts', 'node-lane': 'services/recognition/node-lane.ts' },
+    outdir: 'bin',
+    outExtension: { '.js': '.cjs' },
     bundle: true,
     platform: 'node',
     packages: 'external',

@@ -1,12 +1,16 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import runtime from 'onnxruntime-web';
+import { extname, join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { type Remote, transfer, wrap } from 'comlink';
+import nodeEndpoint from 'comlink/dist/umd/node-adapter';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, MAX_PHOTO_PIXELS } from '@/config/photo';
 import { once } from '@/dictionary/once';
 import type { RecognisedPage } from '@/label/types';
 import { prepareModels } from './models';
-import { loadNetworks, MAX_THREADS, type Networks, shareAmong } from './ppocr/networks';
+import type { Lane } from './ppocr/lane';
+import { MAX_THREADS, type Networks, type RunNetwork, shareAmong } from './ppocr/networks';
 import { recognisePage } from './ppocr/page';
 import type { Raster } from './ppocr/raster';
 
@@ -39,10 +43,26 @@ async function decodePhoto(path: string): Promise<Raster> {
   return { data, width: info.width, height: info.height };
 }
 
+/** Gives a way to call a new thread, which keeps the process alive only during a call. */
+function startLane() {
+  // Benchmarks and tests run this file from source, and a thread does not inherit their loader.
+  const execArgv = __filename.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];
+  const worker = new Worker(join(__dirname, `node-lane${extname(__filename)}`), { execArgv });
+  const lane = wrap<Lane>(nodeEndpoint(worker));
+  return <Result>(task: (lane: Remote<Lane>) => Promise<Result>) => {
+    worker.ref();
+    return task(lane).finally(() => worker.unref());
+  };
+}
+
 const loadOnce = once(async (): Promise<Networks> => {
-  runtime.env.wasm.numThreads = Math.min(MAX_THREADS, availableParallelism());
+  const threads = Array.from({ length: Math.min(MAX_THREADS, availableParallelism()) }, startLane);
   const { alphabet, words, ...files } = prepareModels();
-  return { alphabet, words, run: shareAmong([await loadNetworks(runtime, files)]) };
+  const lanes = threads.map(async (call): Promise<RunNetwork> => {
+    await call((lane) => lane.load(files));
+    return (network, input) => call((lane) => lane.run(network, transfer(input, [input.data.buffer])));
+  });
+  return { alphabet, words, run: shareAmong(await Promise.all(lanes)) };
 });
 
 /** Loads the models, which the first photo would otherwise wait for. */

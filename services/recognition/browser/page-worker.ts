@@ -1,6 +1,7 @@
 // Turns a photo into a page off the main thread, sharing the networks' work among further workers.
 import { expose, transfer } from 'comlink';
 import { once } from '@/dictionary/once';
+import type { Lane } from '../ppocr/lane';
 import {
   MAX_THREADS,
   type NetworkFiles,
@@ -12,7 +13,6 @@ import {
 import { recognisePage } from '../ppocr/page';
 import type { Raster } from '../ppocr/raster';
 import { DETECTOR_FILE, NETWORK_WORKER, READER_FILE, VOCABULARY_FILE } from './assets';
-import type { NetworkWorker } from './network-worker';
 import { startWorker } from './start-worker';
 
 async function download(name: string): Promise<Response> {
@@ -22,7 +22,7 @@ async function download(name: string): Promise<Response> {
 }
 
 async function startLane(files: Promise<NetworkFiles>): Promise<RunNetwork> {
-  const worker = startWorker<NetworkWorker>(NETWORK_WORKER);
+  const worker = startWorker<Lane>(NETWORK_WORKER);
   await worker.call(async (lane) => lane.load(await files));
   return (network, input) => worker.call((lane) => lane.run(network, transfer(input, [input.data.buffer])));
 }

@@ -1,4 +1,3 @@
-import type { InferenceSession, TensorConstructor } from 'onnxruntime-web';
 import type { Planes } from './raster';
 
 export const MAX_THREADS = 4;
@@ -25,23 +24,6 @@ export type RunNetwork = (network: keyof NetworkFiles, input: Planes) => Promise
 
 export interface Networks extends Vocabulary {
   run: RunNetwork;
-}
-
-interface Runtime {
-  InferenceSession: typeof InferenceSession;
-  Tensor: TensorConstructor;
-}
-
-export async function loadNetworks(runtime: Runtime, files: NetworkFiles): Promise<RunNetwork> {
-  const load = (model: Uint8Array) => runtime.InferenceSession.create(model, { logSeverityLevel: 3 });
-  const sessions = { detector: await load(files.detector), reader: await load(files.reader) };
-  return async (network, { data, width, height }) => {
-    const session = sessions[network];
-    const outputs = await session.run({
-      [session.inputNames[0]]: new runtime.Tensor('float32', data, [1, 3, height, width]),
-    });
-    return outputs[session.outputNames[0]].data as Float32Array;
-  };
 }
 
 /**
