@@ -20,6 +20,11 @@ input:placeholder-shown {
   color: var(--muted);
 }
 
+/* Gesture Handler claims every touch, so a finger that lands on the photo could not scroll the page. */
+.lets-page-scroll * {
+  touch-action: pan-y !important;
+}
+
 /* html2canvas finds a font's baseline with an inline image. Tailwind makes it a block, and shared text sinks. */
 body > div:last-child > span + img {
   display: inline;

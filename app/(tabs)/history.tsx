@@ -20,7 +20,7 @@ export default function HistoryRoute() {
         <View className="px-4 pb-3">
           <TextField
             label={t('history.search')}
-            placeholder={t('history.searchExample')}
+            placeholder={t('history.placeholder')}
             value={typed ?? ''}
             onChangeText={setTyped}
             autoCorrect={false}

@@ -1,4 +1,4 @@
-import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { Tint } from '@/config/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -23,14 +23,7 @@ const LABELS = [
 export function LabelArt() {
   const { colors } = useTheme();
   return (
-    <Svg width="100%" height={136} viewBox="-40 0 360 136" style={{ marginBottom: -20 }} aria-hidden>
-      <Defs>
-        <RadialGradient id="glow">
-          <Stop stopColor={colors.accent} stopOpacity={0.35} offset={0.3} />
-          <Stop stopColor={colors.accent} stopOpacity={0} offset={1} />
-        </RadialGradient>
-      </Defs>
-      <Ellipse cx={140} cy={68} rx={180} ry={68} fill="url(#glow)" />
+    <Svg width={280} height={112} viewBox="0 0 280 112" aria-hidden>
       {LABELS.map(({ transform, words }) => (
         <G key={transform} transform={transform}>
           <Rect width={112} height={94} rx={14} fill={colors.card} stroke={colors.line} strokeWidth={2} />
@@ -61,7 +54,7 @@ export function LabelArt() {
         </G>
       ))}
       <G transform="translate(192 19)">
-        <Circle r={17} fill={colors.action} stroke={colors.page} strokeWidth={3} />
+        <Circle r={17} fill={colors.action} stroke={colors['accent-soft']} strokeWidth={3} />
         <Path
           d="M0-9 2.7-3.2 9-2.5 4.3 1.8 5.6 8 0 4.9-5.6 8-4.3 1.8-9-2.5-2.7-3.2Z"
           fill={colors['on-action']}

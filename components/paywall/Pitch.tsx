@@ -10,7 +10,11 @@ export function Pitch({ reason, withArt }: { reason: PaywallReason | 'change'; w
   const { t } = useTranslation();
   return (
     <View className="items-center gap-1">
-      {withArt && <LabelArt />}
+      {withArt && (
+        <View className="mb-2 h-[108px] items-center self-stretch overflow-hidden rounded-3xl bg-accent-soft pt-2">
+          <LabelArt />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="title" className="text-center">
         {t(`paywall.reason.${reason}.title`)}
       </Text>

@@ -1,4 +1,4 @@
-import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
+import { ZOOM_TYPE, Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -25,6 +25,7 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
   const { t } = useTranslation();
   const { turns, photo, items } = useMemo(() => uprightView(scan.label, scan.reading.items), [scan]);
   const [whole, setWhole] = useState(false);
+  const [zoomed, setZoomed] = useState(false);
   const zoomable = useRef<ZoomableRef>(null);
   const frame = whole ? wholeOf(photo) : frameAround(items, photo);
   const heights = { min: 190, max: useWindowDimensions().height * 0.52 };
@@ -34,9 +35,10 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
     zoomable.current?.reset();
   }, [whole, view.width, view.height]);
 
+  const zoom = () => zoomable.current?.getInfo().transformations.scale ?? 1;
+
   function openItemAt(point: { x: number; y: number }) {
-    const zoom = zoomable.current?.getInfo().transformations.scale ?? 1;
-    const index = itemNear(items, placement, point, REACH / zoom);
+    const index = itemNear(items, placement, point, REACH / zoom());
     if (index !== null) onOpenItem(index);
   }
 
@@ -46,7 +48,7 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
         accessible
         role="img"
         aria-label={t('result.photo.label')}
-        className={CLIPPED}
+        className={`${CLIPPED} ${zoomed ? '' : 'lets-page-scroll'}`}
         style={{ height: view.height }}
         onLayout={onLayout}
       >
@@ -57,6 +59,9 @@ export function PhotoCard({ scan, uri, onOpenItem }: Props) {
           isDoubleTapEnabled
           isSingleTapEnabled
           onSingleTap={openItemAt}
+          onDoubleTap={(type) => setZoomed(type === ZOOM_TYPE.ZOOM_IN)}
+          onPinchEnd={() => setZoomed(zoom() > 1)}
+          onResetAnimationEnd={() => setZoomed(false)}
         >
           <MarkedPhoto uri={uri} items={items} view={view} placement={placement} turns={turns} />
         </Zoomable>

@@ -5,6 +5,7 @@ import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { Entrance } from './Entrance';
 import { Scrim } from './Scrim';
 import { TapShield } from './TapShield';
+import { TextGrowth } from './TextGrowth';
 import { ThemeScope } from './ThemeScope';
 
 interface Props extends PropsWithChildren {
@@ -33,7 +34,10 @@ export function Overlay({ label, position, onClose, children }: Props) {
           >
             <Scrim onPress={onClose} />
             <View className="w-full max-w-lg shrink self-center">
-              <Entrance>{children}</Entrance>
+              {/* The button that opened this may sit in a bar, whose limit would carry over. */}
+              <TextGrowth value={Infinity}>
+                <Entrance>{children}</Entrance>
+              </TextGrowth>
             </View>
             <TapShield />
           </View>

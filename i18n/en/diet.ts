@@ -27,7 +27,7 @@ export const diet = {
     no: { title: 'Not vegetarian', message: 'Contains {{names}}.' },
     unsure: {
       title: 'Not sure if vegetarian',
-      message: "The label doesn't say how these were made: {{names}}.",
+      message: "In doubt: {{names}}. The label doesn't give the source.",
     },
     unread: 'Some words on the label could not be read.',
     incomplete: 'Part of the list may be missing from the photo.',

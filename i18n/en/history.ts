@@ -1,6 +1,6 @@
 export const history = {
   search: 'Search by name',
-  searchExample: 'Oat biscuits',
+  placeholder: 'A name that you gave a scan',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}',
   deleted: 'Scan deleted',

@@ -19,10 +19,10 @@ export const onboarding = {
   colours: {
     title: 'See each one marked',
     message: 'Every ingredient gets a coloured box on your photo. Tap one to learn more.',
-    green: 'Not from an animal',
-    orange: 'Plant or animal',
-    red: 'From an animal',
-    unknown: 'Not recognised',
+    green: 'Green: not from an animal',
+    orange: 'Orange: plant or animal',
+    red: 'Red: from an animal',
+    unknown: 'Grey: not recognised',
   },
   rating: {
     title: 'Get one rating',

@@ -15,7 +15,7 @@ export const paywall = {
     },
     general: {
       title: 'Check every label',
-      message: 'Scan a whole basket in one go, and look back at every result.',
+      message: 'Scan all that goes in your basket, and look back at every result.',
     },
     change: {
       title: 'Change your plan',

@@ -23,7 +23,7 @@ export const result = {
   legend: { red: 'Animal', orange: 'Either', green: 'Plant', unknown: 'Unrecognised' },
   photo: {
     label: 'Your photo, with a rectangle around each ingredient listed below',
-    hint: 'Tap a box. Pinch or double-tap to zoom.',
+    hint: 'Tap a box. Double-tap to zoom.',
     showWhole: 'Show the whole photo',
     showList: 'Frame the list',
   },
