@@ -7,12 +7,13 @@ import { emptyPlanes, type Raster, samplePath } from './raster';
 /** The detector takes only multiples of this. */
 const GRID = 32;
 const MIN_SIDE_TO_SPLIT = 512;
-const OVERLAP = 32;
+/** How far a tile reaches past its seam. With less, a tilted line that crosses the seam breaks in two. */
+const MARGIN = 32;
 
 /** A side's halves: a tile covers `size` cells from `start`, and answers for those from `from` to `to`. */
 function halves(side: number) {
   if (side < MIN_SIDE_TO_SPLIT) return [{ start: 0, size: side, from: 0, to: side }];
-  const size = GRID * Math.ceil((side / 2 + OVERLAP / 2) / GRID);
+  const size = GRID * Math.ceil((side / 2 + MARGIN) / GRID);
   return [
     { start: 0, size, from: 0, to: side / 2 },
     { start: side - size, size, from: side / 2, to: side },
