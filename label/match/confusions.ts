@@ -36,6 +36,9 @@ const CONFUSIONS: [read: string, printed: string[]][] = [
   ['ge', ['oe']],
   ['ae', ['oe']],
   ['uf', ['oeuf']],
+  ['cuf', ['oeuf']],
+  ['ouf', ['oeuf']],
+  ['euf', ['oeuf']],
   // Nor do they all have `ß`.
   ['wei', ['weiss']],
 ];

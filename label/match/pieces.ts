@@ -2,9 +2,13 @@ import { lexiconOf, type Lexicon } from '@/dictionary/lexicon';
 import { LANGUAGES } from '@/dictionary/types';
 import type { Repair, Token } from '../text/tokens';
 import { animalInside, splitCompound, splitEnds } from './compounds';
+import { undoConfusions } from './confusions';
 import { byNearness, respelled } from './respelling';
 import { isRareAnimal } from './term';
 
+const ELIDED = /[dl]/;
+const APOSTROPHE_AS_LETTER = /^[tli1]/;
+const OPENS_WITH_VOWEL = /^[aeiouh]/;
 const SHORTEST_RUN_TOGETHER = 13;
 
 export function inPieces(token: Token, pieces: string[], repair?: Repair): Token[] {
@@ -83,4 +87,15 @@ export function asForeignCompound(token: Token): Token[] | undefined {
     }
   }
   return undefined;
+}
+
+/** `dtavoine`, `dcuf`: an apostrophe that is lost, or read as a letter, after an article of one letter. */
+export function byElision(token: Token, lexicon: Lexicon): Token[] | undefined {
+  const [article, rest] = [token.key[0], token.key.slice(1)];
+  if (!ELIDED.test(article) || lexicon.exact(article)?.role !== 'links') return undefined;
+  const written = APOSTROPHE_AS_LETTER.test(rest) ? [rest, rest.slice(1)] : [rest];
+  const word = [...written, ...written.flatMap(undoConfusions)].find(
+    (reading) => reading.length > 3 && OPENS_WITH_VOWEL.test(reading) && lexicon.exact(reading)?.ingredient,
+  );
+  return word ? inPieces(token, [article, word], { word, certainty: 'confusion' }) : undefined;
 }

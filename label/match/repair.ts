@@ -8,11 +8,13 @@ import {
   asForeignCompound,
   asLoneCompound,
   byConfusedCompound,
+  byElision,
   byInnerAnimal,
   byKnownEnds,
   inPieces,
 } from './pieces';
 import { byConfusion, byNearness, isKnown, respelled } from './respelling';
+import { isRareAnimal } from './term';
 
 /** Repair grows faster than a word's length, so there is a limit. */
 const REPAIRABLE = /^[a-z0-9]{2,80}$/;
@@ -50,7 +52,15 @@ export function repairWord(tokens: Token[], at: number): Token[] | undefined {
   const near = byNearness(tokens, at, lexicon);
   const nearAnimal = near && lexicon.word(near.key)?.ingredient?.origin === 'animal';
   const pieces = splitCompound(letters, lexicon);
-  if (pieces && !(nearAnimal && near.key.length > key.length)) return inPieces(token, pieces);
+  if (pieces && !(nearAnimal && near.key.length > key.length)) {
+    // `MaisgrieB` is `Maisgrieß`, and has no `Grieben` in it.
+    const isOdd = pieces.some(
+      (piece) => !lexicon.exact(piece) && isRareAnimal(lexicon.word(piece)?.ingredient),
+    );
+    return (isOdd && byConfusedCompound(token, readings, lexicon)) || inPieces(token, pieces);
+  }
+  const elided = !nearAnimal && byElision(token, lexicon);
+  if (elided) return elided;
 
   const heading = nearestHeading(key);
   if (heading && !near?.repair) return [respelled(token, heading)];
