@@ -13,3 +13,7 @@ commonAnimals: >
   caseinate | lactose | yogurt | cheese | cheddar | parmesan | mozzarella | emmental | egg | egg-white | egg-yolk | albumin | honey |
   beeswax | gelatine | collagen | carmine | shellac | lanolin | isinglass | rennet | meat | beef | pork | chicken | turkey | ham | bacon |
   lard | tallow | fish | anchovy | tuna | salmon | prawn
+# Foods that are usually made with milk or egg, but whose name does not say so. Where a bracket lists their parts, those decide.
+recipes: >
+  white-chocolate | fudge | butterscotch | mayonnaise | ranch-dressing | caesar-dressing | custard | lemon-curd | meringue | royal-icing |
+  brioche | panettone | shortbread | sponge | tiramisu | quiche

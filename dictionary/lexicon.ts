@@ -71,6 +71,11 @@ export function lexiconOf(language: Language): Lexicon {
 /** Every word of every phrase, with the bits of `BundledLexicon.words`. */
 export const languagesOfWord = once(() => unpackMap(bundledLexicon().words));
 
+/** The languages in which a word names an animal food, as bits. None, if it also names another food anywhere. */
+export function languagesOfAnimalWord(word: string): number {
+  return (languagesOfWord().get(word) ?? 0) >> LANGUAGES.length;
+}
+
 /** The languages that write a letter beyond `a` to `z`, as bits. */
 export function languagesOfLetter(letter: string): number {
   const { languages } = bundledLexicon();

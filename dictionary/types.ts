@@ -63,7 +63,7 @@ export const ROLES = [
 export type Role = (typeof ROLES)[number];
 
 /** The lists of ids in groups.yaml, which says what each is for. */
-export const GROUPS = ['allergens', 'tableNutrients', 'imitationBases', 'commonAnimals'] as const;
+export const GROUPS = ['allergens', 'tableNutrients', 'imitationBases', 'commonAnimals', 'recipes'] as const;
 export type Group = (typeof GROUPS)[number];
 
 /** A map as two parallel lists, which parse far faster than an object of as many keys. */

@@ -452,7 +452,7 @@ entries:
     en: jellyfish | sea anemone
     fr: méduse | anémone de mer
     de: Qualle | Quallen
-    es: medusa | ortiguillas
+    es: medusa | ortiguillas | agua viva
     it: medusa | meduse
     nl: kwal | kwallen
     pt: alforreca | medusa | água-viva

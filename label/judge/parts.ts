@@ -1,7 +1,7 @@
 import { isAllergen, isInGroup } from '@/dictionary/lexicon';
 import type { Ingredient } from '@/dictionary/types';
 import { takesSource } from '../match/pairs';
-import { hasRole } from '../match/term';
+import { hasRole, isAnimal } from '../match/term';
 import type { Group } from '../parse/tree';
 import type { Judged } from './judged';
 import type { Quote } from './words';
@@ -33,10 +33,16 @@ function listsParts(parts: Judged[], groups: Group[]): boolean {
   return !isShare && (terms.length > 1 || ingredient?.category !== 'crop');
 }
 
-/** Whether a recipe with no animal in it is built on tofu or the like, or takes care to call a part vegan. */
-function showsImitation(parts: Judged[], [{ closer, nodes }]: Group[]): boolean {
-  if (!closer || nodes.length < FEWEST_PARTS_OF_A_RECIPE || parts.some(({ status }) => status === 'red'))
-    return false;
+function isRecipeWithoutAnimal(parts: Judged[], [{ closer, nodes }]: Group[]): boolean {
+  return (
+    closer !== undefined &&
+    nodes.length >= FEWEST_PARTS_OF_A_RECIPE &&
+    parts.every(({ status }) => status !== 'red')
+  );
+}
+
+/** Whether a recipe is built on tofu or the like, or takes care to call a part vegan. */
+function showsImitation(parts: Judged[]): boolean {
   const base = parts.find(({ ingredient }) => ingredient?.id !== 'water')?.heads ?? [];
   return (
     base.some(({ ingredient }) => isInGroup(ingredient, 'imitationBases')) ||
@@ -61,6 +67,11 @@ function isKindOf(food: Ingredient, part: Judged): boolean {
   return !isFood || part.ingredient.name.toLowerCase().includes(food.name.toLowerCase());
 }
 
+function decidedByParts(parent: Judged, parts: Judged[]): Judged[] {
+  const isPlant = parts.every(({ status }) => status === 'green');
+  return isPlant ? [{ ...parent, status: 'green', reasons: [{ kind: 'parts_listed' }] }, ...parts] : parts;
+}
+
 /** Settles an item together with what its brackets hold. `parts` is not empty. */
 export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: Quote): Judged[] {
   const food = own.ingredient;
@@ -71,8 +82,12 @@ export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: 
     return [{ ...(only.status === 'green' && own.status === 'orange' ? only : own), start: own.start, end }];
   }
   const parent = { ...own, counted: false };
-  if (own.status === 'red' && showsImitation(parts, groups)) {
-    return [{ ...parent, status: 'orange', reasons: [{ kind: 'imitation' }] }, ...parts];
+  if (own.status === 'red' && isRecipeWithoutAnimal(parts, groups)) {
+    const namesOneFood = own.heads.filter(isAnimal).length === 1;
+    if (namesOneFood && isInGroup(food, 'recipes') && parts.every(({ status }) => status !== 'unknown'))
+      return decidedByParts(parent, parts);
+    if (showsImitation(parts))
+      return [{ ...parent, status: 'orange', reasons: [{ kind: 'imitation' }] }, ...parts];
   }
   if (own.status !== 'orange' || !food) return [parent, ...parts];
 
@@ -92,6 +107,5 @@ export function withParts(own: Judged, parts: Judged[], groups: Group[], quote: 
   const isGeneral = food.origin === 'either' && !food.eNumber;
   const isSpecified = isGeneral && parts.every((part) => isKindOf(food, part));
   if (!isSpecified && !(isMade && listsParts(parts, groups))) return [own, ...parts];
-  const isPlant = parts.every(({ status }) => status === 'green');
-  return isPlant ? [{ ...parent, status: 'green', reasons: [{ kind: 'parts_listed' }] }, ...parts] : parts;
+  return decidedByParts(parent, parts);
 }

@@ -94,7 +94,13 @@ function addMatches(
     if (words > 1 && meaning.role === 'vitamin') continue;
     // `cocoa & butter` is not cocoa butter.
     if (crossesAnd && hiddenAnimalWord(tokens.slice(start, at + 1), meaning)) continue;
-    matches.push({ end: at + 1, key, meaning, lexicon, cost: (exact ? COST.exact : COST.stem) + extraCost });
+    matches.push({
+      end: at + 1,
+      key,
+      meaning,
+      lexicon,
+      cost: (exact || !meaning.ingredient ? COST.exact : COST.stem) + extraCost,
+    });
   }
 }
 

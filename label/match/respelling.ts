@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { languagesOfWord, type Lexicon } from '@/dictionary/lexicon';
+import { languagesOfAnimalWord, languagesOfWord, type Lexicon } from '@/dictionary/lexicon';
 import type { Ingredient } from '@/dictionary/types';
 import type { Repair, Token } from '../text/tokens';
 import { animalKeysOneLetterLonger, nearestWords } from './nearness';
@@ -43,6 +43,8 @@ function worstFit(tokens: Token[], at: number, candidates: string[]) {
   const fits = readings.filter(({ words }) => words === longest);
   const withOrigin = (origin: string) => fits.filter(({ ingredient }) => ingredient?.origin === origin);
   const animals = withOrigin('animal');
+  // An animal as written, if in another language, is not to be mended into a plant: `Gans`, `garis`.
+  if (animals.length === 0 && longest === 1 && languagesOfAnimalWord(tokens[at].key)) return undefined;
   const worst = animals[0] ?? withOrigin('either')[0] ?? withOrigin('plant')[0] ?? fits[0];
   return worst && { ...worst, isAnimal: animals.length > 0, isContested: animals.length < fits.length };
 }

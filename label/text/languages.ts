@@ -1,4 +1,4 @@
-import { languagesOfLetter, languagesOfWord } from '@/dictionary/lexicon';
+import { languagesOfAnimalWord, languagesOfLetter, languagesOfWord } from '@/dictionary/lexicon';
 import { LANGUAGES } from '@/dictionary/types';
 import { startsLine, type Token } from './tokens';
 
@@ -46,7 +46,7 @@ export function assignLanguages(tokens: Token[], text: string): void {
     const viaSwitch = costs[from] + switchCost;
     const weight = token.key.length > 2 ? 1 : SHORT_WORD_WEIGHT;
     const writers = writersOf(text.slice(token.start, token.end));
-    const asAnimal = speakers >> LANGUAGES.length;
+    const asAnimal = languagesOfAnimalWord(token.key);
     let switched = 0;
     for (let language = 0; language < costs.length; language++) {
       if (viaSwitch < costs[language]) {
