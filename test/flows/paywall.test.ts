@@ -144,10 +144,9 @@ test('explains a subscription on hold, and on Play sells no second one', async (
 
 if (isIos) {
   test('asks for the store password once for a double tap on Restore', async () => {
-    const sync = jest.spyOn(globalThis.expo.modules.ExpoIap, 'syncIOS');
     await launchPaywall();
     await doubleTap('Restore');
-    expect(sync).toHaveBeenCalledTimes(1);
+    expect(store.passwordPrompts).toBe(1);
   });
 }
 

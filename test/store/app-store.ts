@@ -117,6 +117,7 @@ export const appStore = {
     return true;
   },
   async syncIOS() {
+    store.passwordPrompts += 1;
     if (store.faults.syncCancelled) throw nativeError('user-cancelled');
     if (!hasInternet()) throw nativeError('sync-error');
     store.faults.needsSync = false;

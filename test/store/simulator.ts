@@ -33,6 +33,7 @@ class StoreSimulator {
     /** What happens on the payment sheet: pay, cancel, refuse, defer, payThenFail, payThenKill or wait. */
     this.sheet = 'pay';
     this.sheetsShown = 0;
+    this.passwordPrompts = 0;
     this.charges = [];
     this.managed = [];
     this.cache = [];
