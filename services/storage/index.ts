@@ -1,4 +1,4 @@
-import { desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { desc, eq, gt, sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { fold } from '@/dictionary/fold';
 import type { LabelItem } from '@/label/types';
@@ -10,6 +10,9 @@ import type { Interpretation, Scan, ScanPage, ScanSummary } from './types';
 
 /** Keeps a statement well under SQLite's limit on parameters. */
 const ITEMS_PER_INSERT = 500;
+
+/** A read of every scan gives way this often, so that no screen waits for the whole of it. */
+const ROWS_PER_TURN = 200;
 
 async function insertItems(db: Pick<SqliteRemoteDatabase, 'insert'>, scanId: string, items: LabelItem[]) {
   const rows = toItemRows(scanId, items);
@@ -65,11 +68,23 @@ export function createScanRepository() {
     count: (): Promise<number> => withDatabase((db) => db.$count(scans)),
 
     /** The photo names that scans refer to. Any other file in the photo store is a stray. */
-    photoNames: (): Promise<string[]> =>
-      withDatabase(async (db) => {
-        const rows = await db.select({ name: scans.photoUri }).from(scans).where(isNotNull(scans.photoUri));
-        return rows.flatMap(({ name }) => name ?? []);
-      }),
+    async photoNames(): Promise<string[]> {
+      const rowid = sql<number>`rowid`;
+      const names: string[] = [];
+      for (let after: number | undefined = 0; after !== undefined;) {
+        const rows: { at: number; name: string | null }[] = await withDatabase((db) =>
+          db
+            .select({ at: rowid, name: scans.photoUri })
+            .from(scans)
+            .where(gt(rowid, after))
+            .orderBy(rowid)
+            .limit(ROWS_PER_TURN),
+        );
+        names.push(...rows.flatMap(({ name }) => name ?? []));
+        after = rows[ROWS_PER_TURN - 1]?.at;
+      }
+      return names;
+    },
 
     /** How many scans were counted on a `localDay`. Deleting a scan does not lower it. */
     usageOn: (day: string): Promise<number> =>

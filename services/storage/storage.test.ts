@@ -110,3 +110,12 @@ test('a database from a newer app is refused and left alone', async () => {
   await expect(createScanRepository().count()).rejects.toThrow(/newer/);
   expect(itemRows()).toHaveLength(2);
 });
+
+test('names every photo of a long history, and lets another read through meanwhile', async () => {
+  const repository = createScanRepository();
+  const names = Array.from({ length: 401 }, (_, at) => (at === 199 ? null : `${at}.jpg`));
+  for (const photoUri of names) await repository.save(sampleScan({ photoUri }), { counted: false });
+  const naming = repository.photoNames();
+  expect(await Promise.race([naming, repository.count()])).toBe(401);
+  expect(await naming).toEqual(names.filter(Boolean));
+});
