@@ -56,7 +56,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's page that lists the source files.
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
