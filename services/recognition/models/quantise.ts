@@ -3,9 +3,11 @@ import { onnx } from 'onnx-proto';
 import type { Graph, Node } from './graph';
 
 /** With fewer weights to each output, converting costs more than it saves. */
-const MIN_FAN_IN = 128;
-const MIN_WEIGHTS = 10_000;
+const MIN_FAN_IN = 64;
+const MIN_WEIGHTS = 4000;
 const ZERO_POINT = 128;
+/** What BatchNormalization adds to a variance. */
+const NORMALISATION_EPSILON = 1e-5;
 
 const node = (opType: string, input: string[], ...output: string[]): Node => ({ opType, input, output });
 
@@ -28,10 +30,12 @@ function integerConvolution(graph: Graph, convolution: Node): Node[] {
   const [output] = convolution.output;
   const shape = graph.shapeOf(kernel);
   const { levels, scales } = roundKernel(graph.valuesOf(kernel), shape[0]);
-  const perChannel = (values: Float32Array) => graph.addWeight(values, [shape[0], 1, 1]);
-  const [bytes, step, zero, sums, floats, scale, scaled] = Array.from(
-    { length: 7 },
-    (_, at) => `${output}_${at}`,
+  const perChannel = (values: Float32Array) => graph.addWeight(values, [shape[0]]);
+  const all = (value: number) => new Float32Array(shape[0]).fill(value);
+  const [bytes, step, zero, sums, floats, scale] = Array.from({ length: 6 }, (_, at) => `${output}_${at}`);
+  // Normalising by a mean of 0 and a variance of 1 scales and shifts each channel in a single pass.
+  const shifts = [bias ? graph.valuesOf(bias) : all(0), all(0), all(1 - NORMALISATION_EPSILON)].map(
+    perChannel,
   );
   const weights = [graph.addWeight(levels, shape), graph.addWeight(Uint8Array.of(ZERO_POINT), [])];
   const toFloat = {
@@ -44,8 +48,7 @@ function integerConvolution(graph: Graph, convolution: Node): Node[] {
     { ...node('ConvInteger', [bytes, weights[0], zero, weights[1]], sums), attribute: convolution.attribute },
     { ...node('Cast', [sums], floats), attribute: [toFloat] },
     node('Mul', [perChannel(scales), step], scale),
-    node('Mul', [floats, scale], bias ? scaled : output),
-    ...(bias ? [node('Add', [scaled, perChannel(graph.valuesOf(bias))], output)] : []),
+    node('BatchNormalization', [floats, scale, ...shifts], output),
   ];
 }
 
