@@ -20,7 +20,7 @@ export function SampleLabel({ marked = false }: { marked?: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Card className="w-60 -rotate-3 gap-2 p-4">
+    <Card className="w-60 gap-2 p-4" style={{ transform: [{ rotate: '-3deg' }] }}>
       <TextGrowth value={1}>
         <Text variant="label" color="muted" className="px-1">
           {t('onboarding.sample.heading')}
