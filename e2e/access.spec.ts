@@ -16,6 +16,11 @@ test('a first scan, its correction and its deletion are accessible', async ({ ap
     await (await chooser).setFiles({ name: 'label.jpg', mimeType: 'image/jpeg', buffer });
   }
 
+  // The recogniser is held back, so that Processing stays long enough to be checked.
+  let letRead;
+  const mayRead = new Promise((resolve) => (letRead = resolve));
+  await page.route('**/ocr/**', (route) => mayRead.then(() => route.continue()));
+
   await app.open('/', { onboardingDone: false, avoidedIds: ['peanut'] });
   for (const [title, next] of [
     ['Photograph the ingredients', 'Next'],
@@ -28,6 +33,8 @@ test('a first scan, its correction and its deletion are accessible', async ({ ap
   await expect(button(page, 'Take photo')).toBeEnabled();
   await audit(page, button(page, 'Take photo'));
   await press('Take photo');
+  await audit(page, page.getByRole('status'));
+  letRead();
   await app.finishScan();
   await audit(page, heading(page, 'No ingredient list found'));
   await press('Retake');

@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
 
 /** Dims the screen behind a sheet or a dialog. Escape, Android's Back and a tap outside close it. */
 export function Overlay({ label, position, onClose, children }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useFocusReturn();
   return (
     <Modal
@@ -30,7 +30,7 @@ export function Overlay({ label, position, onClose, children }: Props) {
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
             className={`flex-1 ${position === 'center' ? 'justify-center' : 'justify-end'}`}
-            style={{ paddingTop: top + 16 }}
+            style={{ paddingTop: top + 16, paddingBottom: position === 'center' ? bottom + 16 : 0 }}
           >
             <Scrim onPress={onClose} />
             <View className="w-full max-w-lg shrink self-center">
