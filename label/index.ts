@@ -15,6 +15,7 @@ import { countStatuses, rate } from './rate';
 import { overlaps } from './text/corrections';
 import { mergeTranslations, newWarnings, revealedBy, type JudgedList } from './translations';
 import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
+import { rehearsalLabel } from './warm-up';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
@@ -25,10 +26,11 @@ export class TextTooLongError extends Error {
   }
 }
 
-/** Builds the indexes that the first reading would wait for. */
+/** Builds the indexes, and compiles the code, that the first reading would wait for. */
 export function warmUpReader(): void {
   LANGUAGES.forEach(lexiconOf);
   nearnessIndexOf(lexiconOf('en'));
+  readLabel(rehearsalLabel());
 }
 
 const idsOf = (terms: Term[]) => [...new Set(terms.filter(isHead).map(({ ingredient }) => ingredient.id))];
