@@ -64,6 +64,8 @@ export function revealedBy(remarked: Judged[], items: Judged[]): Judged[] {
     items.filter(({ status }) => status === 'red').map(({ ingredient }) => ingredient?.kind),
   );
   return remarked.filter(({ ingredient }) =>
-    ingredient?.kind ? !kinds.has(ingredient.kind) : ingredient?.category === 'substance',
+    ingredient?.kind
+      ? !kinds.has(ingredient.kind)
+      : ingredient?.category === 'substance' || ingredient?.id === 'flavouring',
   );
 }

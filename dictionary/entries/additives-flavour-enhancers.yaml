@@ -21,7 +21,7 @@ entries:
     origin: either
     number: E627
     sources: any
-    en: disodium guanylate | sodium guanylate | disodium 5'-guanylate | guanylate
+    en: disodium guanylate | sodium guanylate | disodium 5'-guanylate | guanylate | guanosine monophosphate
     fr: guanylate disodique | guanylate de sodium | guanylate
     de: Dinatriumguanylat | Natriumguanylat | Guanylat
     es: guanilato disódico | guanilato de sodio | guanilato sódico | guanilato
@@ -37,7 +37,7 @@ entries:
     origin: either
     number: E631
     sources: any
-    en: disodium inosinate | sodium inosinate | disodium 5'-inosinate | inosinate
+    en: disodium inosinate | sodium inosinate | disodium 5'-inosinate | inosinate | inosine monophosphate
     fr: inosinate disodique | inosinate de sodium | inosinate
     de: Dinatriuminosinat | Natriuminosinat | Inosinat
     es: inosinato disódico | inosinato de sodio | inosinato sódico | inosinato

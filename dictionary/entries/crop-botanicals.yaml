@@ -31,7 +31,7 @@ entries:
     origin: plant
     all: agave | Agave tequilana
     en: blue agave | agave nectar
-    fr: miel d'agave
+    fr: miel d'agave | agave bleu
     es: maguey | miel de agave | miel de maguey | aguamiel de maguey
     it: miele di agave
     pt: mel de agave

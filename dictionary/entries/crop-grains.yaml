@@ -246,7 +246,7 @@ entries:
     origin: plant
     all: Zea mays
     en: maize | corn | cornmeal | masa | masa harina | hominy | makki | makai | corn masa | nixtamalized corn
-    fr: maïs | crème de maïs
+    fr: maïs | maïs bleu | crème de maïs
     de: Mais | Kukuruz
     es: maíz | maíces | nixtamal | maíz nixtamalizado | masa de maíz | masa de maíz nixtamalizado | maíz pozolero | maíz cacahuazintle | chuchoca
     it: mais | granoturco | granturco | fioretto di mais

@@ -5,8 +5,8 @@ entries:
     name: Word with two meanings
     origin: either
     vegetarian: unsure
-    en: ox eye | knuckle
-    fr: bar | loup | couteaux | empereur | palette | choucroute
+    en: ox eye | knuckle | honeycomb | musk | bird's nest
+    fr: bar | bleu | loup | couteaux | empereur | palette | choucroute
     de: Schnecke | Schnecken
     es: aguja | gallo | falda | erizo | locos | secreto
     it: fragolino | fragolini | colomba | cacciatore | stracciatella | razza | spatola | treccia | nodini | galletto

@@ -5,7 +5,7 @@ endings: en | em | er | es | e | n | s
 joiners: s | es | n | en | e | er
 headings: Zutaten | Zutat | Zutatenliste | Zutatenverzeichnis | Inhaltsstoffe | Zusammensetzung | ernährungsphysiologische Zusatzstoffe
 mayContain: >
-  kann | können | könnte | kann Spuren | kann Spuren von | kann enthalten | kann Spuren enthalten | kann auch | kann außerdem |
+  kann | können | könnte | kann Spuren | kann Spuren von | kann enthalten | kann enthalten sein | können enthalten sein | kann Spuren enthalten | kann auch | kann außerdem |
   das Produkt kann | Spuren | Spuren von | in Spuren | enthält Spuren | enthält Spuren von | enthält möglicherweise | mögliche Spuren |
   Spurenhinweis | produktionsbedingt | herstellungsbedingt | hergestellt in einem Betrieb | in einem Betrieb | in unserem Betrieb |
   im Betrieb werden | im gleichen Betrieb | im selben Betrieb | in einer Produktionsstätte | in einer Anlage | auf Anlagen |

@@ -40,7 +40,7 @@ stops: >
 tips: >
   great | ideal | perfect | delicious | tasty | lovely | wonderful | excellent | fantastic | best with | best served | good with |
   goes well | pairs well | pair with | try | serve | served | add | just add | simply add | stir | mix with | top with | sprinkle |
-  spread on | pour | drizzle over | dip into | use as | use in | use on | use instead | instead of | in place of | alternative to |
+  spread on | pour | drizzle over | dip into | use as | use like | use just like | use it like | use in | use on | use instead | instead of | in place of | alternative to |
   you will need | you'll need | you need | recipe idea | accompaniment | accompany | not to be used | tested on | minutes | preheat |
   bring to the boil | serves | cook the | as much | more | we love | tastes like
 addresses: >

@@ -5,7 +5,7 @@ endings: jes | je | en | es | e | s
 joiners: s | en | e
 headings: ingrediënten | ingrediënt | ingrediëntenlijst | ingrediëntendeclaratie | samenstelling | nutritionele toevoegingsmiddelen
 mayContain: >
-  kan | kunnen | kan sporen | kan sporen van | kan sporen bevatten | kan sporen bevatten van | kan bevatten | kan ook | kan eventueel |
+  kan | kunnen | kan sporen | kan sporen van | kan sporen bevatten | kan sporen bevatten van | kan bevatten | kan aanwezig zijn | kunnen aanwezig zijn | kan ook | kan eventueel |
   dit product kan | sporen | sporen van | bevat sporen | bevat sporen van | bevat mogelijk | mogelijk sporen | mogelijke sporen |
   eventuele sporen | gemaakt in een bedrijf | gemaakt in een fabriek | geproduceerd in een bedrijf | geproduceerd in een fabriek |
   verpakt in een bedrijf | in een bedrijf | in een fabriek | in een omgeving | in een ruimte | in een bakkerij | in een werkplaats |

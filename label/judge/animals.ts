@@ -1,6 +1,6 @@
 import { isImitated, isInGroup, lexiconOf } from '@/dictionary/lexicon';
 import type { AnimalKind } from '@/dictionary/types';
-import { formsImitation, namesCheeseFlavour } from '../match/pairs';
+import { formsImitation, isLeadingPlural, namesCheeseFlavour } from '../match/pairs';
 import {
   hasRole,
   isAnimal,
@@ -90,8 +90,8 @@ export function excuseFor(terms: Term[], at: number, remark: Term | undefined): 
 
   const origin = food.role === 'places' && introducesPlace(terms, at);
   if (origin) return { kind: 'place', by: origin };
-  if (source && isHead(source) && formsImitation(food.ingredient, source.ingredient))
-    return { kind: 'plant', by: source };
+  if (source && isHead(source) && formsImitation(food, source))
+    return { kind: isLeadingPlural(source, food) ? 'imitation' : 'plant', by: source };
 
   const isVeganMark = (term: Term) => term.role === 'vegan' && isCertain(term);
   const isRennetSource = (term: Term) => isMicrobialRennet(food, term) && isCertain(term);

@@ -1,7 +1,15 @@
 import { isAllergen, lexiconOf } from '@/dictionary/lexicon';
 import type { Role } from '@/dictionary/types';
 import { lastOf } from '../lastOf';
-import { hasRole, isConjunction, isHead, isUnknown, namesIngredient, type Term } from '../match/term';
+import {
+  hasRole,
+  isClassName,
+  isConjunction,
+  isHead,
+  isUnknown,
+  namesIngredient,
+  type Term,
+} from '../match/term';
 import type { Group, Node } from '../parse/tree';
 import type { Range } from '../types';
 
@@ -29,7 +37,6 @@ const FILLER_ROLES: (Role | undefined)[] = [
   'originPhrases',
 ];
 
-const isClassName = (term: Term) => term.role === 'classes' || term.role === 'vitamin';
 const namesFood = (terms: Term[]) => terms.some((term) => isHead(term) || isUnknown(term));
 const statesPlant = (term: Term | undefined) => term?.role === 'plantSource' || term?.role === 'vegan';
 

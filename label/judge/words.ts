@@ -1,9 +1,11 @@
+import { lexiconOf } from '@/dictionary/lexicon';
 import type { Ingredient } from '@/dictionary/types';
 import { withoutNegated } from '../match/negation';
 import { takesSource } from '../match/pairs';
 import {
   hasRole,
   isCertain,
+  isConjunction,
   isHead,
   isUnknown,
   namesIngredient,
@@ -53,6 +55,14 @@ function withoutOrigin(terms: Term[]): Term[] {
   return from < 0 ? terms : terms.filter((term, at) => at < from || !isUnknown(term));
 }
 
+/** In `vegetable oil flavouring`, a comma is lost and `vegetable` is said of the oil alone. */
+function belongsToForm(source: Term, head: IngredientTerm, terms: Term[]): boolean {
+  const step = lexiconOf(source.language).headFirst ? -1 : 1;
+  const noun = terms[terms.indexOf(source) + step];
+  const isLinked = hasRole(terms, 'links') || hasRole(terms, 'from') || terms.some(isConjunction);
+  return head.ingredient.category !== 'form' && noun?.ingredient?.category === 'form' && !isLinked;
+}
+
 /** The word that makes an `either` food plant, if the item has one. */
 function sourceOf(
   head: IngredientTerm,
@@ -65,7 +75,7 @@ function sourceOf(
   if (vegan || ingredient.category === 'made') return vegan;
   const isFrom = hasRole(terms, 'from');
   return (
-    terms.find(({ role }) => role === 'plantSource') ??
+    terms.find((term) => term.role === 'plantSource' && !belongsToForm(term, head, terms)) ??
     heads.find((other) => {
       if (other.ingredient.origin !== 'plant') return false;
       if (ingredient.category === 'form') return other.ingredient.category !== 'form';

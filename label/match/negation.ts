@@ -38,13 +38,20 @@ function opensOtherText(terms: Term[], at: number): boolean {
   return word.gap === 'row' || (startsLine(word) && next !== undefined && isUnknown(next));
 }
 
+/** `0% lactose`. Before any other word it is the share of fat: `0% milk`. */
+function isNoLactose({ key }: Term, next: Term | undefined): boolean {
+  return next?.ingredient?.id === 'lactose' && next.gap === 'space' && /^0 ?%$/.test(key);
+}
+
 /** Leaves out what a label says is absent: the lactose of `lactose-free milk` and of `mleko bez laktozy`. */
 export function withoutNegated(terms: Term[]): Term[] {
-  if (!terms.some(({ role }) => role === 'without' || role === 'free')) return terms;
+  if (!terms.some(({ role, kind }) => role === 'without' || role === 'free' || kind === 'quantity'))
+    return terms;
   const denied = new Set<number>();
   terms.forEach((term, at) => {
     if (!isCertain(term)) return;
     if (term.role === 'without') for (const index of deniedAfter(terms, at)) denied.add(index);
+    if (isNoLactose(term, terms[at + 1])) denied.add(at + 1);
     if (term.role === 'free' && !opensOtherText(terms, at)) denied.add(at - 1);
   });
   return terms.filter((_, at) => !denied.has(at));

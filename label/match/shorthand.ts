@@ -8,7 +8,8 @@ const SHORTEST_SHARED_PIECE = 3;
 export function readVitaminCodes(terms: Term[]): void {
   let listingVitamins = false;
   terms.forEach((term, at) => {
-    if (term.kind === 'stop' && terms[at - 1]?.role !== 'vitamin') listingVitamins = false;
+    // A full stop may be a misread comma, so only a longer word after it ends the vitamins.
+    if (terms[at - 1]?.kind === 'stop' && term.key.length > 3) listingVitamins = false;
     if (term.kind !== 'word') return;
     const next = terms[at + 1];
     const isCode = term.key.length <= 3 && VITAMIN_CODE.test(term.key) && !term.ingredient;

@@ -113,3 +113,7 @@ export function breaksOff(terms: Term[]): boolean {
 export function isSureAnimal(term: Term): boolean {
   return isAnimal(term) && isCertain(term);
 }
+
+export function isClassName({ role }: Term): boolean {
+  return role === 'classes' || role === 'vitamin';
+}

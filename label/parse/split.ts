@@ -4,6 +4,8 @@ import { animalKeysOneLetterLonger } from '../match/nearness';
 import { formsImitation, namesCheeseFlavour, takesSource } from '../match/pairs';
 import {
   hasRole,
+  isAnimal,
+  isClassName,
   isConjunction,
   isHead,
   isSureAnimal,
@@ -15,6 +17,7 @@ import { startsLine } from '../text/tokens';
 
 const isForm = (term: Term) => term.ingredient?.category === 'form' || term.ingredient?.sources === 'any';
 const isMainWord = (term: Term) => (isHead(term) && term.ingredient.category !== 'form') || isUnknown(term);
+const isPhrase = ({ key, start, end }: Term) => end - start > key.length;
 const isContent = (term: Term) => term.ingredient !== undefined || isUnknown(term) || term.role === 'classes';
 const MOST_FOODS_IN_A_NAME = 2;
 
@@ -56,16 +59,30 @@ function isPair(first: IngredientTerm, second: IngredientTerm): boolean {
   return (
     first.ingredient === second.ingredient ||
     (second.numbered && !first.numbered && first.ingredient.category === 'substance') ||
-    formsImitation(noun.ingredient, source.ingredient) ||
+    formsImitation(noun, source) ||
     namesCheeseFlavour(noun.ingredient, source.ingredient) ||
     takesSource(noun.ingredient, source.ingredient)
   );
 }
 
+/** Whether the first of two foods that could make one name ends before the second, which ends `between`. */
+function breaksPair(first: IngredientTerm, between: Term[]): boolean {
+  const second = lastOf(between);
+  if (first.ingredient === second.ingredient || second.numbered) return false;
+  const { headFirst } = lexiconOf(first.language);
+  const breakAt = between.findIndex(startsLine);
+  if (isAnimal(headFirst ? first : second)) return between.some(({ kind }) => kind === 'quantity');
+  if (breakAt < 0) return false;
+  // `arômes` above `huile d'olive`, and `onion powder` above `natural flavour`.
+  const opener = between[breakAt];
+  if (headFirst) return opener.ingredient?.category === 'form' || (isPhrase(opener) && isHead(opener));
+  return between.length > 1 && second.ingredient?.id === 'flavouring';
+}
+
 /** An animal word does not make one name with salt or with a name that is complete: `cocoa butter milk powder`. */
 function isLostComma(first: Term, following: Term, second: Term): boolean {
-  const isWholeName = ({ ingredient, key, start, end }: Term) =>
-    ingredient?.origin === 'plant' && (ingredient.category === 'substance' || end - start > key.length);
+  const isWholeName = (term: Term) =>
+    term.ingredient?.origin === 'plant' && (term.ingredient.category === 'substance' || isPhrase(term));
   if (following.role !== undefined && following.role !== 'modifiers') return false;
   return (
     (isWholeName(first) && isSureAnimal(second)) ||
@@ -78,7 +95,7 @@ function standApart(terms: Term[], from: number, to: number, foods: number): boo
   const [first, second] = [terms[from], terms[to]];
   const between = terms.slice(from + 1, to + 1);
   if (between.every(({ gap }) => gap === 'inside') || hasRole(between, 'without')) return false;
-  if (isHead(first) && isHead(second) && isPair(first, second)) return false;
+  if (isHead(first) && isHead(second) && isPair(first, second)) return breaksPair(first, between);
   if (!hasRole(terms, 'vegan') && !hasRole(terms, 'imitation') && isLostComma(first, between[0], second))
     return true;
   const isLinked = between.some(
@@ -119,6 +136,16 @@ function splitRun(terms: Term[]): Term[][] {
   return cuts.map((cut, index) => terms.slice(cut, cuts[index + 1]));
 }
 
+/** `flavouring colour: E100` has lost a comma, and what follows is the colour's. */
+function splitOffClassName(terms: Term[]): Term[][] {
+  const last = lastOf(terms);
+  if (!isClassName(last) || last.gap === 'inside') return [terms];
+  const before = terms.slice(0, -1);
+  const food = before.filter(({ role }) => role !== 'modifiers').pop();
+  const isOpen = food && isHead(food) && food.ingredient.origin === 'either' && !food.ingredient.eNumber;
+  return isOpen && food.ingredient.category !== 'form' ? [before, [last]] : [terms];
+}
+
 /** `harina e huesos` has lost the `d` of `de`, and is not two items. */
 function isDamagedAnimalName(terms: Term[]): boolean {
   if (!terms.some(isConjunction) || !terms.some((term) => isUnknown(term) || term.repair)) return false;
@@ -130,5 +157,5 @@ function isDamagedAnimalName(terms: Term[]): boolean {
 export function splitItems(terms: Term[]): Term[][] {
   return terms.length === 1 || isDamagedAnimalName(terms)
     ? [terms]
-    : splitAtConjunctions(terms).flatMap(splitRun);
+    : splitAtConjunctions(terms).flatMap(splitRun).flatMap(splitOffClassName);
 }

@@ -78,6 +78,15 @@ function markRows(tokens: Token[]): void {
   closeRun();
 }
 
+/** In double-spaced text an empty line is only a line break, once a list has begun and unless a sentence ends there. */
+function closeUpDoubleSpacing(tokens: Token[]): void {
+  if (tokens.some(({ gap }, at) => at > 0 && gap === 'line')) return;
+  const firstComma = tokens.findIndex(({ kind }) => kind === 'comma');
+  for (let at = firstComma + 1; at > 0 && at < tokens.length; at++) {
+    if (tokens[at].gap === 'block' && tokens[at - 1].kind !== 'stop') tokens[at].gap = 'line';
+  }
+}
+
 export function tokenise(written: string): Token[] {
   const text = undoLookalikes(written);
   const tokens: Token[] = [];
@@ -100,6 +109,7 @@ export function tokenise(written: string): Token[] {
       repair: undefined,
     });
   }
+  closeUpDoubleSpacing(tokens);
   markRows(tokens);
   return tokens;
 }
