@@ -1,5 +1,3 @@
-import { lexiconOf } from '@/dictionary/lexicon';
-import { LANGUAGES } from '@/dictionary/types';
 import { footnoteSources } from './judge/footnotes';
 import { judgeNodes, type Context } from './judge/items';
 import { allergenItems, type Judged } from './judge/judged';
@@ -7,7 +5,6 @@ import { lastOf } from './lastOf';
 import { boxesOf } from './layout/boxes';
 import { findIncompleteness } from './layout/completeness';
 import { locate, type Located } from './locate/lists';
-import { nearnessIndexOf } from './match/nearness';
 import { isHead, type Term } from './match/term';
 import { matchTerms } from './match/terms';
 import { parseList } from './parse/tree';
@@ -15,7 +12,7 @@ import { countStatuses, rate } from './rate';
 import { overlaps } from './text/corrections';
 import { mergeTranslations, newWarnings, revealedBy, type JudgedList } from './translations';
 import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
-import { rehearsalLabel } from './warm-up';
+import { buildIndexes, rehearsalLabel } from './warm-up';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
@@ -28,8 +25,7 @@ export class TextTooLongError extends Error {
 
 /** Builds the indexes, and compiles the code, that the first reading would wait for. */
 export function warmUpReader(): void {
-  LANGUAGES.forEach(lexiconOf);
-  nearnessIndexOf(lexiconOf('en'));
+  buildIndexes();
   readLabel(rehearsalLabel());
 }
 

@@ -1,4 +1,7 @@
+import { languagesOfWord, lexiconOf } from '@/dictionary/lexicon';
+import { LANGUAGES } from '@/dictionary/types';
 import { arrangePage } from './layout/arrange';
+import { nearnessIndexOf } from './match/nearness';
 import type { LabelText } from './types';
 
 const LINES = [
@@ -6,6 +9,12 @@ const LINES = [
   'emulsifier: E471, sunflower oll, cocoamass,',
   'salt. May contain nuts. Keep somewhere dry.',
 ];
+
+export function buildIndexes(): void {
+  LANGUAGES.forEach(lexiconOf);
+  languagesOfWord();
+  nearnessIndexOf(lexiconOf('en'));
+}
 
 /** A small photographed label, with misread words so that reading it goes through every step. */
 export function rehearsalLabel(): LabelText {
