@@ -24,7 +24,7 @@ const noteLine = (note: LabelNote) =>
 
 /** The Result screen as plain text. */
 export function report(reading: Reading | null): string {
-  if (!reading) return 'No ingredient list found';
+  if (!reading) return t('failure.no_list.title');
   const { rating, items, notes, incomplete } = reading;
   const groups = STATUSES.filter((status) => reading.counts[status] > 0).map((status) => [
     `${t(`result.legend.${status}`)} (${reading.counts[status]})`,

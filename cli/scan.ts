@@ -1,3 +1,4 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@/config/photo';
 import { readLabel, TextTooLongError } from '@/label';
 import { arrangePage } from '@/label/layout/arrange';
 import type { Reading } from '@/label/types';
@@ -7,7 +8,7 @@ export class InputError extends Error {}
 
 const IMAGE_PROBLEMS = {
   missing: 'there is no such file',
-  too_large: 'it is over 20 MB or 120 megapixels',
+  too_large: `it is over ${MAX_PHOTO_BYTES / 2 ** 20} MB or ${MAX_PHOTO_PIXELS / 1e6} megapixels`,
   unreadable: 'it is damaged, or is not a JPEG, PNG or WebP image',
 };
 
@@ -23,11 +24,11 @@ export function scanText(text: string): Reading | null {
 }
 
 export async function scanPhoto(path: string): Promise<Reading | null> {
-  const { recognisePhotoFile, UnusableImageError } = await loadRecogniser();
+  const { recognisePhotoFile, PhotoFileError } = await loadRecogniser();
   try {
     return readLabel(arrangePage(await recognisePhotoFile(path)));
   } catch (error) {
-    if (!(error instanceof UnusableImageError)) throw error;
+    if (!(error instanceof PhotoFileError)) throw error;
     throw new InputError(`Image can't be used: ${IMAGE_PROBLEMS[error.reason]} (${path}).`);
   }
 }

@@ -1,47 +1,17 @@
-import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { extname, join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { type Remote, transfer, wrap } from 'comlink';
 import nodeEndpoint from 'comlink/dist/umd/node-adapter';
-import sharp from 'sharp';
-import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, MAX_PHOTO_PIXELS } from '@/config/photo';
 import { once } from '@/dictionary/once';
 import type { RecognisedPage } from '@/label/types';
 import { prepareModels } from './models';
+import { decodePhoto } from './photo-file';
 import type { Lane } from './ppocr/lane';
 import { MAX_THREADS, type Networks, type RunNetwork, shareAmong } from './ppocr/networks';
 import { recognisePage } from './ppocr/page';
-import type { Raster } from './ppocr/raster';
 
-export class UnusableImageError extends Error {
-  override name = 'UnusableImageError';
-
-  constructor(readonly reason: 'missing' | 'too_large' | 'unreadable') {
-    super(`The image cannot be used (${reason})`);
-  }
-}
-
-async function decodePhoto(path: string): Promise<Raster> {
-  const refuse = (reason: UnusableImageError['reason']) => (): never => {
-    throw new UnusableImageError(reason);
-  };
-  const { size } = await stat(path).catch(refuse('missing'));
-  if (size > MAX_PHOTO_BYTES) throw new UnusableImageError('too_large');
-  const image = sharp(path, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await image.metadata().catch(refuse('unreadable'));
-  if (width * height > MAX_PHOTO_PIXELS) throw new UnusableImageError('too_large');
-  const { data, info } = await image
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuse('unreadable'));
-  return { data, width: info.width, height: info.height };
-}
+export { PhotoFileError } from './photo-file';
 
 /** Gives a way to call a new thread, which keeps the process alive only during a call. */
 function startLane() {
@@ -70,7 +40,7 @@ export async function warmUpRecogniser(): Promise<void> {
   await loadOnce();
 }
 
-/** Rejects with `UnusableImageError` if the file is missing, too large or not an image. */
+/** Rejects with `PhotoFileError` if the file is missing, too large or not an image. */
 export async function recognisePhotoFile(path: string): Promise<RecognisedPage> {
   return recognisePage(await decodePhoto(path), await loadOnce());
 }

@@ -89,5 +89,5 @@ test.each([
   ['huge', 'too_large'],
   ['absent', 'missing'],
 ])('refuses a file that is %s', (name, reason) => {
-  expect(answers[name]).toEqual({ name: 'UnusableImageError', reason });
+  expect(answers[name]).toEqual({ name: 'PhotoFileError', reason });
 });
