@@ -19,7 +19,7 @@ test('acceptance 12: with the network off, the app reloads and scans', async ({ 
   await expect(page.getByTestId('rating-banner')).toContainText('Contains whey');
 });
 
-test('the stored build is used only when the server is out of reach', async ({ app, page, context }) => {
+test('the stored build is used only when the server does not answer', async ({ app, page, context }) => {
   await app.open();
   await untilStored(page);
   await page.evaluate(async () => {
@@ -28,7 +28,7 @@ test('the stored build is used only when the server is out of reach', async ({ a
   });
   await page.reload();
   await expect(page.getByRole('button', { name: 'Choose from gallery' })).toBeVisible();
-  await context.setOffline(true);
+  await context.route('**/*', () => new Promise(() => {}));
   await page.reload();
   await expect(page.getByText('An older build')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 // Builds the browser app into dist/ when it is out of date.
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import './setup.mjs';
 import { makeAvailableOffline } from './offline.mjs';
@@ -7,14 +8,19 @@ import { whenStale } from './stale.mjs';
 
 const SOURCES = [
   ...['app', 'assets', 'components', 'config', 'context', 'hooks', 'i18n', 'label', 'services'],
-  ...['dictionary', 'patches', 'public', 'global.css', 'package-lock.json'],
+  ...['dictionary', 'patches', 'public', 'global.css', 'package.json', 'package-lock.json'],
   ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
   ...['scripts/offline.mjs', 'scripts/offline-worker.js'],
+  ...readdirSync(ROOT).filter((name) => name.startsWith('.env')),
 ];
+// Expo writes these into the bundle.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 
-await whenStale('dist/.built', SOURCES, () => {
+function build() {
   run('npx', ['expo', 'export', '--platform', 'web'], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   makeAvailableOffline(join(ROOT, 'dist'));
-});
+}
+
+await whenStale('dist/.built', SOURCES, build, settings.sort().join());

@@ -1,6 +1,8 @@
 // The built site's service worker. scripts/offline.mjs puts BUILD, its name and files, above this line.
 /* global BUILD */
 
+const PATIENCE_MS = 2000;
+
 async function storeBuild() {
   const cache = await caches.open(BUILD.name);
   await cache.addAll(BUILD.files.map((file) => new Request(file, { cache: 'no-cache' })));
@@ -13,14 +15,16 @@ async function dropOtherBuilds() {
   await self.clients.claim();
 }
 
-/** The server always goes first, so the stored copy can never hide a newer build. */
+/** The server goes first, so the stored copy hides a newer build only while the signal is too weak to fetch it. */
 async function answer(request) {
-  const isPage = request.mode === 'navigate';
-  const response = await fetch(request).catch(() => Response.error());
-  // A plain static server has no file for a route such as /history.
-  if (response.type !== 'error' && !(isPage && response.status === 404)) return response;
-  const file = isPage ? '/index.html' : request.url;
-  return (await caches.match(file, { cacheName: BUILD.name, ignoreSearch: true })) ?? response;
+  const file = request.mode === 'navigate' ? '/index.html' : request.url;
+  const fetching = fetch(request).catch(() => Response.error());
+  const stored = await caches.match(file, { cacheName: BUILD.name, ignoreSearch: true });
+  if (!stored) return fetching;
+  const deadline = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, stored));
+  const response = await Promise.race([fetching, deadline]);
+  // A plain static server has no file for a route such as /history, nor those of the build before.
+  return response.type === 'error' || response.status === 404 ? stored : response;
 }
 
 self.addEventListener('install', (event) => event.waitUntil(storeBuild()));

@@ -16,9 +16,9 @@ export function digestOf(files) {
   return hash.digest('hex');
 }
 
-/** Calls `build` unless `stamp`, a file kept beside its output, shows that it has run on these inputs. */
-export async function whenStale(stamp, inputs, build) {
-  const digest = digestOf(inputs.flatMap((input) => filesUnder(join(ROOT, input))));
+/** Calls `build` unless `stamp`, a file kept beside its output, shows that it has run on these inputs and settings. */
+export async function whenStale(stamp, inputs, build, settings = '') {
+  const digest = digestOf(inputs.flatMap((input) => filesUnder(join(ROOT, input)))) + settings;
   const stampPath = join(ROOT, stamp);
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === digest) return;
   await build();
