@@ -59,7 +59,6 @@ const config: ExpoConfig = {
     // The sitemap is a developer's page that lists the source files.
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
-    'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-build-properties',

@@ -35,8 +35,8 @@ export function HistoryList({ scans, searching }: Props) {
         withThumbnail={!isCramped}
         onDelete={() =>
           deleteScan(item).then(
-            () => showToast({ kind: 'success', message: t('history.deleted') }),
-            () => showToast({ kind: 'error', message: t('history.deleteFailed') }),
+            () => showToast({ kind: 'success', message: t('actions.delete.done') }),
+            () => showToast({ kind: 'error', message: t('actions.delete.failed') }),
           )
         }
       />

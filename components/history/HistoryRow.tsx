@@ -78,8 +78,8 @@ export function HistoryRow({ scan, date, withThumbnail, onDelete }: Props) {
       </Swipeable>
       {askedId === scan.id && (
         <ConfirmDialog
-          title={t('history.confirm.title')}
-          message={t('history.confirm.message', { name })}
+          title={t('actions.delete.title')}
+          message={t('history.deleteMessage', { name })}
           confirmLabel={t('history.delete')}
           onCancel={() => setAskedId(null)}
           onConfirm={() => {

@@ -9,7 +9,6 @@ const VARIANTS = {
   secondary: { ground: 'bg-accent-soft', color: 'accent-ink' },
   danger: { ground: 'bg-red-soft', color: 'red-ink' },
   quiet: { ground: 'bg-transparent', color: 'muted' },
-  overPhoto: { ground: 'bg-glass', color: 'on-photo' },
 } satisfies Record<string, { ground: string; color: ColorToken }>;
 
 interface Props {

@@ -15,18 +15,16 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   large?: boolean;
-  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', large, disabled }: Props) {
+export function IconButton({ icon, label, onPress, variant = 'plain', large }: Props) {
   const { ground, color } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
       onPress={onPress}
-      className={`items-center justify-center rounded-full active:opacity-60 ${large ? 'h-14 w-14' : 'h-11 w-11'} ${ground} ${disabled ? 'opacity-40' : ''}`}
+      className={`items-center justify-center rounded-full active:opacity-60 ${large ? 'h-14 w-14' : 'h-11 w-11'} ${ground}`}
     >
       <Icon name={icon} size={22} color={color} />
     </Pressable>

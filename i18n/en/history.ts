@@ -3,9 +3,7 @@ export const history = {
   placeholder: 'A name that you gave a scan',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}',
-  deleted: 'Scan deleted',
-  deleteFailed: "Couldn't delete that scan. Try again.",
-  confirm: { title: 'Delete this scan?', message: '“{{name}}” and its photo will be removed for good.' },
+  deleteMessage: '“{{name}}” and its photo will be removed for good.',
   empty: { title: 'No scans yet', message: 'Each label that you scan is saved here.' },
   noMatch: { title: 'No scan has that name', message: 'Try fewer letters, or open a scan to name it.' },
   failed: {
