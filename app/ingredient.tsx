@@ -27,7 +27,7 @@ export default function IngredientRoute() {
   const ingredient = item.ingredientId ? findIngredient(item.ingredientId) : undefined;
   return (
     <Screen leave="back" title={t('ingredient.title')}>
-      <ItemVerdict item={item} printed={printedName(shown.scan, item)} ingredient={ingredient} />
+      <ItemVerdict item={item} printed={printedName(shown.scan, item)} />
       {ingredient && <EntryFacts ingredient={ingredient} language={item.language} />}
       <OnTheLabel {...shown} item={item} />
     </Screen>

@@ -6,10 +6,11 @@ import { DEFAULT_SETTINGS, type SettingsChanges } from '@/services/settings';
 
 export const SETTINGS_KEY = ['settings'];
 
+/** Unreadable settings never block the app. The defaults show, and each screen that opens tries again. */
 export function useSettings() {
   const { settings } = useServices();
-  const { data } = useQuery({ queryKey: SETTINGS_KEY, queryFn: settings.read });
-  return { settings: data ?? DEFAULT_SETTINGS, loaded: data !== undefined };
+  const { data, isFetched } = useQuery({ queryKey: SETTINGS_KEY, queryFn: settings.read });
+  return { settings: data ?? DEFAULT_SETTINGS, loaded: isFetched };
 }
 
 export function useUpdateSettings() {

@@ -9,6 +9,8 @@ export interface ShownScan {
   scan: Scan;
   /** False when storage refused it: it then lasts only while its Result is open. */
   saved: boolean;
+  /** Just scanned, rather than opened from History. */
+  isNew: boolean;
   photoUri: string | null;
 }
 
@@ -26,7 +28,7 @@ export function useShownScan(id: string): ShownScanState {
   const storedPhoto = usePhotoUri(stored?.photoUri ?? null);
 
   if (fresh && !fresh.saved)
-    return { status: 'ready', scan: fresh.scan, saved: false, photoUri: fresh.unstoredPhoto };
+    return { status: 'ready', scan: fresh.scan, saved: false, isNew: true, photoUri: fresh.unstoredPhoto };
   if (isError || hidden.isError)
     return { status: 'failed', retry: () => void Promise.all([refetch(), hidden.refetch()]) };
   if (stored === null) return { status: 'missing' };
@@ -37,6 +39,7 @@ export function useShownScan(id: string): ShownScanState {
     status: 'ready',
     scan: stored,
     saved: true,
+    isNew: fresh !== null,
     photoUri: storedPhoto ?? fresh?.unstoredPhoto ?? null,
   };
 }

@@ -28,7 +28,7 @@ export default function ResultRoute() {
   useForgetOnClose(id);
   if (shown.status !== 'ready') return <ScanUnavailable state={shown} />;
 
-  const { scan, saved, photoUri } = shown;
+  const { scan, saved, isNew, photoUri } = shown;
   const { reading } = scan;
   // Unlike push, navigate opens the screen once however fast the taps come.
   const openItem = (item: number) => router.navigate({ pathname: '/ingredient', params: { scan: id, item } });
@@ -65,7 +65,7 @@ export default function ResultRoute() {
           <PhotoCard scan={scan} uri={photoUri} onOpenItem={openItem} />
         </Entrance>
       )}
-      <RerunCard scan={scan} />
+      {!isNew && <RerunCard scan={scan} />}
       <VegetarianCard reading={reading} />
       <NoteCards notes={reading.notes} />
       <IngredientGroups scan={scan} onOpenItem={openItem} />

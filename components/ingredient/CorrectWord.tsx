@@ -32,10 +32,10 @@ export function CorrectWord({ scan, item }: { scan: Scan; item: LabelItem }) {
       return setError(t('ingredient.correct.invalid', { most: MAX_CORRECTION_LENGTH }));
     }
     const reading = await mutateAsync(withCorrection(scan, item, text)).catch(() => undefined);
-    if (!reading) return setError(t(reading === null ? 'ingredient.correct.noList' : 'common.saveFailed'));
+    if (!reading) return setError(t(reading === null ? 'ingredient.correct.noFood' : 'common.saveFailed'));
     setOpen(false);
     const rating = t(`common.rating.${reading.rating}`);
-    showToast({ kind: 'success', message: t('ingredient.correct.done', { rating }) });
+    showToast({ kind: 'success', message: t('actions.rerun.done', { rating }) });
     goBack();
   }
 

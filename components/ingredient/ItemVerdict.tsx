@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ingredient } from '@/dictionary/types';
 import { useTheme } from '@/hooks/useTheme';
 import type { LabelItem } from '@/label/types';
-import { capitalised, isGuess, reasonText } from '../result/wording';
+import { capitalised, entryName, isGuess, reasonText } from '../result/wording';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { STATUS_LOOK } from '../ui/statusLook';
@@ -12,11 +11,10 @@ import { Text } from '../ui/Text';
 interface Props {
   item: LabelItem;
   printed: string;
-  ingredient?: Ingredient;
 }
 
 /** The colour that the item has on this label, which its wording can make differ from its entry's. */
-export function ItemVerdict({ item, printed, ingredient }: Props) {
+export function ItemVerdict({ item, printed }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { status, reasons } = item;
@@ -24,7 +22,7 @@ export function ItemVerdict({ item, printed, ingredient }: Props) {
   return (
     <Card className="gap-1.5 p-4" style={{ backgroundColor: colors[`${tint}-soft`] }}>
       <Text role="heading" aria-level={2} variant="title">
-        {ingredient && status !== 'unknown' && !isGuess(item) ? capitalised(ingredient.name) : printed}
+        {isGuess(item) ? printed : capitalised(entryName(item) ?? printed)}
       </Text>
       <View className="flex-row items-center gap-2">
         <Icon name={icon} color={`${tint}-ink`} />

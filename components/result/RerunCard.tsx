@@ -1,17 +1,19 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/context/ToastProvider';
-import { dictionaryVersion } from '@/dictionary';
 import { useReinterpret } from '@/hooks/useReinterpret';
+import { isOutdated } from '@/services/scanning/interpret';
 import type { Scan } from '@/services/storage/types';
 import { Button } from '../ui/Button';
 import { NoticeCard } from '../ui/NoticeCard';
 
-/** A stored scan never changes by itself: after a dictionary update, the user is offered a new rating. */
+/** A stored scan never changes by itself: after an update, the user is offered a new rating. */
 export function RerunCard({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { mutateAsync, isPending } = useReinterpret(scan);
-  if (scan.dictVersion === dictionaryVersion()) return null;
+  const isOffered = useMemo(() => isOutdated(scan), [scan]);
+  if (!isOffered) return null;
 
   async function rerun() {
     const reading = await mutateAsync(scan.corrections).catch(() => undefined);

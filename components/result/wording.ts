@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { findIngredient } from '@/dictionary';
 import { fold } from '@/dictionary/fold';
+import { overlaps } from '@/label/text/corrections';
 import type { LabelItem, LabelNote, Reading, Reason, Status } from '@/label/types';
 import { correctedText } from '@/services/scanning/corrections';
 import type { Scan } from '@/services/storage/types';
@@ -12,7 +13,20 @@ export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 export const quote = ({ text }: LabelNote) => text.replace(/[\s.,;:]+$/, '');
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Print in capitals goes to lower case, additive numbers aside. */
+const calmed = (text: string) =>
+  /\p{Ll}/u.test(text)
+    ? text
+    : text.replace(/\p{Lu}{2,}/gu, (word) => (word === 'INS' ? word : word.toLowerCase()));
+
 export const isGuess = ({ reasons }: LabelItem) => reasons.some(({ kind }) => kind === 'might_be');
+
+/** The entry's name, unless that would call `vegan cheese` cheese. */
+export function entryName(item: LabelItem): string | undefined {
+  const entry = item.ingredientId ? findIngredient(item.ingredientId) : undefined;
+  const isImitation = entry?.origin === 'animal' && item.status !== 'red' && !isGuess(item);
+  return isImitation ? undefined : entry?.name;
+}
 
 function quoted(t: TFunction, { rawText }: LabelItem): string {
   const text = oneLine(rawText).toLowerCase();
@@ -34,17 +48,16 @@ export function namesOf(ids: string[]): string[] {
 export function namesWithStatus({ items }: Pick<Reading, 'items'>, status: Status): string[] {
   const names = items
     .filter((item) => item.status === status)
-    .map(({ ingredientId, rawText }) => namesOf(ingredientId ? [ingredientId] : [])[0] ?? oneLine(rawText));
+    .map((item) => inSentence(entryName(item) ?? calmed(oneLine(item.rawText))));
   return [...new Set(names)];
 }
 
-/** The item as printed, or as the user corrected it. Print in capitals is calmed, additive numbers aside. */
+/** The item as printed, or as the user corrected it. Foods typed in one correction go by their own names. */
 export function printedName(scan: Scan, item: LabelItem): string {
-  const text = correctedText(scan, item);
-  const calm = /\p{Ll}/u.test(text)
-    ? text
-    : text.replace(/\p{Lu}{2,}/gu, (word) => (word === 'INS' ? word : word.toLowerCase()));
-  return capitalised(calm);
+  const sharesCorrection =
+    item.reasons.some(({ kind }) => kind === 'corrected') &&
+    scan.reading.items.some((other) => other !== item && overlaps(other, item));
+  return capitalised((sharesCorrection && entryName(item)) || calmed(correctedText(scan, item)));
 }
 
 /** The English name, unless the printed words or the repair already say it. */

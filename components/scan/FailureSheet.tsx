@@ -13,6 +13,7 @@ const ICONS: Record<Failure, IconName> = {
   no_list: 'search',
   unusable_image: 'image',
   gallery_denied: 'lock',
+  gallery_failed: 'image',
   camera_failed: 'camera-off',
   preparation_failed: 'hard-drive',
   recognition_failed: 'alert-circle',

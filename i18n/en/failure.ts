@@ -12,6 +12,11 @@ export const failure = {
     title: 'Photo access is off',
     message: 'Allow access to your photos to scan a label from the gallery.',
   },
+  gallery_failed: {
+    title: "Image can't be used",
+    message:
+      'It is damaged or not a photo, has yet to download from the cloud, or there is no storage left for a copy.',
+  },
   camera_failed: {
     title: "Couldn't take the photo",
     message: 'The camera gave no picture. If it happens again, check that there is free storage.',

@@ -31,7 +31,6 @@ export const ingredient = {
     save: 'Save and rate again',
     undo: 'Undo my correction',
     invalid: 'Type the ingredient, in at most {{most}} characters.',
-    noList: 'That would leave no ingredient list. Check the spelling.',
-    done: 'Rated again: {{rating}}',
+    noFood: 'That names no ingredient. Type the whole of it, as the pack has it.',
   },
 } as const;

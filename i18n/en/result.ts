@@ -36,7 +36,7 @@ export const result = {
       title: "Some lines couldn't be read",
       message: 'They could hold an animal ingredient. Flatten the pack and avoid glare.',
     },
-    free: 'This photo used no scan.',
+    free: 'A photo that needs a retake uses no scan.',
   },
   unsaved: {
     title: "This scan couldn't be saved",

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoSource } from './types';
 
-export type GalleryFailure = 'gallery_denied' | 'unusable_image';
+export type GalleryFailure = 'gallery_denied' | 'gallery_failed';
 
 const isRefusedPermission = (error: unknown) =>
   error instanceof Error && 'code' in error && /PERMISSION/.test(String(error.code));
@@ -14,6 +14,6 @@ export async function pickFromGallery(): Promise<PhotoSource | GalleryFailure | 
     const [{ uri, width, height }] = assets;
     return { uri, width, height };
   } catch (error) {
-    return isRefusedPermission(error) ? 'gallery_denied' : 'unusable_image';
+    return isRefusedPermission(error) ? 'gallery_denied' : 'gallery_failed';
   }
 }

@@ -11,6 +11,13 @@ function halvings(fromWidth: number, size: Size): Size[] {
   return twice.width < fromWidth ? [...halvings(fromWidth, twice), size] : [size];
 }
 
+/** On a full disk, Android's manipulator leaves half a photo and reports success. */
+async function checkWhole(written: File) {
+  if (!isTruncated(await written.bytes())) return;
+  written.delete();
+  throw new Error('Truncated');
+}
+
 /** Turns a photo upright, crops and scales it, and always encodes it anew, which drops its GPS data. */
 export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> {
   const file = new File(source.uri);
@@ -37,6 +44,7 @@ export async function preparePhoto(source: PhotoSource): Promise<PreparedPhoto> 
       format: SaveFormat.JPEG,
       compress: JPEG_QUALITY,
     });
+    await checkWhole(new File(uri));
     return { uri, width, height };
   } catch (error) {
     // A native error may quote the photo's path.

@@ -8,6 +8,7 @@ import type { PreparedPhoto, Recogniser } from '../recognition/types';
 import type { SettingsStore } from '../settings';
 import type { ScanRepository } from '../storage';
 import { localDay } from '../storage/localDay';
+import { askToPersist } from '../storage/persistence';
 import type { Scan } from '../storage/types';
 import type { SubscriptionService } from '../subscription/types';
 import { interpret } from './interpret';
@@ -37,8 +38,8 @@ interface ScanServices {
   reportError(code: ScanErrorCode, error: unknown): void;
 }
 
-/** A list that was only partly in the photo and gave no answer is retaken for free. */
-export const costsAScan = ({ rating, incomplete }: Reading) => rating !== 'unknown' || incomplete === null;
+/** The missing part of the list could change the answer. Such a photo costs no scan. */
+export const needsRetake = ({ rating, incomplete }: Reading) => incomplete !== null && rating !== 'not_vegan';
 
 function toScan(page: RecognisedPage): Scan | null {
   const { text, photo } = arrangePage(page);
@@ -62,11 +63,13 @@ async function isOverLimit({ scans, subscription }: ScanServices, scan: Scan) {
 /** The photo goes first: a crash in between leaves a stray file, never a scan without its photo. */
 async function store(services: ScanServices, scan: Scan, photo: PreparedPhoto, signal: AbortSignal) {
   const { photos, scans, settings } = services;
-  const photoUri = (await settings.read()).keepPhotos ? `${scan.id}.jpg` : null;
+  const { keepPhotos } = await settings.read().catch(() => ({ keepPhotos: false }));
+  const photoUri = keepPhotos ? `${scan.id}.jpg` : null;
   try {
     if (photoUri) await photos.keep(photo.uri, photoUri);
     const stored = { ...scan, photoUri };
-    await scans.save(stored, { counted: costsAScan(scan.reading), signal });
+    await scans.save(stored, { counted: !needsRetake(scan.reading), signal });
+    askToPersist();
     return stored;
   } catch (error) {
     if (photoUri) await photos.remove(photoUri).catch(() => undefined);

@@ -26,7 +26,8 @@ export function createSessionService(settings: SettingsStore) {
     mirrored = undefined;
     show({ status: userId ? 'signedIn' : 'signedOut', notice });
     // Only a note of who is signed in: the session does not depend on it.
-    if ((await settings.read()).userId !== userId) await settings.update({ userId }).catch(() => {});
+    const stored = await settings.read().catch(() => undefined);
+    if (stored?.userId !== userId) await settings.update({ userId }).catch(() => {});
   }
 
   async function connect(attempt: Connect, refused: Notice, failed: Notice) {

@@ -29,7 +29,7 @@ export type Settings = z.infer<typeof schema>;
 export type SettingsChanges = Partial<Settings> | ((stored: Settings) => Partial<Settings>);
 export const DEFAULT_SETTINGS: Settings = schema.parse({});
 
-/** Rejects when storage does, so that a change never replaces settings that merely could not be read. */
+/** Rejects when storage does, so that the defaults never stand in for choices that merely could not be read. */
 async function read(): Promise<Settings> {
   const stored = await AsyncStorage.getItem(KEY);
   try {
@@ -42,8 +42,7 @@ async function read(): Promise<Settings> {
 export function createSettingsStore() {
   const inTurn = createQueue();
   return {
-    /** Never rejects: unreadable settings must not block the app. */
-    read: () => inTurn(read).catch(() => DEFAULT_SETTINGS),
+    read: () => inTurn(read),
     update: (changes: SettingsChanges) =>
       inTurn(async () => {
         const stored = await read();

@@ -20,7 +20,7 @@ async function migrate(connection: SQLiteDatabase) {
   }
 }
 
-async function open(): Promise<SqliteRemoteDatabase> {
+async function open(): Promise<SQLiteDatabase> {
   const connection = await openDatabaseAsync(DATABASE_NAME);
   try {
     await migrate(connection);
@@ -29,7 +29,18 @@ async function open(): Promise<SqliteRemoteDatabase> {
     await connection.closeAsync();
     throw error;
   }
-  // Drizzle's own Expo driver is synchronous, which blocks the screen and fails in a browser.
+  return connection;
+}
+
+async function isSound(connection: SQLiteDatabase): Promise<boolean> {
+  const row = await connection
+    .getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)')
+    .catch(() => null);
+  return row?.quick_check === 'ok';
+}
+
+/** Drizzle's own Expo driver is synchronous, which blocks the screen and fails in a browser. */
+function drizzleOver(connection: SQLiteDatabase): SqliteRemoteDatabase {
   return drizzle(async (sql, params, method) => {
     const statement = await connection.prepareAsync(sql);
     try {
@@ -47,13 +58,13 @@ async function open(): Promise<SqliteRemoteDatabase> {
  */
 export function createDatabase() {
   const inTurn = createQueue();
-  let db: SqliteRemoteDatabase | undefined;
+  let connection: SQLiteDatabase | undefined;
   return {
     withDatabase: <T>(work: (db: SqliteRemoteDatabase) => PromiseLike<T>): Promise<T> =>
       inTurn(async () => {
-        db ??= await open();
+        connection ??= await open();
         try {
-          return await work(db);
+          return await work(drizzleOver(connection));
         } catch (error) {
           // Drizzle's message quotes the parameters, which hold the label's text.
           throw error instanceof DrizzleQueryError ? error.cause : error;
@@ -61,10 +72,13 @@ export function createDatabase() {
       }),
 
     /** Only for a user who asks to delete everything, and who has no other way out of a damaged file. */
-    deleteIfUnopenable: () =>
+    deleteIfDamaged: () =>
       inTurn(async () => {
-        db ??= await open().catch(() => undefined);
-        if (!db) await deleteDatabaseAsync(DATABASE_NAME);
+        connection ??= await open().catch(() => undefined);
+        if (connection && (await isSound(connection))) return;
+        await connection?.closeAsync();
+        connection = undefined;
+        await deleteDatabaseAsync(DATABASE_NAME);
       }),
   };
 }

@@ -22,7 +22,7 @@ async function insertItems(db: Pick<SqliteRemoteDatabase, 'insert'>, scanId: str
 }
 
 export function createScanRepository() {
-  const { withDatabase, deleteIfUnopenable } = createDatabase();
+  const { withDatabase, deleteIfDamaged } = createDatabase();
 
   return {
     /** Stores the scan and its items and, if `counted`, adds one to its day's usage: all or nothing. */
@@ -31,12 +31,13 @@ export function createScanRepository() {
         db.transaction(async (tx) => {
           await tx.insert(scans).values(toScanRow(scan));
           await insertItems(tx, scan.id, scan.reading.items);
+          if (counted) {
+            await tx
+              .insert(usage)
+              .values({ date: localDay(new Date(scan.createdAt)), scansToday: 1 })
+              .onConflictDoUpdate({ target: usage.date, set: { scansToday: sql`${usage.scansToday} + 1` } });
+          }
           if (signal?.aborted) tx.rollback();
-          if (!counted) return;
-          await tx
-            .insert(usage)
-            .values({ date: localDay(new Date(scan.createdAt)), scansToday: 1 })
-            .onConflictDoUpdate({ target: usage.date, set: { scansToday: sql`${usage.scansToday} + 1` } });
         }),
       ),
 
@@ -115,7 +116,7 @@ export function createScanRepository() {
 
     /** Removes every scan and all usage. */
     async clear() {
-      await deleteIfUnopenable();
+      await deleteIfDamaged();
       await withDatabase((db) =>
         db.transaction(async (tx) => {
           await tx.delete(scans);

@@ -108,9 +108,13 @@ test('a delete that fails says so and keeps the scan whole', async () => {
   await expectRating('Not vegan');
 });
 
-test('a scan from another dictionary changes only when the user re-runs it', async () => {
+test.each([
+  ['dictionary', 'older'],
+  ['reader', dictionaryVersion()],
+])('a scan from another %s changes only when the user re-runs it', async (_, dictVersion) => {
   const { reading, label } = sampleScan();
   const stored = await openStored({
+    dictVersion,
     label: { ...label, text: 'Ingredients: whey, salt.' },
     reading: { ...reading, rating: 'possibly' },
   });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createSettingsStore } from '@/services/settings';
 import { createScanRepository } from '@/services/storage';
 import { DATABASE_NAME } from '@/services/storage/database';
 import { launchApp, wait } from '../app';
@@ -51,6 +52,19 @@ test.each([
   expect(screen.queryByText('5 left')).toBeNull();
 });
 
+test('settings that cannot be read at launch block nothing, and the avoid list warns once they can', async () => {
+  await storeScan();
+  await createSettingsStore().update({ onboardingDone: true, avoidedIds: ['whey'] });
+  const readItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockRejectedValue(new Error('Locked'));
+  renderRouter('./app', { initialUrl: '/history' });
+  await wait();
+  await wait();
+  AsyncStorage.getItem.mockImplementation(readItem);
+  await press(/^Soup/);
+  expect(await screen.findByText(/avoid list/)).toBeOnTheScreen();
+});
+
 test('a scan whose stored row is damaged says so, and can still be deleted', async () => {
   await storeScan();
   sqlite.file(DATABASE_NAME).exec("UPDATE scans SET words = '[{'");
@@ -63,9 +77,18 @@ test('a scan whose stored row is damaged says so, and can still be deleted', asy
   expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
 });
 
-test('Delete all data is the way out of a database that cannot be opened', async () => {
+function overwriteScansPage(db) {
+  const size = db.pragma('page_size', { simple: true });
+  const page = db.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'scans'").pluck().get();
+  sqlite.install(DATABASE_NAME, db.serialize().fill(7, (page - 1) * size, page * size));
+}
+
+test.each([
+  ['cannot be opened', (db) => db.pragma('user_version = 999')],
+  ['has a damaged page', overwriteScansPage],
+])('Delete all data is the way out of a database that %s', async (_, damage) => {
   await storeScan();
-  sqlite.file(DATABASE_NAME).pragma('user_version = 999');
+  damage(sqlite.file(DATABASE_NAME));
   await launchApp({ url: '/settings' });
   await press('Delete all data');
   await press('Delete everything');

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { createScanRepository } from '@/services/storage';
@@ -67,6 +69,30 @@ test('on a full disk the result is shown unsaved, and costs no scan', async () =
   await press('Whey, Not vegan');
   expect(screen.getByRole('heading', { name: 'Whey' })).toBeOnTheScreen();
   expect([await storedTotals(), storedFiles()]).toEqual([NOTHING, []]);
+});
+
+test('a photo that a full disk cuts short is not read as the whole label', async () => {
+  const upperPart = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 7);
+  await launchApp();
+  jest
+    .spyOn(File.prototype, 'bytes')
+    .mockResolvedValueOnce(new Uint8Array())
+    .mockResolvedValueOnce(upperPart);
+  await pick(['Ingredients: sugar, rice, salt.']);
+  expect(screen.getByText("Couldn't prepare the photo")).toBeOnTheScreen();
+  expect(await storedTotals()).toEqual(NOTHING);
+});
+
+test('no photo is stored while the choice to keep them cannot be read', async () => {
+  await launchApp({ settings: { keepPhotos: false } });
+  const readItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key === 'settings' ? Promise.reject(new Error('Locked')) : readItem(key),
+  );
+  await pick(WHEY);
+  AsyncStorage.getItem.mockImplementation(readItem);
+  await expectRating('Not vegan');
+  expect([await storedTotals(), storedFiles()]).toEqual([{ scans: 1, used: 1 }, []]);
 });
 
 test('with photos not kept, the photo is shown once and no file holds it', async () => {

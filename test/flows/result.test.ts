@@ -53,15 +53,18 @@ test('a repaired word says how it was read', async () => {
   expect(screen.getByRole('button', { name: 'Rnilk, Not vegan, Read as “milk”' })).toBeOnTheScreen();
 });
 
-test('a list cut by the edge is Unknown, offers Retake and costs no scan', async () => {
+test.each([
+  ['potatoes', 'Unknown'],
+  ['lecithin', 'Possibly vegan'],
+])('a list with %s, cut by the edge, is %s, offers Retake and costs no scan', async (word, rating) => {
   const lines = [
     'Ingredients: water, sugar, rice, onion, salt',
     'garlic, pepper, oats, vinegar, paprika, mint',
     'tomatoes, ginger, spinach, flour, yeast, rye',
-    'basil, potatoes, lentils, barley, kale, leek',
+    `basil, ${word}, lentils, barley, kale, leek`,
   ];
   const banner = await scan(printedPage(lines, 100 + 16 * lines[0].length));
-  expect(banner.getByText('Unknown')).toBeOnTheScreen();
+  expect(banner.getByText(rating)).toBeOnTheScreen();
   expect(screen.getByText('The list runs off the photo')).toBeOnTheScreen();
   await press('Retake');
   expect(screen).toHavePathname('/');
@@ -110,6 +113,31 @@ describe('Ingredient Detail', () => {
     await wait();
     expect(screen.getByTestId('rating')).toHaveTextContent('Unknown');
     expect(await storedTotals()).toEqual({ scans: 1, used: 1 });
+  });
+
+  test('a correction that would remove its row, and the way to undo it, is refused', async () => {
+    await scan(['Ingredients: rice, whey, salt.']);
+    await press(/^Whey/);
+    await press('Correct this word');
+    await correctTo('organic');
+    expect(screen.getByText(/^That names no ingredient/)).toBeOnTheScreen();
+    expect(await createScanRepository().list({ limit: 1 })).toMatchObject([{ rating: 'not_vegan' }]);
+  });
+
+  test('a word corrected into two foods gives each its own row', async () => {
+    await scan(['Ingredients: rice, zorbulax, oats.']);
+    await press(/^Zorbulax/);
+    await press('Correct this word');
+    await correctTo('salt, milk');
+    expect(screen.getByRole('button', { name: /^Milk, Not vegan/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Salt, Vegan/ })).toBeOnTheScreen();
+  });
+
+  test('an imitation goes by its printed name, not by that of the animal food', async () => {
+    const banner = await scan(['Ingredients: rice, vegan cheese, chicken style pieces.']);
+    expect(banner.getByText('Can be plant or animal: chicken style pieces')).toBeOnTheScreen();
+    await press(/^Vegan cheese/);
+    expect(screen.getByRole('heading', { name: 'Vegan cheese' })).toBeOnTheScreen();
   });
 
   test('an empty correction and a failed save are explained, and the draft stays', async () => {

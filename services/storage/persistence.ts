@@ -1,0 +1,2 @@
+/** A phone keeps an app's documents without being asked. */
+export function askToPersist(): void {}
