@@ -89,3 +89,32 @@ test('with storage blocked, a scan still answers', async ({ app, page }) => {
   await expect(page.getByTestId('rating')).toHaveText('Not vegan');
   await expect(page.getByText(UNSAVED)).toBeVisible();
 });
+
+/** Runs in a worker, and holds the first of the database's pool of files open, as expo-sqlite does. */
+async function startPool() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  const file = await pool.getFileHandle('first', { create: true });
+  Object.assign(self, { held: await file.createSyncAccessHandle() });
+}
+
+test('History opens after a first visit that is slow to end, and had made only some files', async ({
+  app,
+  page,
+  context,
+}) => {
+  const before = await context.newPage();
+  await before.goto('/backend.json');
+  const holder = before.waitForEvent('worker');
+  await before.evaluate(
+    () => void Object.assign(window, { kept: new Worker(URL.createObjectURL(new Blob())) }),
+  );
+  await (await holder).evaluate(startPool);
+
+  const database = page.waitForEvent('worker', (worker) => !worker.url().includes('/ocr/'));
+  await app.open('/history');
+  await database;
+  await page.waitForTimeout(1000);
+  await before.close();
+  await expect(page.getByText('No scans yet')).toBeVisible();
+});

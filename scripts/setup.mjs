@@ -4,6 +4,7 @@ import { run } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
 // In a browser, image-zoom zooms about the wrong point and waits half a second for a second tap.
+// In a browser, expo-sqlite never recovers from a half-made pool of files, or from one that the last page still holds.
 // On iOS, ML Kit's wrapper does not compile, as its `Text` could also be SwiftUI's.
 await whenStale('node_modules/.patched', ['patches', 'package-lock.json'], () =>
   run('npx', ['patch-package', '--error-on-fail']),
