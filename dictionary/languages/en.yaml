@@ -42,14 +42,15 @@ tips: >
   goes well | pairs well | pair with | try | serve | served | add | just add | simply add | stir | mix with | top with | sprinkle |
   spread on | pour | drizzle over | dip into | use as | use like | use just like | use it like | use in | use on | use instead | instead of | in place of | alternative to |
   you will need | you'll need | you need | recipe idea | accompaniment | accompany | not to be used | tested on | minutes | preheat |
-  bring to the boil | serves | cook the | as much | more | we love | tastes like
+  bring to the boil | serves | cook the | as much | more | we love | tastes like | good source of
 addresses: >
   ltd | limited | inc | llc | plc | pty | pvt | corp | corporation | company | lane | street | road | avenue | boulevard |
   industrial estate | business park | po box
 nutrition: >
   nutrition facts | nutrition | nutritional information | nutritional values | nutritional facts | supplement facts | typical values |
   average values | serving size | servings per | per serving | daily value | daily values | reference intake | energy | calories | kcal | kj |
-  total fat | saturated fat | trans fat | saturates | of which | carbohydrate | carbohydrates | total sugars | added sugars
+  total fat | saturated fat | trans fat | saturates | of which | carbohydrate | carbohydrates | total sugars | added sugars |
+  total carb | total carbs | sat fat | cholest | amount per serving | serving with
 without: no | not | without | free from | free of | contains no | does not contain | no added | zero | never
 free: free
 veganClaims: >

@@ -34,6 +34,7 @@ stops: >
   fenilcetonúricos | puede tener efectos negativos | apto para vegetarianos | certificado por | componentes analíticos |
   constituyentes analíticos | análisis garantizado | proteína bruta | grasa bruta | fibra bruta | ceniza bruta | ingesta diaria admisible |
   ingesta diaria aceptable | no es fuente significativa | no es una fuente significativa | no aporta cantidades significativas |
+  no sustituye | no reemplaza | lactancia materna |
   porción servida | válido para | material reciclable | igual que todos los de origen vegetal | al igual que todos los de origen vegetal
 tips: >
   ideal | perfecto | delicioso | excelente | acompañar | acompaña | acompañamiento | combina | sirva | sírvase | servir | disfruta |

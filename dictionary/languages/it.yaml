@@ -31,7 +31,7 @@ stops: >
   fonte di fenilalanina | può influire negativamente | adatto ai vegetariani | organismo di controllo | operatore controllato |
   percentuali riferite | percentuali espresse | raccolta differenziata | non disperdere | componenti analitici | tenori analitici |
   proteina grezza | proteine grezze | grassi grezzi | fibra grezza | ceneri grezze | dose giornaliera ammissibile |
-  dose giornaliera accettabile | dose giornaliera consigliata | quantità trascurabili | valore nutritivo di riferimento
+  dose giornaliera accettabile | dose giornaliera consigliata | non sostituisce | quantità trascurabili | valore nutritivo di riferimento
 tips: >
   ideale | perfetto | ottimo | delizioso | squisito | eccellente | accompagnare | accompagna | si abbina | abbinare | servire | gustare |
   prova | provalo | aggiungere | aggiungi | versare | mescolare | al posto del | occorrente | consiglio | cucchiaio | minuti |

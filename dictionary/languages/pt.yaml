@@ -34,6 +34,7 @@ stops: >
   fonte de fenilalanina | fenilcetonúricos | pode causar efeitos negativos | adequado para vegetarianos | certificado por |
   constituintes analíticos | componentes analíticos | níveis de garantia | proteína bruta | gordura bruta | fibra bruta | cinza bruta |
   ingestão diária aceitável | dose diária admissível | não contém quantidade significativa | não contém quantidades significativas |
+  não substitui | ministério da saúde | aleitamento materno |
   diabéticos | após o preparo | alimento tratado por processo de irradiação | alimentos tratados por processo de irradiação
 tips: >
   ideal | ideais | perfeito | delicioso | ótimo | excelente | acompanhar | acompanha | acompanhamento | combina | sirva | servir |

@@ -20,6 +20,8 @@ describe('an animal food that is in the product is found', () => {
     ['after other text in mid-list', 'Ingredients: sugar, oats,\nNet wt 200 g\nwhey, salt.', 'whey'],
     ['in a later part', 'Ingredients: oats, salt. Store in a cool place. Topping: honey, sesame.', 'honey'],
     ['in a part above the heading', 'Filling: cream. Other ingredients: sugar, cocoa.', 'cream'],
+    ['in a part that runs into a tip', 'Ingredients: oats, salt. Powder: whey, cocoa Just add water', 'whey'],
+    ['after a boast', 'Ingredients: oats. Contains delicious honey.', 'honey'],
     ['beside a vitamin alone', 'Milk, vitamin D3. Keep refrigerated.', 'Milk'],
     ['before a word that looks like a heading', 'oats, honey, dried ingredients sugar', 'honey'],
   ])('%s', (_, text, animal) => {
@@ -31,6 +33,10 @@ describe('an animal food that is only spoken of is no item', () => {
   test.each([
     'Ingredients: oats, salt. Ideal with meat, fish and eggs.',
     'Ingredients: oats, salt. Just add milk.',
+    'Ingredients: oats.\n\nPreparation: Mix 40g with 200ml of milk. Heat for 2 minutes.',
+    'Zutaten: Grieß, Wasser.\nZubereitung: In Salzwasser 9 Minuten garen, mit Butter servieren.',
+    'Ingredients: rice, salt.\nPer 30g serving with 125ml milk',
+    'Ingredientes: água, arroz. Este produto não substitui o leite materno.',
     'Ingredients: oats, salt. Dairy, egg and gluten free.',
     'Ingredients: oats, salt. Made in a facility that handles nuts and foods that contain milk.',
     'Ingredients: oats, salt\nGreat with yogurt',
@@ -89,4 +95,14 @@ describe('on a photo', () => {
   ])('%j is no list', (text) => {
     expect(photographed(text)).toBeNull();
   });
+});
+
+test.each([
+  ['a boast below it', 'Ingredients: oats, salt\nNo artificial colours'],
+  [
+    'a table in short forms above it',
+    'Nutrition Facts\nTotal Carb, 47g\nFiber 2g\nSugars 5g\nProtein tig 13%\nThiamin (Vit B1) 10%\nFolic Acid 10%\nIron 4%\n\nIngredients: oats, salt.',
+  ],
+])('a list takes in nothing of %s', (_, text) => {
+  expect(readLabel({ text }).items.map(({ rawText }) => rawText)).toEqual(['oats', 'salt']);
 });

@@ -11,7 +11,7 @@ import {
   restOfList,
   type Surroundings,
 } from './list-form';
-import { isAboutOtherFood, isRecipe, isRemark } from './prose';
+import { isAboutOtherFood, isDirections, isRecipe, isRemark } from './prose';
 import {
   continuesStatement,
   isItemInDisguise,
@@ -124,7 +124,7 @@ class Locator {
     // It may be the start of a list instead: `oats, honey, dried ingredients`.
     if (isTitle && hasComma(terms) && evidence.others === 0)
       this.found.remarks.push(...segmentsOf(terms).filter((segment) => segment.some(isSureAnimal)));
-    if (isLeadIn || isTitle || (!open && isRecipe(clause, next))) return;
+    if (isLeadIn || isTitle || isDirections(clause, next) || (!open && isRecipe(clause, next))) return;
     if (terms.length < around.termCount && isAboutOtherFood(terms)) return this.searchOtherText(terms);
 
     const isListed = open

@@ -51,6 +51,16 @@ export function isRecipe({ terms }: Clause, next: Clause | undefined): boolean {
   return measured.length >= MEASURES_OF_A_RECIPE && hasRole([...terms, ...(next?.terms ?? [])], 'tips');
 }
 
+/** `Preparation: mix 40 g with milk. Heat for 2 minutes.` The title alone could also head a part of the list. */
+export function isDirections({ terms }: Clause, next: Clause | undefined): boolean {
+  if (terms[0].role !== 'modifiers' || terms[1]?.kind !== 'colon' || weigh(terms).substances > 1)
+    return false;
+  const end = terms.findIndex((term) => isAnimal(term) || term.kind === 'comma');
+  const opening = end < 0 ? terms : terms.slice(0, end);
+  const isMeasured = opening.some(isWeight) && hasRole(terms, 'with') && !hasComma(terms);
+  return hasRole(opening, 'tips') || (isMeasured && hasRole(next?.terms ?? [], 'tips'));
+}
+
 /** Whether a sentence names foods without saying that they are in the product. */
 export function isAboutOtherFood(terms: Term[]): boolean {
   return isDenial(terms) || isTip(terms) || isAddress(terms);

@@ -34,14 +34,22 @@ function sharesWords(left: Term[], right: Term[]): boolean {
 
 const hasSource = (term: Term) => term.role === 'plantSource';
 
+/** `No artificial colours`, on the line below the last item. */
+function opensBoast(terms: Term[], at: number): boolean {
+  const isAdditive = (term: Term) => term.role === 'classes' || term.ingredient?.id === 'flavouring';
+  return (
+    terms[at].role === 'without' && startsLine(terms[at]) && terms.slice(at + 1, at + 4).some(isAdditive)
+  );
+}
+
 function splitAtConjunctions(terms: Term[]): Term[][] {
   const parts: Term[][] = [[]];
-  for (const term of terms) {
+  terms.forEach((term, at) => {
     const splits =
       term.gap !== 'inside' && (isConjunction(term) || term.role === 'with' || term.role === 'contains');
-    if (splits && lastOf(parts).length > 0) parts.push([]);
+    if ((splits || opensBoast(terms, at)) && lastOf(parts).length > 0) parts.push([]);
     lastOf(parts).push(term);
-  }
+  });
   const items = [parts[0]];
   for (const part of parts.slice(1)) {
     const left = lastOf(items);
