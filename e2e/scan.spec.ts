@@ -118,6 +118,17 @@ test.describe('while the recogniser is slow to load', () => {
 test.describe('without the offline cache', () => {
   test.use({ serviceWorkers: 'block' });
 
+  test('a scan outlives the failure of the load that it waited for', async ({ app, page, context }) => {
+    const firstLoad = new Promise((hold) => context.route('**/ocr/page-worker.js', hold, { times: 1 }));
+    await app.open();
+    await app.chooseFile((await app.print(['Ingredients: sugar, whey.'])).image);
+    await expect(page.getByText('Reading the label')).toBeVisible();
+    await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+    await (await firstLoad).abort();
+    await app.finishScan();
+    await expect(page.getByTestId('rating')).toHaveText('Not vegan');
+  });
+
   test('a recogniser that cannot load says so, and works at the next try', async ({ app, page, context }) => {
     await context.route('**/ocr/**', (route) => route.abort());
     await app.open();

@@ -22,9 +22,15 @@ export function createRecogniser(): Recogniser {
     }
   }
 
+  const load = (signal: AbortSignal) => call(signal, (api) => api.ready()).catch(() => {});
+
   return {
-    warmUp: () => call(new AbortController().signal, (api) => api.ready()).catch(() => {}),
-    recognise: ({ uri }, signal) =>
-      call(signal, async (api) => api.recognise(await (await fetch(uri)).blob())),
+    warmUp: () => load(new AbortController().signal),
+    async recognise({ uri }, signal) {
+      // A load that began before this scan may fail, and the scan then gets a try of its own.
+      await load(signal);
+      signal.throwIfAborted();
+      return call(signal, async (api) => api.recognise(await (await fetch(uri)).blob()));
+    },
   };
 }
