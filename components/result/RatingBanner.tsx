@@ -14,7 +14,7 @@ import { causeText, unrecognisedText } from './wording';
 export function RatingBanner({ reading }: { reading: Reading }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useRoom();
+  const { isNarrow, isCramped } = useRoom();
   const { rating, counts, incomplete } = reading;
   const { tint } = RATING_LOOK[rating];
   const title = t(`common.rating.${rating}`);
@@ -39,9 +39,9 @@ export function RatingBanner({ reading }: { reading: Reading }) {
   return (
     <Card accessible role="alert" aria-label={spoken} testID="rating-banner">
       <View className="gap-2 p-4" style={{ backgroundColor: colors[`${tint}-soft`] }}>
-        <View className={`flex-row items-center ${isNarrow ? 'gap-3' : 'gap-4'}`}>
+        <View className={`${isCramped ? '' : 'flex-row items-center'} ${isNarrow ? 'gap-3' : 'gap-4'}`}>
           <CountGauge reading={reading} size={isNarrow ? 52 : 76} />
-          <View className="flex-1 gap-0.5">
+          <View className={`gap-0.5 ${isCramped ? '' : 'flex-1'}`}>
             <Text testID="rating" variant="title" color={`${tint}-ink`}>
               {title}
             </Text>
