@@ -1,3 +1,5 @@
+import { lexiconOf } from '@/dictionary/lexicon';
+import { LANGUAGES } from '@/dictionary/types';
 import { footnoteSources } from './judge/footnotes';
 import { judgeNodes, type Context } from './judge/items';
 import { allergenItems, type Judged } from './judge/judged';
@@ -5,6 +7,7 @@ import { lastOf } from './lastOf';
 import { boxesOf } from './layout/boxes';
 import { findIncompleteness } from './layout/completeness';
 import { locate, type Located } from './locate/lists';
+import { nearnessIndexOf } from './match/nearness';
 import { isHead, type Term } from './match/term';
 import { matchTerms } from './match/terms';
 import { parseList } from './parse/tree';
@@ -12,7 +15,6 @@ import { countStatuses, rate } from './rate';
 import { overlaps } from './text/corrections';
 import { mergeTranslations, newWarnings, revealedBy, type JudgedList } from './translations';
 import type { Correction, LabelItem, LabelNote, LabelText, Range, Reading } from './types';
-import { buildIndexes, rehearsalLabel } from './warm-up';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
@@ -23,10 +25,10 @@ export class TextTooLongError extends Error {
   }
 }
 
-/** Builds the indexes, and compiles the code, that the first reading would wait for. */
+/** Builds the indexes that the first reading would wait for. */
 export function warmUpReader(): void {
-  buildIndexes();
-  readLabel(rehearsalLabel());
+  LANGUAGES.forEach(lexiconOf);
+  nearnessIndexOf(lexiconOf('en'));
 }
 
 const idsOf = (terms: Term[]) => [...new Set(terms.filter(isHead).map(({ ingredient }) => ingredient.id))];
