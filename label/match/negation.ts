@@ -45,8 +45,9 @@ function isNoLactose({ key }: Term, next: Term | undefined): boolean {
 
 /** Leaves out what a label says is absent: the lactose of `lactose-free milk` and of `mleko bez laktozy`. */
 export function withoutNegated(terms: Term[]): Term[] {
-  if (!terms.some(({ role, kind }) => role === 'without' || role === 'free' || kind === 'quantity'))
-    return terms;
+  const mayDeny = (term: Term, at: number) =>
+    term.role === 'without' || term.role === 'free' || isNoLactose(term, terms[at + 1]);
+  if (!terms.some(mayDeny)) return terms;
   const denied = new Set<number>();
   terms.forEach((term, at) => {
     if (!isCertain(term)) return;

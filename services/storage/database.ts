@@ -20,7 +20,7 @@ async function migrate(connection: SQLiteDatabase) {
   }
 }
 
-async function open(): Promise<SQLiteDatabase> {
+async function open() {
   const connection = await openDatabaseAsync(DATABASE_NAME);
   try {
     await migrate(connection);
@@ -29,7 +29,7 @@ async function open(): Promise<SQLiteDatabase> {
     await connection.closeAsync();
     throw error;
   }
-  return connection;
+  return { connection, db: drizzleOver(connection) };
 }
 
 async function isSound(connection: SQLiteDatabase): Promise<boolean> {
@@ -58,13 +58,13 @@ function drizzleOver(connection: SQLiteDatabase): SqliteRemoteDatabase {
  */
 export function createDatabase() {
   const inTurn = createQueue();
-  let connection: SQLiteDatabase | undefined;
+  let opened: Awaited<ReturnType<typeof open>> | undefined;
   return {
     withDatabase: <T>(work: (db: SqliteRemoteDatabase) => PromiseLike<T>): Promise<T> =>
       inTurn(async () => {
-        connection ??= await open();
+        opened ??= await open();
         try {
-          return await work(drizzleOver(connection));
+          return await work(opened.db);
         } catch (error) {
           // Drizzle's message quotes the parameters, which hold the label's text.
           throw error instanceof DrizzleQueryError ? error.cause : error;
@@ -74,10 +74,10 @@ export function createDatabase() {
     /** Only for a user who asks to delete everything, and who has no other way out of a damaged file. */
     deleteIfDamaged: () =>
       inTurn(async () => {
-        connection ??= await open().catch(() => undefined);
-        if (connection && (await isSound(connection))) return;
-        await connection?.closeAsync();
-        connection = undefined;
+        opened ??= await open().catch(() => undefined);
+        if (opened && (await isSound(opened.connection))) return;
+        await opened?.connection.closeAsync();
+        opened = undefined;
         await deleteDatabaseAsync(DATABASE_NAME);
       }),
   };
