@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import './setup.mjs';
 import { makeAvailableOffline } from './offline.mjs';
+import { publicSettings } from './public-settings.js';
 import { ROOT, run } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -13,8 +14,6 @@ const SOURCES = [
   ...['scripts/offline.mjs', 'scripts/offline-worker.js'],
   ...readdirSync(ROOT).filter((name) => name.startsWith('.env')),
 ];
-// Expo writes these into the bundle.
-const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 
 function build() {
   run('npx', ['expo', 'export', '--platform', 'web'], {
@@ -23,4 +22,4 @@ function build() {
   makeAvailableOffline(join(ROOT, 'dist'));
 }
 
-await whenStale('dist/.built', SOURCES, build, settings.sort().join());
+await whenStale('dist/.built', SOURCES, build, publicSettings());
