@@ -75,7 +75,9 @@ test('a withdrawn camera and full storage are each explained, and cost nothing',
   expect(await storedPhotos(page)).toHaveLength(1);
 });
 
-test('with the stores of settings and photos blocked, a scan still answers', async ({ app, page }) => {
+test('with storage blocked, a scan still answers', async ({ app, page }) => {
+  // The database runs in a worker, out of the page's reach.
+  await page.route('**/wa-sqlite*.wasm', (route) => route.abort());
   await page.addInitScript(() => {
     const refuse = () => {
       throw new DOMException('Access is denied', 'SecurityError');
@@ -87,6 +89,7 @@ test('with the stores of settings and photos blocked, a scan still answers', asy
   for (const name of ['Next', 'Next', 'Continue']) await press(page, name);
   await app.scan(WHEY);
   await expect(page.getByTestId('rating')).toHaveText('Not vegan');
+  await expect(page.getByText(UNSAVED)).toBeVisible();
   await expect(page.getByTestId('photo-card')).toBeVisible();
 });
 

@@ -28,6 +28,10 @@ test('the stored build is used only when the server does not answer', async ({ a
   });
   await page.reload();
   await expect(page.getByRole('button', { name: 'Choose from gallery' })).toBeVisible();
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByText('An older build')).toBeVisible();
+  await context.setOffline(false);
   await context.route('**/*', () => new Promise(() => {}));
   await page.reload();
   await expect(page.getByText('An older build')).toBeVisible();

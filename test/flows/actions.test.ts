@@ -109,6 +109,18 @@ test('a delete that fails says so and keeps the scan whole', async () => {
 });
 
 test.each([
+  ['older', true],
+  [dictionaryVersion(), false],
+])(
+  'with its rating unchanged, a scan from dictionary %s is offered a re-run: %s',
+  async (dictVersion, isOffered) => {
+    await openStored({ dictVersion, label: { ...sampleScan().label, text: 'Ingredients: whey, salt.' } });
+    await expectRating('Not vegan');
+    expect(screen.queryByText('Rate again') !== null).toBe(isOffered);
+  },
+);
+
+test.each([
   ['dictionary', 'older'],
   ['reader', dictionaryVersion()],
 ])('a scan from another %s changes only when the user re-runs it', async (_, dictVersion) => {
